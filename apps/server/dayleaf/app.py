@@ -1,0 +1,41 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+
+from dayleaf.config import Settings
+from dayleaf.database import create_database_engine
+from dayleaf.errors import ErrorResponse, register_error_handlers
+from dayleaf.health.router import router as health_router
+from dayleaf.services import Services
+
+ROUTERS = [
+    health_router,
+]
+
+
+def create_app(settings: Settings, services: Services) -> FastAPI:
+    engine = create_database_engine(settings.database_url)
+
+    @asynccontextmanager
+    async def manage_lifespan(_app: FastAPI) -> AsyncIterator[None]:
+        yield
+        await engine.dispose()
+
+    app = FastAPI(
+        title="Dayleaf API",
+        version="1.0.0",
+        lifespan=manage_lifespan,
+        responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
+        generate_unique_id_function=lambda route: route.name,
+        separate_input_output_schemas=False,
+        docs_url=None,
+        redoc_url=None,
+    )
+    app.state.settings = settings
+    app.state.services = services
+    app.state.engine = engine
+    register_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app

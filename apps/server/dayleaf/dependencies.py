@@ -1,0 +1,20 @@
+from typing import Annotated
+
+from fastapi import Depends, Request
+
+from dayleaf.config import Settings
+from dayleaf.services import Services
+
+
+async def get_settings(request: Request) -> Settings:
+    settings: Settings = request.app.state.settings
+    return settings
+
+
+async def get_services(request: Request) -> Services:
+    services: Services = request.app.state.services
+    return services
+
+
+AppSettings = Annotated[Settings, Depends(get_settings)]
+AppServices = Annotated[Services, Depends(get_services)]

@@ -1,0 +1,52 @@
+import os
+
+import httpx
+import pytest
+from sqlmodel import SQLModel
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from dayleaf.app import create_app
+from dayleaf.config import Settings
+from dayleaf.services import Services
+from dev.database import drop_database, get_database_url, prepare_database
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    url = get_database_url(f"_test_{os.getpid()}")
+    prepare_database(url)
+    yield url
+    drop_database(url)
+
+
+@pytest.fixture
+def settings(database_url):
+    return Settings(database_url=database_url)
+
+
+@pytest.fixture
+def services():
+    return Services()
+
+
+@pytest.fixture
+async def app(settings, services):
+    app = create_app(settings, services)
+    async with app.router.lifespan_context(app):
+        yield app
+        async with app.state.engine.begin() as connection:
+            for table in reversed(SQLModel.metadata.sorted_tables):
+                await connection.execute(table.delete())
+
+
+@pytest.fixture
+async def session(app):
+    async with AsyncSession(app.state.engine, expire_on_commit=False) as session:
+        yield session
+
+
+@pytest.fixture
+async def client(app):
+    transport = httpx.ASGITransport(app)
+    async with httpx.AsyncClient(transport=transport, base_url="http://testserver") as client:
+        yield client

@@ -1,0 +1,12 @@
+from alembic.autogenerate import compare_metadata
+from alembic.migration import MigrationContext
+from sqlmodel import SQLModel
+
+
+def list_schema_differences(connection):
+    return compare_metadata(MigrationContext.configure(connection), SQLModel.metadata)
+
+
+async def test_migrations_produce_the_schema_of_the_models(app):
+    async with app.state.engine.connect() as connection:
+        assert await connection.run_sync(list_schema_differences) == []
