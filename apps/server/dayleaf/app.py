@@ -3,13 +3,16 @@ from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
 
+from dayleaf.accounts.router import router as accounts_router
 from dayleaf.config import Settings
 from dayleaf.database import create_database_engine
 from dayleaf.errors import ErrorResponse, register_error_handlers
 from dayleaf.health.router import router as health_router
+from dayleaf.request_limits.rate_limiter import RateLimiter
 from dayleaf.services import Services
 
 ROUTERS = [
+    accounts_router,
     health_router,
 ]
 
@@ -35,6 +38,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     app.state.settings = settings
     app.state.services = services
     app.state.engine = engine
+    app.state.rate_limiter = RateLimiter(settings.redis_url)
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

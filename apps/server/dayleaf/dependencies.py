@@ -3,6 +3,7 @@ from typing import Annotated
 from fastapi import Depends, Request
 
 from dayleaf.config import Settings
+from dayleaf.request_limits.rate_limiter import RateLimiter
 from dayleaf.services import Services
 
 
@@ -16,5 +17,11 @@ async def get_services(request: Request) -> Services:
     return services
 
 
+async def get_rate_limiter(request: Request) -> RateLimiter:
+    rate_limiter: RateLimiter = request.app.state.rate_limiter
+    return rate_limiter
+
+
 AppSettings = Annotated[Settings, Depends(get_settings)]
 AppServices = Annotated[Services, Depends(get_services)]
+AppRateLimiter = Annotated[RateLimiter, Depends(get_rate_limiter)]

@@ -22,6 +22,20 @@ class DomainError(Exception):
     def build_response_body(self) -> ErrorResponse:
         return ErrorResponse(code=self.code, detail=str(self))
 
+    def build_response_headers(self) -> dict[str, str]:
+        return {}
+
+
+class RetryableError(DomainError):
+    """A temporary refusal. The same request may succeed after `retry_after_seconds`."""
+
+    def __init__(self, detail: str, *, retry_after_seconds: int = 60) -> None:
+        super().__init__(detail)
+        self.retry_after_seconds = retry_after_seconds
+
+    def build_response_headers(self) -> dict[str, str]:
+        return {"Retry-After": str(self.retry_after_seconds)}
+
 
 class InvalidRequestError(DomainError):
     status_code = HTTPStatus.UNPROCESSABLE_ENTITY
@@ -29,7 +43,11 @@ class InvalidRequestError(DomainError):
 
 
 def build_error_response(error: DomainError) -> JSONResponse:
-    return JSONResponse(error.build_response_body().model_dump(mode="json"), error.status_code)
+    return JSONResponse(
+        error.build_response_body().model_dump(mode="json"),
+        error.status_code,
+        error.build_response_headers(),
+    )
 
 
 def register_error_handlers(app: FastAPI) -> None:

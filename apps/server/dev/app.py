@@ -1,13 +1,27 @@
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
+from pydantic import SecretStr
 
 from dayleaf.app import create_app
 from dayleaf.config import Settings
 from dayleaf.services import Services
+from dev.fake_id_token_verifier import FakeIdTokenVerifier
+
+# End-to-end tests and benchmarks send all their requests from one address.
+DEV_RATE_LIMIT = "1000000/minute"
 
 
 def create_dev_app(database_url: str) -> FastAPI:
-    app = create_app(Settings(database_url=database_url), Services())
+    settings = Settings(
+        database_url=database_url,
+        session_secret=SecretStr("session-secret-for-development-only"),
+        general_rate_limit=DEV_RATE_LIMIT,
+        sign_in_rate_limit=DEV_RATE_LIMIT,
+    )
+    services = Services(
+        id_token_verifier=FakeIdTokenVerifier(),
+    )
+    app = create_app(settings, services)
     # The browser preview is served from another origin. Phones need no CORS headers.
     app.add_middleware(
         CORSMiddleware,

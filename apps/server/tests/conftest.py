@@ -1,4 +1,5 @@
 import os
+from pathlib import Path
 
 import httpx
 import pytest
@@ -9,6 +10,12 @@ from dayleaf.app import create_app
 from dayleaf.config import Settings
 from dayleaf.services import Services
 from dev.database import drop_database, get_database_url, prepare_database
+from dev.fake_id_token_verifier import FakeIdTokenVerifier
+
+# Each domain keeps its shared fixtures in its own module under tests/fixtures.
+pytest_plugins = [
+    f"tests.fixtures.{path.stem}" for path in sorted(Path(__file__).parent.glob("fixtures/*.py"))
+]
 
 
 @pytest.fixture(scope="session")
@@ -21,12 +28,14 @@ def database_url():
 
 @pytest.fixture
 def settings(database_url):
-    return Settings(database_url=database_url)
+    return Settings(database_url=database_url, session_secret="s" * 32, redis_url=None)
 
 
 @pytest.fixture
 def services():
-    return Services()
+    return Services(
+        id_token_verifier=FakeIdTokenVerifier(),
+    )
 
 
 @pytest.fixture

@@ -1,0 +1,48 @@
+from http import HTTPStatus
+
+from fastapi import APIRouter
+
+from dayleaf.accounts import service, sessions
+from dayleaf.accounts.dependencies import AuthenticatedProfile, SessionToken
+from dayleaf.accounts.schemas import (
+    ProfileResponse,
+    ProfileUpdateRequest,
+    SignInRequest,
+    SignInResponse,
+)
+from dayleaf.database import DatabaseSession
+from dayleaf.dependencies import AppServices, AppSettings
+from dayleaf.request_limits.dependencies import SIGN_IN_RATE_LIMIT
+
+router = APIRouter(tags=["accounts"])
+
+
+@router.post("/auth/google", dependencies=[SIGN_IN_RATE_LIMIT])
+async def sign_in_with_google(
+    body: SignInRequest, session: DatabaseSession, settings: AppSettings, services: AppServices
+) -> SignInResponse:
+    identity = await services.id_token_verifier.verify_id_token(body.id_token)
+    profile = await service.get_or_create_profile(session, identity=identity)
+    token = await sessions.create_session_token(session, user_id=profile.id, settings=settings)
+    await session.commit()
+    return SignInResponse(session_token=token, profile=ProfileResponse.model_validate(profile))
+
+
+@router.post("/auth/signout", status_code=HTTPStatus.NO_CONTENT)
+async def sign_out(token: SessionToken, session: DatabaseSession, settings: AppSettings) -> None:
+    await sessions.revoke_session_token(session, token=token, settings=settings)
+    await session.commit()
+
+
+@router.get("/profile")
+async def get_profile(profile: AuthenticatedProfile) -> ProfileResponse:
+    return ProfileResponse.model_validate(profile)
+
+
+@router.patch("/profile")
+async def update_profile(
+    body: ProfileUpdateRequest, session: DatabaseSession, profile: AuthenticatedProfile
+) -> ProfileResponse:
+    profile.display_name = body.display_name
+    await session.commit()
+    return ProfileResponse.model_validate(profile)
