@@ -8,6 +8,8 @@ from dayleaf.config import Settings
 from dayleaf.database import create_database_engine
 from dayleaf.errors import ErrorResponse, register_error_handlers
 from dayleaf.health.router import router as health_router
+from dayleaf.media.router import router as media_router
+from dayleaf.media.storage import create_media_storage
 from dayleaf.request_limits.rate_limiter import RateLimiter
 from dayleaf.services import Services
 
@@ -32,6 +34,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
         responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
         generate_unique_id_function=lambda route: route.name,
         separate_input_output_schemas=False,
+        max_body_size=settings.max_request_bytes,
         docs_url=None,
         redoc_url=None,
     )
@@ -39,7 +42,9 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     app.state.services = services
     app.state.engine = engine
     app.state.rate_limiter = RateLimiter(settings.redis_url)
+    app.state.media_storage = create_media_storage(settings)
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
+    app.include_router(media_router, max_body_size=settings.max_upload_bytes)
     return app

@@ -1,7 +1,10 @@
+from pathlib import Path
 from typing import Annotated
 
 from pydantic import Field, SecretStr, StringConstraints
 from pydantic_settings import BaseSettings, SettingsConfigDict
+
+MEBIBYTE = 1024 * 1024
 
 RateLimit = Annotated[str, StringConstraints(pattern=r"^[1-9][0-9]*/(second|minute|hour|day)$")]
 
@@ -20,6 +23,11 @@ class Settings(DatabaseSettings):
 
     session_secret: SecretStr = Field(min_length=32)
     redis_url: str | None = None
+    media_directory: Path = Path("data/media")
+    media_s3_url: str | None = None
+
+    max_request_bytes: int = Field(default=16 * MEBIBYTE, gt=0)
+    max_upload_bytes: int = Field(default=48 * MEBIBYTE, gt=0)
 
     general_rate_limit: RateLimit = "6000/minute"
     sign_in_rate_limit: RateLimit = "60/minute"

@@ -3,6 +3,7 @@ from typing import Annotated
 from fastapi import Depends, Request
 
 from dayleaf.config import Settings
+from dayleaf.media.storage import MediaStorage
 from dayleaf.request_limits.rate_limiter import RateLimiter
 from dayleaf.services import Services
 
@@ -22,6 +23,12 @@ async def get_rate_limiter(request: Request) -> RateLimiter:
     return rate_limiter
 
 
+async def get_media_storage(request: Request) -> MediaStorage:
+    media_storage: MediaStorage = request.app.state.media_storage
+    return media_storage
+
+
 AppSettings = Annotated[Settings, Depends(get_settings)]
 AppServices = Annotated[Services, Depends(get_services)]
 AppRateLimiter = Annotated[RateLimiter, Depends(get_rate_limiter)]
+AppMediaStorage = Annotated[MediaStorage, Depends(get_media_storage)]

@@ -1,13 +1,17 @@
 """Development entry point: prepares the database and serves the API with fake providers."""
 
 import argparse
+import signal
 import sys
+from contextlib import nullcontext
+from pathlib import Path
+from tempfile import TemporaryDirectory
 
 import asyncpg
 import uvicorn
 from sqlalchemy import make_url
 
-from dev.app import create_dev_app
+from dev.app import DEV_MEDIA_DIRECTORY, create_dev_app
 from dev.database import drop_database, get_database_url, prepare_database
 
 
@@ -33,8 +37,15 @@ def main() -> None:
         prepare_database(database_url)
     except (OSError, asyncpg.PostgresError) as error:
         sys.exit(f"Cannot use PostgreSQL at DATABASE_URL={make_url(database_url)}: {error}")
-    app = create_dev_app(database_url)
-    uvicorn.run(app, host=arguments.host, port=arguments.port, access_log=False)
+    # uvicorn re-raises SIGTERM after shutdown; the default handler would skip directory cleanup.
+    signal.signal(signal.SIGTERM, lambda _signal_number, _frame: sys.exit())
+    with (
+        TemporaryDirectory(prefix="dayleaf-media-")
+        if arguments.empty_database
+        else nullcontext(str(DEV_MEDIA_DIRECTORY))
+    ) as media_directory:
+        app = create_dev_app(database_url, Path(media_directory))
+        uvicorn.run(app, host=arguments.host, port=arguments.port, access_log=False)
 
 
 if __name__ == "__main__":

@@ -1,3 +1,5 @@
+from pathlib import Path
+
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from pydantic import SecretStr
@@ -9,12 +11,14 @@ from dev.fake_id_token_verifier import FakeIdTokenVerifier
 
 # End-to-end tests and benchmarks send all their requests from one address.
 DEV_RATE_LIMIT = "1000000/minute"
+DEV_MEDIA_DIRECTORY = Path(__file__).parent.parent / "data" / "media"
 
 
-def create_dev_app(database_url: str) -> FastAPI:
+def create_dev_app(database_url: str, media_directory: Path = DEV_MEDIA_DIRECTORY) -> FastAPI:
     settings = Settings(
         database_url=database_url,
         session_secret=SecretStr("session-secret-for-development-only"),
+        media_directory=media_directory,
         general_rate_limit=DEV_RATE_LIMIT,
         sign_in_rate_limit=DEV_RATE_LIMIT,
     )

@@ -27,8 +27,14 @@ def database_url():
 
 
 @pytest.fixture
-def settings(database_url):
-    return Settings(database_url=database_url, session_secret="s" * 32, redis_url=None)
+def settings(database_url, tmp_path):
+    return Settings(
+        database_url=database_url,
+        session_secret="s" * 32,
+        redis_url=None,
+        media_directory=tmp_path / "media",
+        media_s3_url=None,
+    )
 
 
 @pytest.fixture

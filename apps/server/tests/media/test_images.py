@@ -1,0 +1,61 @@
+from io import BytesIO
+
+import pytest
+from PIL import ExifTags, Image, ImageCms
+
+from dayleaf.media.errors import ImageTooLargeError, InvalidImageError
+from dayleaf.media.images import process_photo
+from tests.media.photos import create_jpeg, encode_image
+
+
+def process_to_images(content):
+    photo = process_photo(BytesIO(content), None)
+    return [Image.open(BytesIO(jpeg)) for jpeg in (photo.jpeg, photo.thumbnail_jpeg)]
+
+
+def test_exif_orientation_6_is_rotated_clockwise_in_photo_and_thumbnail():
+    source = Image.new("RGB", (400, 300), "black")
+    source.paste("white", (0, 0, 100, 100))
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+
+    for image in process_to_images(encode_image(source, exif=exif)):
+        assert image.size == (300, 400)
+        assert image.getpixel((299, 0)) == (255, 255, 255)
+
+
+def test_gps_tags_xmp_and_comments_are_removed():
+    exif = Image.Exif()
+    exif[ExifTags.IFD.GPSInfo] = {ExifTags.GPS.GPSLatitude: (52.0, 31.0, 12.0)}
+
+    for image in process_to_images(create_jpeg(exif=exif, xmp=b"<gps/>", comment="Home")):
+        assert [marker for marker, _content in image.applist] == ["APP0"]
+
+
+def test_color_profile_is_kept():
+    icc_profile = ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB")).tobytes()
+
+    for image in process_to_images(create_jpeg(icc_profile=icc_profile)):
+        assert image.info["icc_profile"] == icc_profile
+
+
+@pytest.mark.parametrize("image_format", ["PNG", "WEBP"])
+def test_transparent_image_becomes_a_jpeg_on_white(image_format):
+    image, _thumbnail = process_to_images(encode_image(Image.new("RGBA", (8, 8)), image_format))
+
+    assert (image.format, image.getpixel((0, 0))) == ("JPEG", (255, 255, 255))
+
+
+@pytest.mark.parametrize(
+    "content",
+    [b"", b"<svg/>", create_jpeg((400, 300))[:1000], encode_image(Image.new("L", (8, 8)), "TIFF")],
+    ids=["empty", "svg", "truncated", "tiff"],
+)
+def test_content_that_is_no_accepted_image_is_refused(content):
+    with pytest.raises(InvalidImageError):
+        process_to_images(content)
+
+
+def test_image_above_the_pixel_limit_is_refused():
+    with pytest.raises(ImageTooLargeError):
+        process_to_images(encode_image(Image.new("1", (9000, 8000)), "PNG"))
