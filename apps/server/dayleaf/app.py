@@ -4,27 +4,37 @@ from contextlib import asynccontextmanager
 from fastapi import FastAPI
 
 from dayleaf.accounts.router import router as accounts_router
+from dayleaf.billing.router import router as billing_router
+from dayleaf.billing.tasks import run_reverification_task
 from dayleaf.config import Settings
 from dayleaf.database import create_database_engine
 from dayleaf.errors import ErrorResponse, register_error_handlers
 from dayleaf.health.router import router as health_router
+from dayleaf.link_previews.router import router as link_previews_router
+from dayleaf.log_redaction import configure_log_redaction
 from dayleaf.media.router import router as media_router
 from dayleaf.media.storage import create_media_storage
 from dayleaf.request_limits.rate_limiter import RateLimiter
 from dayleaf.services import Services
+from dayleaf.weather.router import router as weather_router
 
 ROUTERS = [
     accounts_router,
+    billing_router,
     health_router,
+    link_previews_router,
+    weather_router,
 ]
 
 
 def create_app(settings: Settings, services: Services) -> FastAPI:
+    configure_log_redaction()
     engine = create_database_engine(settings.database_url)
 
     @asynccontextmanager
     async def manage_lifespan(_app: FastAPI) -> AsyncIterator[None]:
-        yield
+        async with run_reverification_task(engine, services.receipt_verifiers):
+            yield
         await engine.dispose()
 
     app = FastAPI(

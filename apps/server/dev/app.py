@@ -8,6 +8,9 @@ from dayleaf.app import create_app
 from dayleaf.config import Settings
 from dayleaf.services import Services
 from dev.fake_id_token_verifier import FakeIdTokenVerifier
+from dev.fake_link_previews import FakeLinkPreviewProvider
+from dev.fake_receipt_verifier import create_fake_receipt_verifiers
+from dev.fake_weather import FakeWeatherProvider
 
 # End-to-end tests and benchmarks send all their requests from one address.
 DEV_RATE_LIMIT = "1000000/minute"
@@ -24,6 +27,9 @@ def create_dev_app(database_url: str, media_directory: Path = DEV_MEDIA_DIRECTOR
     )
     services = Services(
         id_token_verifier=FakeIdTokenVerifier(),
+        weather_provider=FakeWeatherProvider(),
+        link_preview_provider=FakeLinkPreviewProvider(),
+        receipt_verifiers=create_fake_receipt_verifiers(),
     )
     app = create_app(settings, services)
     # The browser preview is served from another origin. Phones need no CORS headers.

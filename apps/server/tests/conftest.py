@@ -11,6 +11,9 @@ from dayleaf.config import Settings
 from dayleaf.services import Services
 from dev.database import drop_database, get_database_url, prepare_database
 from dev.fake_id_token_verifier import FakeIdTokenVerifier
+from dev.fake_link_previews import FakeLinkPreviewProvider
+from dev.fake_receipt_verifier import create_fake_receipt_verifiers
+from dev.fake_weather import FakeWeatherProvider
 
 # Each domain keeps its shared fixtures in its own module under tests/fixtures.
 pytest_plugins = [
@@ -41,6 +44,9 @@ def settings(database_url, tmp_path):
 def services():
     return Services(
         id_token_verifier=FakeIdTokenVerifier(),
+        weather_provider=FakeWeatherProvider(),
+        link_preview_provider=FakeLinkPreviewProvider(),
+        receipt_verifiers=create_fake_receipt_verifiers(),
     )
 
 
