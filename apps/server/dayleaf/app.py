@@ -1,11 +1,13 @@
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
+from functools import partial
 
 from fastapi import FastAPI
 
 from dayleaf.accounts.router import router as accounts_router
 from dayleaf.billing.router import router as billing_router
 from dayleaf.billing.tasks import run_reverification_task
+from dayleaf.boxes.router import router as boxes_router
 from dayleaf.config import Settings
 from dayleaf.database import create_database_engine
 from dayleaf.errors import ErrorResponse, register_error_handlers
@@ -14,14 +16,20 @@ from dayleaf.link_previews.router import router as link_previews_router
 from dayleaf.log_redaction import configure_log_redaction
 from dayleaf.media.router import router as media_router
 from dayleaf.media.storage import create_media_storage
+from dayleaf.periodic_tasks import run_periodic_task
+from dayleaf.realtime.server import SESSION_CHECK_INTERVAL, RealtimeServer
 from dayleaf.request_limits.rate_limiter import RateLimiter
 from dayleaf.services import Services
+from dayleaf.sync.purge import PURGE_INTERVAL, purge_deleted_cards
+from dayleaf.sync.router import router as sync_router
 from dayleaf.weather.router import router as weather_router
 
 ROUTERS = [
     accounts_router,
     billing_router,
+    boxes_router,
     health_router,
+    sync_router,
     link_previews_router,
     weather_router,
 ]
@@ -30,11 +38,22 @@ ROUTERS = [
 def create_app(settings: Settings, services: Services) -> FastAPI:
     configure_log_redaction()
     engine = create_database_engine(settings.database_url)
+    media_storage = create_media_storage(settings)
+    realtime = RealtimeServer(engine, settings)
 
     @asynccontextmanager
     async def manage_lifespan(_app: FastAPI) -> AsyncIterator[None]:
-        async with run_reverification_task(engine, services.receipt_verifiers):
+        async with (
+            run_reverification_task(engine, services.receipt_verifiers),
+            run_periodic_task(
+                partial(purge_deleted_cards, engine, media_storage), interval=PURGE_INTERVAL
+            ),
+            run_periodic_task(
+                realtime.disconnect_invalid_sessions, interval=SESSION_CHECK_INTERVAL
+            ),
+        ):
             yield
+        await realtime.shut_down()
         await engine.dispose()
 
     app = FastAPI(
@@ -52,9 +71,11 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     app.state.services = services
     app.state.engine = engine
     app.state.rate_limiter = RateLimiter(settings.redis_url)
-    app.state.media_storage = create_media_storage(settings)
+    app.state.media_storage = media_storage
+    app.state.realtime = realtime
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
     app.include_router(media_router, max_body_size=settings.max_upload_bytes)
+    app.mount("/socket.io", realtime.asgi_app)
     return app

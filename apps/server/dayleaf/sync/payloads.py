@@ -3,9 +3,10 @@
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import AfterValidator, AwareDatetime, Field, StringConstraints
+from pydantic import AfterValidator, Field, StringConstraints
 
 from dayleaf.schemas import ApiModel, UserText
+from dayleaf.timestamps import Timestamp
 
 
 def require_positive_amount(amount: str) -> str:
@@ -72,7 +73,7 @@ class WeatherPayload(ApiModel):
     lon: Annotated[float, Field(ge=-180, le=180)] | None
     temp_c: Annotated[float, Field(ge=-100, le=100)] | None
     code: Annotated[int, Field(ge=0, le=99)] | None
-    fetched_at: AwareDatetime | None
+    fetched_at: Timestamp | None
 
 
 class TimePayload(ApiModel):
@@ -82,3 +83,7 @@ class TimePayload(ApiModel):
 class SpendingPayload(ApiModel):
     amount: Amount
     currency: CurrencyCode
+
+
+class PurgedPayload(ApiModel):
+    applied_routine_ids: list[UUID]

@@ -1,16 +1,23 @@
 """The rows that a device and the server exchange."""
 
 import datetime
-from typing import Annotated, Literal
+from typing import Annotated, Literal, get_args
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field, StringConstraints
+from pydantic import Field, StringConstraints
 
 from dayleaf.schemas import ApiModel, UserText
 from dayleaf.sync import payloads
+from dayleaf.timestamps import Timestamp
 
 # Not an enum: a newer app can add a background or card style without a server release.
 StyleId = Annotated[str, StringConstraints(pattern=r"^[a-z][a-z0-9-]{0,39}$")]
+
+PersonalCardType = Literal["mood", "weather", "wakeup", "bedtime", "spending"]
+CardType = Literal["note", "checklist", "photo", "expense", "link", PersonalCardType]
+
+# A box holds at most one card of each of these types for a member and date.
+PERSONAL_CARD_TYPES: tuple[PersonalCardType, ...] = get_args(PersonalCardType)
 
 
 class CardRowBase(ApiModel):
@@ -24,9 +31,9 @@ class CardRowBase(ApiModel):
     w: int = Field(ge=1, le=4)
     h: int = Field(ge=1, le=2)
     conflict_texts: list[payloads.NoteText]
-    created_at: AwareDatetime
-    updated_at: AwareDatetime
-    deleted_at: AwareDatetime | None
+    created_at: Timestamp
+    updated_at: Timestamp
+    deleted_at: Timestamp | None
 
 
 class NoteCardRow(CardRowBase):
@@ -94,6 +101,13 @@ CardRow = Annotated[
 ]
 
 
+class PurgedCardRow(CardRowBase):
+    """A deleted card without its content."""
+
+    type: CardType
+    payload: payloads.PurgedPayload
+
+
 class BoardRow(ApiModel):
     id: UUID
     date: datetime.date
@@ -102,8 +116,8 @@ class BoardRow(ApiModel):
     shared_with_circle: bool
     shared_with: list[UUID] = Field(max_length=100)
     sharing_change_id: UUID | None
-    updated_at: AwareDatetime
-    deleted_at: AwareDatetime | None
+    updated_at: Timestamp
+    deleted_at: Timestamp | None
 
 
 class RoutineRow(ApiModel):
@@ -111,13 +125,16 @@ class RoutineRow(ApiModel):
     text: Annotated[UserText, Field(max_length=200)]
     active: bool
     start_date: datetime.date
-    created_at: AwareDatetime
-    updated_at: AwareDatetime
-    deleted_at: AwareDatetime | None
+    created_at: Timestamp
+    updated_at: Timestamp
+    deleted_at: Timestamp | None
 
 
 class ProfileSettingsRow(ApiModel):
     id: UUID
     default_currency: payloads.CurrencyCode | None
     reminder_time: payloads.LocalTime | None
-    updated_at: AwareDatetime
+    updated_at: Timestamp
+
+
+Row = CardRow | PurgedCardRow | BoardRow | RoutineRow | ProfileSettingsRow
