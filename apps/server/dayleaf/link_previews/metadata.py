@@ -6,7 +6,7 @@ from contextlib import suppress
 from dataclasses import dataclass
 
 import httpx
-from bs4 import BeautifulSoup
+from bs4 import BeautifulSoup, ParserRejectedMarkup
 from bs4.filter import SoupStrainer
 from pydantic import BaseModel, TypeAdapter
 
@@ -40,7 +40,11 @@ def parse_page_metadata(page: Page) -> PageMetadata:
 
     # Keeping <svg> nests the <title> of an icon in it, apart from the document's own.
     strainer = SoupStrainer(["meta", "title", "svg"])
-    document = BeautifulSoup(page.body, "lxml", from_encoding=page.charset, parse_only=strainer)
+    try:
+        # The built-in html.parser takes quadratic time on malformed markup.
+        document = BeautifulSoup(page.body, "lxml", from_encoding=page.charset, parse_only=strainer)
+    except (ParserRejectedMarkup, ValueError):
+        return PageMetadata()
     titles = list_meta_contents(document, TITLE_PROPERTIES)
     titles += [element.get_text() for element in document.find_all("title", recursive=False)]
     return PageMetadata(

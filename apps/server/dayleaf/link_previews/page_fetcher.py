@@ -47,7 +47,7 @@ class PageFetcher:
         for _ in range(MAX_REDIRECT_COUNT + 1):
             try:
                 result = await self._request_url(url)
-            except (httpx.HTTPError, httpx.InvalidURL, OSError, UnicodeError, zlib.error) as error:
+            except (httpx.HTTPError, httpx.InvalidURL, OSError, ValueError, zlib.error) as error:
                 # The cause is dropped because its message can hold the URL.
                 raise LinkUnavailableError(
                     f"the request for url failed with {type(error).__name__}"
