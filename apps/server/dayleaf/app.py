@@ -8,6 +8,8 @@ from dayleaf.accounts.router import router as accounts_router
 from dayleaf.billing.router import router as billing_router
 from dayleaf.billing.tasks import run_reverification_task
 from dayleaf.boxes.router import router as boxes_router
+from dayleaf.circle.days.push_hook import SHARING_PUSH_HOOK
+from dayleaf.circle.router import router as circle_router
 from dayleaf.config import Settings
 from dayleaf.database import create_database_engine
 from dayleaf.errors import ErrorResponse, register_error_handlers
@@ -28,8 +30,8 @@ ROUTERS = [
     accounts_router,
     billing_router,
     boxes_router,
+    circle_router,
     health_router,
-    sync_router,
     link_previews_router,
     weather_router,
 ]
@@ -76,6 +78,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
+    app.include_router(sync_router, dependencies=[SHARING_PUSH_HOOK])
     app.include_router(media_router, max_body_size=settings.max_upload_bytes)
     app.mount("/socket.io", realtime.asgi_app)
     return app

@@ -40,6 +40,8 @@ class Settings(DatabaseSettings):
     general_rate_limit: RateLimit = "6000/minute"
     sign_in_rate_limit: RateLimit = "60/minute"
     invite_code_rate_limit: RateLimit = "60/hour"
+    comment_rate_limit: RateLimit = "300/hour"
+    report_rate_limit: RateLimit = "60/hour"
     weather_rate_limit: RateLimit = "300/hour"
     link_preview_rate_limit: RateLimit = "600/hour"
     receipt_rate_limit: RateLimit = "120/hour"

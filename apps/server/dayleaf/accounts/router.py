@@ -2,7 +2,7 @@ from http import HTTPStatus
 
 from fastapi import APIRouter
 
-from dayleaf.accounts import service, sessions
+from dayleaf.accounts import deletion, service, sessions
 from dayleaf.accounts.dependencies import AuthenticatedProfile, SessionToken
 from dayleaf.accounts.schemas import (
     ProfileResponse,
@@ -11,7 +11,8 @@ from dayleaf.accounts.schemas import (
     SignInResponse,
 )
 from dayleaf.database import DatabaseSession
-from dayleaf.dependencies import AppServices, AppSettings
+from dayleaf.dependencies import AppMediaStorage, AppServices, AppSettings
+from dayleaf.realtime.dependencies import AppPublisher
 from dayleaf.request_limits.dependencies import SIGN_IN_RATE_LIMIT
 
 router = APIRouter(tags=["accounts"])
@@ -29,9 +30,13 @@ async def sign_in_with_google(
 
 
 @router.post("/auth/signout", status_code=HTTPStatus.NO_CONTENT)
-async def sign_out(token: SessionToken, session: DatabaseSession, settings: AppSettings) -> None:
-    await sessions.revoke_session_token(session, token=token, settings=settings)
+async def sign_out(
+    token: SessionToken, session: DatabaseSession, settings: AppSettings, publisher: AppPublisher
+) -> None:
+    session_id = sessions.decode_session_id(token, settings)
+    await sessions.revoke_session(session, session_id=session_id)
     await session.commit()
+    await publisher.disconnect_session(session_id)
 
 
 @router.get("/profile")
@@ -46,3 +51,18 @@ async def update_profile(
     profile.display_name = body.display_name
     await session.commit()
     return ProfileResponse.model_validate(profile)
+
+
+@router.delete("/account", status_code=HTTPStatus.NO_CONTENT)
+async def delete_account(
+    session: DatabaseSession,
+    storage: AppMediaStorage,
+    profile: AuthenticatedProfile,
+    publisher: AppPublisher,
+) -> None:
+    result = await deletion.delete_account(session, storage, user_id=profile.id)
+    await session.commit()
+    await publisher.disconnect_user(profile.id)
+    await publisher.publish_sync_available(result.friend_ids)
+    for box_id, member_ids in result.box_member_ids.items():
+        await publisher.publish_box_changed(box_id, member_ids)

@@ -1,10 +1,10 @@
-from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
 from pydantic import ConfigDict, Field, StringConstraints
 
 from dayleaf.schemas import ApiModel, UserText
+from dayleaf.timestamps import Timestamp
 
 MAX_DISPLAY_NAME_LENGTH = 40
 
@@ -19,8 +19,8 @@ class ProfileResponse(ApiModel):
     id: UUID
     display_name: str
     is_pro: bool
-    pro_until: datetime | None
-    created_at: datetime
+    pro_until: Timestamp | None
+    created_at: Timestamp
 
 
 class SignInResponse(ApiModel):

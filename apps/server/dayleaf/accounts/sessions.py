@@ -69,6 +69,5 @@ async def authenticate_token(session: AsyncSession, *, token: str, settings: Set
     return profile
 
 
-async def revoke_session_token(session: AsyncSession, *, token: str, settings: Settings) -> None:
-    session_id = decode_session_id(token, settings)
+async def revoke_session(session: AsyncSession, *, session_id: UUID) -> None:
     await session.exec(delete(AuthSession).where(col(AuthSession.id) == session_id))

@@ -1,0 +1,99 @@
+"""The allowlist of what friends see: a card type or field that is not declared here is not sent."""
+
+from collections import defaultdict
+from typing import Annotated, Literal
+from uuid import UUID
+
+from pydantic import Field, TypeAdapter
+from sqlmodel import col, select, tuple_
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from dayleaf.circle.days.keys import DayKey
+from dayleaf.schemas import ApiModel
+from dayleaf.sync import payloads
+from dayleaf.sync.models import Card
+
+
+class SharedChecklistItem(ApiModel):
+    id: UUID
+    text: str
+    done: bool
+
+
+class SharedChecklistPayload(ApiModel):
+    items: list[SharedChecklistItem]
+
+
+class SharedWeatherPayload(ApiModel):
+    place: str
+    temp_c: float | None
+    code: int | None
+
+
+class SharedCardBase(ApiModel):
+    id: UUID
+    w: int
+    h: int
+
+
+class SharedNoteCard(SharedCardBase):
+    type: Literal["note"]
+    payload: payloads.NotePayload
+
+
+class SharedChecklistCard(SharedCardBase):
+    type: Literal["checklist"]
+    payload: SharedChecklistPayload
+
+
+class SharedPhotoCard(SharedCardBase):
+    type: Literal["photo"]
+    payload: payloads.PhotoPayload
+
+
+class SharedMoodCard(SharedCardBase):
+    type: Literal["mood"]
+    payload: payloads.MoodPayload
+
+
+class SharedLinkCard(SharedCardBase):
+    type: Literal["link"]
+    payload: payloads.LinkPayload
+
+
+class SharedWeatherCard(SharedCardBase):
+    type: Literal["weather"]
+    payload: SharedWeatherPayload
+
+
+SharedCard = Annotated[
+    SharedNoteCard
+    | SharedChecklistCard
+    | SharedPhotoCard
+    | SharedMoodCard
+    | SharedLinkCard
+    | SharedWeatherCard,
+    Field(discriminator="type"),
+]
+SHARED_CARD_TYPES = ("note", "checklist", "photo", "mood", "link", "weather")
+SHARED_CARD_ADAPTER = TypeAdapter[SharedCard](SharedCard)
+
+
+async def load_shared_cards(
+    session: AsyncSession, *, days: list[DayKey]
+) -> defaultdict[DayKey, list[SharedCard]]:
+    """Return each day's cards in reading order."""
+    cards = await session.exec(
+        select(Card)
+        .where(
+            tuple_(col(Card.scope_id), col(Card.date)).in_(days),
+            col(Card.type).in_(SHARED_CARD_TYPES),
+            col(Card.deleted_at).is_(None),
+        )
+        .order_by(col(Card.y), col(Card.x), col(Card.id))
+    )
+    cards_by_day = defaultdict(list)
+    for card in cards:
+        shared_card = SHARED_CARD_ADAPTER.validate_python(card, from_attributes=True)
+        cards_by_day[DayKey(card.scope_id, card.date)].append(shared_card)
+    return cards_by_day

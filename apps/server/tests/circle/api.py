@@ -1,0 +1,95 @@
+"""Calls the circle's routes as the app does."""
+
+from dataclasses import dataclass
+from uuid import UUID, uuid4
+
+import httpx
+
+from dev.sync_rows import DEFAULT_DATE, build_board, build_change, build_sharing
+from tests.sync.api import pull_rows, push_changes
+
+
+@dataclass(frozen=True)
+class SignedInUser:
+    id: UUID
+    client: httpx.AsyncClient
+
+
+async def get_json(user, path, **params):
+    return (await user.client.get(path, params=params)).raise_for_status().json()
+
+
+def get_error(response):
+    return response.status_code, response.json()["code"]
+
+
+def build_day_path(owner, date=DEFAULT_DATE):
+    return f"/circle/days/{owner.id}/{date}"
+
+
+async def create_invite(user):
+    return (await user.client.post("/circle/invites")).raise_for_status().json()
+
+
+async def accept_invite(user, code):
+    return await user.client.post("/circle/invites/accept", json={"code": code})
+
+
+async def add_friend(user, friend):
+    (await accept_invite(friend, (await create_invite(user))["code"])).raise_for_status()
+
+
+async def remove_friend(user, friend):
+    (await user.client.delete(f"/circle/friends/{friend.id}")).raise_for_status()
+
+
+async def block_user(user, blocked_user):
+    (await user.client.put(f"/circle/blocks/{blocked_user.id}")).raise_for_status()
+
+
+async def list_friend_names(user):
+    return [friend["displayName"] for friend in (await get_json(user, "/circle"))["friends"]]
+
+
+async def push_board(owner, after, *, before=None):
+    change = build_change(owner.id, after, before=before, entity_type="board")
+    await push_changes(owner.client, change)
+    return after
+
+
+async def push_cards(owner, *cards):
+    await push_changes(owner.client, *(build_change(owner.id, card) for card in cards))
+
+
+async def pull_board(owner, cursor=None):
+    (board,) = (row for row in await pull_rows(owner.client, cursor) if "sharedWith" in row)
+    return board
+
+
+async def share_day(owner, *recipients, date=DEFAULT_DATE):
+    sharing = build_sharing(*(recipient.id for recipient in recipients))
+    return await push_board(owner, build_board(date=date, **sharing))
+
+
+async def post_comment(user, owner, text="Lovely", *, comment_id=None):
+    body = {"id": str(comment_id or uuid4()), "text": text}
+    return await user.client.post(f"{build_day_path(owner)}/comments", json=body)
+
+
+async def put_reaction(user, owner, emoji="❤️"):
+    return await user.client.put(f"{build_day_path(owner)}/reaction", json={"emoji": emoji})
+
+
+async def list_activity_types(user):
+    return [item["type"] for item in (await get_json(user, "/circle/activity"))["activities"]]
+
+
+async def can_view_day(user, owner):
+    return (await user.client.get(build_day_path(owner))).is_success
+
+
+async def create_shared_box(owner, *members):
+    box = (await owner.client.post("/boxes", json={"name": "Flat 4B"})).raise_for_status().json()
+    for member in members:
+        (await member.client.post("/boxes/join", json={"code": box["joinCode"]})).raise_for_status()
+    return UUID(box["id"])
