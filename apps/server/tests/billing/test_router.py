@@ -2,6 +2,10 @@ import pytest
 
 from dayleaf.billing.verifier import ReceiptVerifiers
 from dev.fake_receipt_verifier import create_fake_receipt_verifiers
+from dev.sync_rows import build_change, build_profile_settings
+from tests.sync.api import push_changes
+
+PRO_FIELDS = {"isPro": True, "proUntil": "2999-01-01T00:00:00.000Z"}
 
 
 @pytest.fixture
@@ -72,9 +76,18 @@ async def test_refuses_a_malformed_request(submit_receipt, store, receipt):
     assert (response.status_code, response.json()["code"]) == (422, "invalid_request")
 
 
-@pytest.mark.parametrize("fields", [{"isPro": True}, {"proUntil": "2999-01-01T00:00:00Z"}])
-async def test_receipt_request_cannot_set_pro(signed_in_client, get_pro_until, fields):
-    body = {"store": "apple", "receipt": "dev:lapsed:1", **fields}
+async def test_sync_push_cannot_set_pro(signed_in_client, profile, get_pro_until):
+    row = build_profile_settings() | PRO_FIELDS
+    change = build_change(profile.id, row, entity_type="profileSettings")
+
+    [record] = await push_changes(signed_in_client, change)
+
+    assert record["row"].keys().isdisjoint(PRO_FIELDS)
+    assert await get_pro_until() is None
+
+
+async def test_receipt_request_cannot_set_pro(signed_in_client, get_pro_until):
+    body = {"store": "apple", "receipt": "dev:lapsed:1", **PRO_FIELDS}
 
     response = await signed_in_client.post("/billing/receipts", json=body)
 
