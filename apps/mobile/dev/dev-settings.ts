@@ -1,0 +1,25 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+export type DevPermission = 'camera' | 'photos' | 'location' | 'notifications';
+
+/** Controls the fakes of the dev entry. */
+export interface DevSettings {
+  apiPort: number;
+  deniedPermissions: DevPermission[];
+}
+
+const DEFAULT_DEV_SETTINGS: DevSettings = { apiPort: 8000, deniedPermissions: [] };
+
+export const useDevSettings = create<DevSettings>()(
+  persist(() => DEFAULT_DEV_SETTINGS, {
+    name: 'dev-settings',
+    storage: createJSONStorage(() => AsyncStorage),
+    skipHydration: true,
+  }),
+);
+
+export function isPermissionGranted(permission: DevPermission): boolean {
+  return !useDevSettings.getState().deniedPermissions.includes(permission);
+}

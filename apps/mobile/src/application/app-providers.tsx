@@ -1,0 +1,32 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { useState, type PropsWithChildren } from 'react';
+import { useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { usePreferences } from '../infrastructure/preferences/preferences-store';
+import { ServicesContext, type Services } from '../infrastructure/services';
+import { DeviceLocaleProvider } from '../shared/locale/device-locale-provider';
+import { ColorSchemeContext } from '../shared/theme/theme';
+import { StartupProvider } from './startup-provider';
+
+export function AppProviders({ services, children }: PropsWithChildren<{ services: Services }>) {
+  const [queryClient] = useState(() => new QueryClient());
+  const appearance = usePreferences((preferences) => preferences.appearance);
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <ServicesContext value={services}>
+          <QueryClientProvider client={queryClient}>
+            <ColorSchemeContext value={appearance === 'system' ? systemScheme : appearance}>
+              <DeviceLocaleProvider>
+                <StartupProvider>{children}</StartupProvider>
+              </DeviceLocaleProvider>
+            </ColorSchemeContext>
+          </QueryClientProvider>
+        </ServicesContext>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,9 @@
+import { useDraftRecovery } from '../../features/cards/editor/use-draft-recovery';
+import { useDayRollover } from './use-day-rollover';
+
+/** Runs the effects that belong to no screen. As a leaf, its updates re-render nothing else. */
+export function AppLifecycle(): null {
+  useDayRollover();
+  useDraftRecovery();
+  return null;
+}

@@ -1,0 +1,79 @@
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ADD_BUTTON_SIZE, AddCardButton } from '../../features/cards/picker/add-card-button';
+import { Icon } from '../../shared/components/icon';
+import { Text } from '../../shared/components/text';
+import { Touchable } from '../../shared/components/touchable';
+import { useToday } from '../../shared/dates/today-store';
+import { TabBarBackground } from './tab-bar-background';
+import { TABS, type TabDefinition } from './tabs';
+
+const TAB_HEIGHT = 58;
+/** How far the add button rises above the bar. */
+const BUTTON_OVERHANG = 16;
+
+function Tab({
+  tab,
+  isActive,
+  hasLeadingGap,
+}: {
+  tab: TabDefinition;
+  isActive: boolean;
+  hasLeadingGap: boolean;
+}) {
+  const color = isActive ? 'accent' : 'textSecondary';
+  return (
+    <Touchable
+      role="tab"
+      aria-label={tab.label}
+      aria-selected={isActive}
+      onPress={() => router.navigate(tab.href)}
+      style={[styles.tab, hasLeadingGap && styles.tabAfterButton]}
+    >
+      <Icon name={tab.icon} size={24} color={color} isFilled={isActive} />
+      <Text
+        variant={isActive ? 'captionStrong' : 'caption'}
+        color={color}
+        maxFontSizeMultiplier={1.2}
+      >
+        {tab.label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function TabBar({ activeRouteName }: { activeRouteName: string | undefined }) {
+  const insets = useSafeAreaInsets();
+  const today = useToday();
+  return (
+    <View style={[styles.container, { paddingBottom: insets.bottom }]}>
+      <TabBarBackground height={TAB_HEIGHT + insets.bottom} />
+      <View role="tablist" style={styles.tabs}>
+        {TABS.map((tab, index) => (
+          <Tab
+            key={tab.routeName}
+            tab={tab}
+            isActive={tab.routeName === activeRouteName}
+            hasLeadingGap={index === TABS.length / 2}
+          />
+        ))}
+      </View>
+      <AddCardButton date={today} style={styles.addButton} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The container includes the overhang, so that the whole button lies within its touch bounds.
+  container: {
+    marginTop: -BUTTON_OVERHANG,
+    paddingTop: BUTTON_OVERHANG,
+    pointerEvents: 'box-none',
+  },
+  tabs: { height: TAB_HEIGHT, flexDirection: 'row' },
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  tabAfterButton: { marginLeft: ADD_BUTTON_SIZE + 20 },
+  addButton: { position: 'absolute', top: 0, alignSelf: 'center' },
+});

@@ -1,0 +1,54 @@
+import { useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { loadAsync as loadFonts } from 'expo-font';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useEffect, type PropsWithChildren } from 'react';
+
+import { openDatabase } from '../infrastructure/database/database';
+import {
+  invalidateJournalQueries,
+  JournalStoreContext,
+} from '../infrastructure/journal/journal-hooks';
+import { createJournalStore, type JournalStore } from '../infrastructure/journal/journal-store';
+import { loadPreferences } from '../infrastructure/preferences/preferences-store';
+import { useServices, type Services } from '../infrastructure/services';
+import { fontSources } from '../shared/theme/fonts';
+import { ErrorScreen } from './error-screen';
+
+async function startApp(
+  { openSqlDriver, createUuid }: Services,
+  queryClient: QueryClient,
+): Promise<JournalStore> {
+  const [database] = await Promise.all([
+    openSqlDriver().then(openDatabase),
+    loadFonts(fontSources),
+    loadPreferences(),
+  ]);
+  const store = createJournalStore({ database, createUuid });
+  store.subscribe(() => void invalidateJournalQueries(queryClient));
+  return store;
+}
+
+/** Keeps the splash screen up until the database, the fonts and the preferences are ready. */
+export function StartupProvider({ children }: PropsWithChildren) {
+  const services = useServices();
+  const queryClient = useQueryClient();
+  const {
+    data: store,
+    isPending,
+    refetch,
+  } = useQuery({
+    queryKey: ['startup'],
+    queryFn: () => startApp(services, queryClient),
+    networkMode: 'always',
+    staleTime: 'static',
+    retry: false,
+  });
+
+  useEffect(() => {
+    if (!isPending) hideSplashScreen();
+  }, [isPending]);
+
+  if (isPending) return null;
+  if (!store) return <ErrorScreen retry={refetch} />;
+  return <JournalStoreContext value={store}>{children}</JournalStoreContext>;
+}

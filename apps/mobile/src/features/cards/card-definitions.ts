@@ -1,0 +1,22 @@
+import type { CardContent, CardType } from '@dayleaf/types';
+
+import type { DeviceLocale } from '../../shared/locale/device-locale';
+import type { CardDefinition } from './card-definition';
+import { noteDefinition } from './note/note-definition';
+
+const CARD_DEFINITIONS: { [Type in CardType]?: CardDefinition<Type> } = {
+  note: noteDefinition,
+};
+
+export function getCardDefinition<Type extends CardType>(type: Type): CardDefinition<Type> {
+  const definition = CARD_DEFINITIONS[type];
+  if (!definition) throw new Error(`no card definition for type=${type}`);
+  return definition;
+}
+
+export function describeCard<Type extends CardType>(
+  { type, payload }: CardContent<Type>,
+  locale: DeviceLocale,
+): string {
+  return getCardDefinition(type).describePayload(payload, locale);
+}

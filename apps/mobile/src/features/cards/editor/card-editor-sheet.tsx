@@ -1,0 +1,38 @@
+import type { PropsWithChildren } from 'react';
+
+import { Banner } from '../../../shared/components/banner';
+import { Button } from '../../../shared/components/button';
+import { IconButton } from '../../../shared/components/icon-button';
+import { Sheet } from '../../../shared/sheet/sheet';
+import type { CardEditor } from './use-card-editor';
+
+interface CardEditorSheetProps<Draft> extends PropsWithChildren {
+  editor: CardEditor<Draft>;
+  title: string;
+}
+
+export function CardEditorSheet<Draft>({ editor, title, children }: CardEditorSheetProps<Draft>) {
+  const { requestDeletion, writeErrorMessage } = editor;
+  return (
+    <Sheet
+      controller={editor.sheet}
+      title={title}
+      onDismissBlocked={editor.hasUnsavedInput ? editor.requestClose : undefined}
+      headerActions={
+        requestDeletion && (
+          <IconButton icon="delete" label="Delete" color="danger" onPress={requestDeletion} />
+        )
+      }
+      footer={
+        <>
+          {writeErrorMessage !== undefined && (
+            <Banner severity="danger" icon="alert" message={writeErrorMessage} />
+          )}
+          <Button label="Save" onPress={editor.saveCard} />
+        </>
+      }
+    >
+      {children}
+    </Sheet>
+  );
+}

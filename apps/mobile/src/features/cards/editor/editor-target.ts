@@ -1,0 +1,29 @@
+import { cardTypeSchema, localDateSchema, type Card, type CardType } from '@dayleaf/types';
+import { router, type Href } from 'expo-router';
+import { z } from 'zod';
+
+import { useServices } from '../../../infrastructure/services';
+import type { LocalDate } from '../../../shared/dates/local-date';
+
+/** The editor's route parameters. A new card gets its id before the editor opens. */
+export const editorTargetSchema = z.object({
+  cardId: z.uuid(),
+  type: cardTypeSchema,
+  date: localDateSchema,
+});
+export type EditorTarget = z.infer<typeof editorTargetSchema>;
+
+export const EDITOR_PATHNAME = '/card-editor';
+
+export function buildEditorHref({ cardId, type, date }: EditorTarget): Href {
+  return { pathname: EDITOR_PATHNAME, params: { cardId, type, date } };
+}
+
+export function openCardEditor({ id, type, date }: Card): void {
+  router.navigate(buildEditorHref({ cardId: id, type, date }));
+}
+
+export function useBuildNewCardHref(date: LocalDate): (type: CardType) => Href {
+  const { createUuid } = useServices();
+  return (type) => buildEditorHref({ cardId: createUuid(), type, date });
+}

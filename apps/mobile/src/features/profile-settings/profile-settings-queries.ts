@@ -1,0 +1,18 @@
+import { useJournalMutation, useJournalQuery } from '../../infrastructure/journal/journal-hooks';
+import { useDeviceLocale } from '../../shared/locale/device-locale';
+import { getProfileSettings, updateProfileSettings } from './profile-settings-repository';
+
+export function useProfileSettings() {
+  return useJournalQuery({ queryKey: ['profile-settings'], read: getProfileSettings });
+}
+
+export function useUpdateProfileSettings() {
+  return useJournalMutation(updateProfileSettings);
+}
+
+/** The chosen currency, or else the region's. Undefined until the settings have been read. */
+export function useDefaultCurrency(): string | undefined {
+  const { data: settings } = useProfileSettings();
+  const { currencyCode } = useDeviceLocale();
+  return settings && (settings.defaultCurrency ?? currencyCode);
+}

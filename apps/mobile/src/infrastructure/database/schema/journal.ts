@@ -1,0 +1,62 @@
+import type { CardPayload, CardType } from '@dayleaf/types';
+import { sql } from 'drizzle-orm';
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+const syncColumns = {
+  id: text().primaryKey(),
+  updatedAt: text().notNull(),
+  /** The server revision of the row, or 0 if the server has not returned it. */
+  revision: integer().notNull().default(0),
+};
+
+export const boards = sqliteTable('boards', {
+  ...syncColumns,
+  date: text().notNull().unique(),
+  background: text().notNull(),
+  cardStyle: text().notNull(),
+  sharedWithCircle: integer({ mode: 'boolean' }).notNull(),
+  sharedWith: text({ mode: 'json' }).$type<string[]>().notNull(),
+  sharingChangeId: text(),
+  deletedAt: text(),
+});
+
+export const cards = sqliteTable(
+  'cards',
+  {
+    ...syncColumns,
+    boardId: text(),
+    boxId: text(),
+    authorId: text(),
+    date: text().notNull(),
+    type: text().$type<CardType>().notNull(),
+    x: integer().notNull(),
+    y: integer().notNull(),
+    w: integer().notNull(),
+    h: integer().notNull(),
+    payload: text({ mode: 'json' }).$type<CardPayload>().notNull(),
+    conflictTexts: text({ mode: 'json' }).$type<string[]>().notNull(),
+    createdAt: text().notNull(),
+    deletedAt: text(),
+  },
+  (table) => [
+    index('cards_by_date').on(table.boxId, table.deletedAt, table.date, table.type),
+    index('cards_by_deletion')
+      .on(table.deletedAt)
+      .where(sql`deleted_at IS NOT NULL`),
+  ],
+);
+
+export const routines = sqliteTable('routines', {
+  ...syncColumns,
+  text: text().notNull(),
+  active: integer({ mode: 'boolean' }).notNull(),
+  startDate: text().notNull(),
+  createdAt: text().notNull(),
+  deletedAt: text(),
+});
+
+export const profileSettings = sqliteTable('profile_settings', {
+  ...syncColumns,
+  defaultCurrency: text(),
+  reminderTime: text(),
+});

@@ -1,0 +1,36 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+import type { FileStorage } from './file-storage';
+
+function getFile(path: string): File {
+  return new File(Paths.document, path);
+}
+
+function prepareFile(path: string): File {
+  const file = getFile(path);
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  return file;
+}
+
+async function deleteIfExists(entry: File | Directory): Promise<void> {
+  if (entry.exists) entry.delete();
+}
+
+export const expoFileStorage: FileStorage = {
+  getUri: (path) => getFile(path).uri,
+  hasFile: (path) => getFile(path).exists,
+  getBlob: getFile,
+  readFile: (path) => getFile(path).bytes(),
+  writeFile: async (path, bytes) => prepareFile(path).write(bytes),
+  copyFromUri: async (sourceUri, path) =>
+    new File(sourceUri).copy(prepareFile(path), { overwrite: true }),
+  listFiles(directoryPath) {
+    const directory = new Directory(Paths.document, directoryPath);
+    const entries = directory.exists ? directory.list() : [];
+    return entries
+      .filter((entry) => entry instanceof File)
+      .map((file) => `${directoryPath}/${file.name}`);
+  },
+  deleteFile: (path) => deleteIfExists(getFile(path)),
+  deleteDirectory: (directoryPath) => deleteIfExists(new Directory(Paths.document, directoryPath)),
+};

@@ -1,0 +1,42 @@
+import type { Card, CardType } from '@dayleaf/types';
+import { and, getTableColumns, isNull, type SQL } from 'drizzle-orm';
+
+import type { Connection } from '../database/database';
+import { boards, cards, profileSettings, routines } from '../database/schema/journal';
+
+function omitRevision<Columns extends { revision: unknown }>({
+  revision,
+  ...columns
+}: Columns): Omit<Columns, 'revision'> {
+  return columns;
+}
+
+// The columns that make up a row of `@dayleaf/types`, without those that only this device uses.
+export const boardColumns = omitRevision(getTableColumns(boards));
+export const cardColumns = omitRevision(getTableColumns(cards));
+export const routineColumns = omitRevision(getTableColumns(routines));
+export const profileSettingsColumns = omitRevision(getTableColumns(profileSettings));
+
+/** Matches the cards of the user's own journal that are not deleted. */
+export const isLiveJournalCard = and(isNull(cards.boxId), isNull(cards.deletedAt));
+
+interface CardQuery {
+  where: SQL | undefined;
+  orderBy?: SQL[];
+  limit?: number;
+}
+
+/** Pass `Type` only when `where` restricts the result to those card types. */
+export async function selectCards<Type extends CardType = CardType>(
+  connection: Connection,
+  { where, orderBy = [], limit = -1 }: CardQuery,
+): Promise<Card<Type>[]> {
+  const rows = await connection
+    .select(cardColumns)
+    .from(cards)
+    .where(where)
+    .orderBy(...orderBy)
+    .limit(limit);
+  // Column types cannot express that `payload` depends on `type`; the write path validates it.
+  return rows as Card<Type>[];
+}

@@ -1,0 +1,5 @@
+/** The system share sheet. */
+export interface Sharing {
+  shareFile(uri: string, mimeType: string): Promise<void>;
+  shareText(text: string): Promise<void>;
+}

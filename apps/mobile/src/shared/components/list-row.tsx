@@ -1,0 +1,82 @@
+import { sizes, spacing } from '@dayleaf/tokens';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from './icon';
+import type { IconName } from './icon-symbols';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  value?: string;
+  icon?: IconName;
+  leading?: ReactNode;
+  /** Replaces the chevron of a pressable row; null shows nothing. */
+  trailing?: ReactNode;
+  isDestructive?: boolean;
+  onPress?: () => void;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  value,
+  icon,
+  leading,
+  trailing,
+  isDestructive,
+  onPress,
+}: ListRowProps) {
+  const content = (
+    <>
+      {leading}
+      {icon && <Icon name={icon} color={isDestructive ? 'danger' : 'accent'} />}
+      <View style={styles.titles}>
+        <Text
+          variant={leading ? 'bodyStrong' : 'body'}
+          color={isDestructive ? 'danger' : 'textPrimary'}
+        >
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="caption" color="textSecondary">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {value !== undefined && (
+        <Text variant="label" color="textSecondary" align="right" style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {trailing}
+      {onPress && trailing === undefined && (
+        <Icon name="chevronRight" size={18} color="textSecondary" />
+      )}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable
+      aria-label={[title, subtitle, value].filter(Boolean).join(', ')}
+      onPress={onPress}
+      style={styles.row}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: 14,
+  },
+  titles: { flex: 1, paddingVertical: spacing.sm },
+  value: { maxWidth: '45%' },
+});

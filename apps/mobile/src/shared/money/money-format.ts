@@ -1,0 +1,38 @@
+const formatsByKey = new Map<string, Intl.NumberFormat>();
+
+function getCurrencyFormat(
+  languageTag: string,
+  currency: string,
+  fractionDigitCount?: number,
+): Intl.NumberFormat {
+  const key = [languageTag, currency, fractionDigitCount].join();
+  const format =
+    formatsByKey.get(key) ??
+    new Intl.NumberFormat(languageTag, {
+      style: 'currency',
+      currency,
+      minimumFractionDigits: fractionDigitCount,
+      maximumFractionDigits: fractionDigitCount,
+    });
+  formatsByKey.set(key, format);
+  return format;
+}
+
+/** False for currencies such as JPY, whose amounts are whole numbers. */
+export function hasMinorUnit(currency: string): boolean {
+  return getCurrencyFormat('en-US', currency).resolvedOptions().maximumFractionDigits !== 0;
+}
+
+export function formatMoney(hundredths: number, currency: string, languageTag: string): string {
+  const fractionDigitCount = hasMinorUnit(currency) || hundredths % 100 !== 0 ? 2 : 0;
+  return getCurrencyFormat(languageTag, currency, fractionDigitCount).format(hundredths / 100);
+}
+
+/** Rounds to whole units, for labels with little room. */
+export function formatRoundedMoney(
+  hundredths: number,
+  currency: string,
+  languageTag: string,
+): string {
+  return getCurrencyFormat(languageTag, currency, 0).format(hundredths / 100);
+}

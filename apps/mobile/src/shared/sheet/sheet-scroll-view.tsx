@@ -1,0 +1,56 @@
+import { spacing } from '@dayleaf/tokens';
+import { useRef, type ComponentRef, type PropsWithChildren } from 'react';
+import { ScrollView, StyleSheet, View, type HostInstance } from 'react-native';
+
+/**
+ * A sheet shrinks when the keyboard opens, and iOS does not scroll a resized view by itself. This
+ * keeps the bottom edge of the focused input inside the viewport.
+ */
+export function SheetScrollView({ children }: PropsWithChildren) {
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const contentRef = useRef<HostInstance>(null);
+  const focusedElementRef = useRef<HostInstance>(null);
+  const scrollOffsetRef = useRef(0);
+
+  function scrollToFocusedElement(viewportHeight: number): void {
+    if (!contentRef.current) return;
+    focusedElementRef.current?.measureLayout(contentRef.current, (_x, y, _width, height) => {
+      const minOffset = y + height - viewportHeight;
+      if (minOffset > scrollOffsetRef.current)
+        scrollViewRef.current?.scrollTo({ y: minOffset, animated: false });
+    });
+  }
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={16}
+      onLayout={(event) => scrollToFocusedElement(event.nativeEvent.layout.height)}
+      onScroll={(event) => {
+        scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
+      }}
+      style={styles.scrollView}
+    >
+      <View
+        ref={contentRef}
+        collapsable={false}
+        onFocus={({ target }) => {
+          focusedElementRef.current = typeof target === 'object' ? target : null;
+        }}
+        onBlur={() => {
+          focusedElementRef.current = null;
+        }}
+        style={styles.content}
+      >
+        {children}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: { flexGrow: 0 },
+  content: { gap: spacing.md, paddingTop: spacing.xxs, paddingHorizontal: spacing.lg },
+});
