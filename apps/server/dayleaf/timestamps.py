@@ -1,7 +1,7 @@
 from datetime import UTC, datetime
 from typing import Annotated
 
-from pydantic import AwareDatetime, Field, PlainSerializer, WithJsonSchema
+from pydantic import AfterValidator, AwareDatetime, Field, PlainSerializer, WithJsonSchema
 
 
 def format_timestamp(value: datetime) -> str:
@@ -13,6 +13,8 @@ Timestamp = Annotated[
     AwareDatetime,
     # Outside these bounds, conversion to UTC can overflow the four-digit year.
     Field(ge=datetime(2, 1, 1, tzinfo=UTC), lt=datetime(9999, 1, 1, tzinfo=UTC)),
+    # PostgreSQL rejects offsets above 15:59, which RFC 3339 allows.
+    AfterValidator(lambda value: value.astimezone(UTC)),
     PlainSerializer(format_timestamp, when_used="json"),
     WithJsonSchema({"type": "string", "format": "date-time"}),
 ]
