@@ -22,3 +22,8 @@ async def pull_rows(client, cursor=None):
     page = await pull_page(client, cursor)
     rows = [record["row"] for record in page["records"]]
     return rows + (await pull_rows(client, page["cursor"]) if page["hasMore"] else [])
+
+
+def assert_rejected(response, status_code, *changes):
+    assert response.status_code == status_code, response.text
+    assert response.json()["changeIds"] == [change["changeId"] for change in changes]

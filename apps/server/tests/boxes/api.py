@@ -1,0 +1,19 @@
+async def post_box(client, name="Flat 4B"):
+    return await client.post("/boxes", json={"name": name})
+
+
+async def post_join(client, code):
+    return await client.post("/boxes/join", json={"code": code})
+
+
+async def list_boxes(client):
+    return (await client.get("/boxes")).json()
+
+
+async def remove_member(box):
+    response = await box.owner.client.delete(f"/boxes/{box.id}/members/{box.member.id}")
+    response.raise_for_status()
+
+
+def get_error(response):
+    return response.status_code, response.json()["code"]

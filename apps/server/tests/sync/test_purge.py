@@ -1,0 +1,119 @@
+from datetime import timedelta
+from uuid import uuid4
+
+import pytest
+from sqlmodel import update
+
+from dayleaf.sync.models import Card
+from dayleaf.sync.purge import purge_deleted_cards
+from dev.sync_rows import EPOCH_TIMESTAMP, build_card, build_change, build_item, edit_row
+from tests.media.photos import upload_photo
+from tests.sync.api import pull_page, pull_rows, push_changes
+
+NOTE = build_card(conflictTexts=["A draft"])
+DELETED_NOTE = edit_row(NOTE, 1, deletedAt=EPOCH_TIMESTAMP)
+PURGED_NOTE = DELETED_NOTE | {"payload": {"appliedRoutineIds": []}, "conflictTexts": []}
+
+
+@pytest.fixture
+def purge_after_days(app, session):
+    async def advance_time_and_purge(day_count):
+        await session.exec(update(Card).values(purge_at=Card.purge_at - timedelta(days=day_count)))
+        await session.commit()
+        await purge_deleted_cards(app.state.engine, app.state.media_storage)
+
+    return advance_time_and_purge
+
+
+@pytest.fixture
+def push_card(signed_in_client, profile):
+    return lambda card, before=None: push_changes(
+        signed_in_client, build_change(profile.id, card, before=before)
+    )
+
+
+@pytest.fixture
+async def media_id(signed_in_client):
+    media_id = uuid4()
+    await upload_photo(signed_in_client, media_id=media_id)
+    return str(media_id)
+
+
+@pytest.mark.parametrize(("day_count", "expected"), [(29, DELETED_NOTE), (30, PURGED_NOTE)])
+async def test_card_is_purged_30_days_after_the_server_received_its_deletion(
+    signed_in_client, push_card, purge_after_days, day_count, expected
+):
+    await push_card(DELETED_NOTE)
+
+    await purge_after_days(day_count)
+
+    assert await pull_rows(signed_in_client) == [expected]
+
+
+async def test_device_that_returns_after_45_days_learns_of_the_deletion(
+    signed_in_client, push_card, purge_after_days
+):
+    await push_card(NOTE)
+    cursor = (await pull_page(signed_in_client))["cursor"]
+    await push_card(DELETED_NOTE, before=NOTE)
+    await purge_after_days(45)
+
+    await push_card(edit_row(NOTE, 9, y=2), before=NOTE)
+
+    [record] = (await pull_page(signed_in_client, cursor))["records"]
+    assert (record["entityType"], record["row"]) == ("purgedCard", PURGED_NOTE)
+
+
+async def test_move_of_a_deleted_card_does_not_postpone_its_purge(
+    signed_in_client, push_card, purge_after_days
+):
+    await push_card(DELETED_NOTE)
+    await purge_after_days(20)
+
+    await push_card(edit_row(NOTE, 1, y=2), before=NOTE)
+    await purge_after_days(10)
+
+    assert await pull_rows(signed_in_client) == [PURGED_NOTE | {"y": 2}]
+
+
+@pytest.mark.parametrize("day_count", [1, 45])
+async def test_restored_card_is_complete_and_stays(
+    signed_in_client, push_card, purge_after_days, day_count
+):
+    await push_card(DELETED_NOTE)
+    await purge_after_days(day_count)
+
+    await push_card(edit_row(NOTE, 2), before=DELETED_NOTE)
+    await purge_after_days(45)
+
+    assert await pull_rows(signed_in_client) == [edit_row(NOTE, 2)]
+
+
+async def test_purge_keeps_applied_routine_ids(signed_in_client, push_card, purge_after_days):
+    expected = {"appliedRoutineIds": [str(uuid4())]}
+    payload = expected | {"items": [build_item("Stretch")]}
+    await push_card(build_card("checklist", payload=payload, deletedAt=EPOCH_TIMESTAMP))
+
+    await purge_after_days(30)
+
+    assert (await pull_rows(signed_in_client))[0]["payload"] == expected
+
+
+async def test_purge_deletes_the_photo_files(settings, push_card, purge_after_days, media_id):
+    await push_card(build_card("photo", payload={"mediaIds": [media_id]}, deletedAt=EPOCH_TIMESTAMP))
+
+    await purge_after_days(30)
+
+    assert list(settings.media_directory.rglob("*.jpg")) == []
+
+
+async def test_purge_keeps_a_photo_that_another_card_lists(
+    signed_in_client, profile, push_card, purge_after_days, media_id
+):
+    payload = {"mediaIds": [media_id]}
+    await push_card(build_card("photo", payload=payload, deletedAt=EPOCH_TIMESTAMP))
+    await push_card(build_card("photo", payload=payload))
+
+    await purge_after_days(30)
+
+    assert (await signed_in_client.get(f"/media/{profile.id}_{media_id}")).status_code == 200
