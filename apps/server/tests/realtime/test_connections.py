@@ -54,7 +54,9 @@ async def test_account_deletion_disconnects_the_other_devices(
     assert await other_socket.receive_event() == SERVER_DISCONNECT
 
 
-async def test_session_check_disconnects_an_unannounced_revocation(app, session, box, connect_device):
+async def test_session_check_disconnects_an_unannounced_revocation(
+    app, session, box, connect_device
+):
     revoked_socket = await connect_device(box.member.client)
     valid_socket = await connect_device(box.owner.client)
     await session.exec(delete(AuthSession).filter_by(user_id=box.member.id))

@@ -100,7 +100,9 @@ async def test_purge_keeps_applied_routine_ids(signed_in_client, push_card, purg
 
 
 async def test_purge_deletes_the_photo_files(settings, push_card, purge_after_days, media_id):
-    await push_card(build_card("photo", payload={"mediaIds": [media_id]}, deletedAt=EPOCH_TIMESTAMP))
+    await push_card(
+        build_card("photo", payload={"mediaIds": [media_id]}, deletedAt=EPOCH_TIMESTAMP)
+    )
 
     await purge_after_days(30)
 

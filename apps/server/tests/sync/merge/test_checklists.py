@@ -80,7 +80,9 @@ def test_later_of_two_reorders_wins():
     checklist = build_checklist(MILK, EGGS, RICE)
     later = edit_items(checklist, 2, RICE, MILK, EGGS)
 
-    assert merge_in_both_orders(checklist, edit_items(checklist, 1, EGGS, MILK, RICE), later) == later
+    assert (
+        merge_in_both_orders(checklist, edit_items(checklist, 1, EGGS, MILK, RICE), later) == later
+    )
 
 
 def test_inserted_item_keeps_its_index_despite_a_concurrent_check():
