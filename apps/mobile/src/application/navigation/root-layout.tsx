@@ -8,6 +8,7 @@ import {
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { FeedbackHost } from '../../shared/feedback/feedback-host';
 import { useTheme } from '../../shared/theme/theme';
@@ -35,14 +36,16 @@ export default function RootLayout() {
     <ThemeProvider
       value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
     >
-      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-      <Stack
-        screenOptions={({ route }) =>
-          route.name.startsWith('(sheets)/') ? SHEET_OPTIONS : SCREEN_OPTIONS
-        }
-      />
-      <FeedbackHost />
-      <AppLifecycle />
+      <SafeAreaProvider>
+        <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+        <Stack
+          screenOptions={({ route }) =>
+            route.name.startsWith('(sheets)/') ? SHEET_OPTIONS : SCREEN_OPTIONS
+          }
+        />
+        <FeedbackHost />
+        <AppLifecycle />
+      </SafeAreaProvider>
     </ThemeProvider>
   );
 }
