@@ -2,10 +2,12 @@ import type { CardContent, CardType } from '@dayleaf/types';
 
 import type { DeviceLocale } from '../../shared/locale/device-locale';
 import type { CardDefinition } from './card-definition';
+import { moodDefinition } from './mood/mood-definition';
 import { noteDefinition } from './note/note-definition';
 
 const CARD_DEFINITIONS: { [Type in CardType]?: CardDefinition<Type> } = {
   note: noteDefinition,
+  mood: moodDefinition,
 };
 
 export function getCardDefinition<Type extends CardType>(type: Type): CardDefinition<Type> {
