@@ -11,9 +11,11 @@ function omitRevision<Columns extends { revision: unknown }>({
   return columns;
 }
 
+const { searchText, ...storedCardColumns } = getTableColumns(cards);
+
 // The columns that make up a row of `@dayleaf/types`, without those that only this device uses.
 export const boardColumns = omitRevision(getTableColumns(boards));
-export const cardColumns = omitRevision(getTableColumns(cards));
+export const cardColumns = omitRevision(storedCardColumns);
 export const routineColumns = omitRevision(getTableColumns(routines));
 export const profileSettingsColumns = omitRevision(getTableColumns(profileSettings));
 

@@ -6,6 +6,7 @@ import { splitIntoChunks } from '../../shared/collections/chunk';
 import type { Connection } from '../database/database';
 import { boards, cards, profileSettings, routines } from '../database/schema/journal';
 import type { EntityRow, EntityType } from './row-change';
+import { buildSearchText } from './search-text';
 
 /** Keeps a statement far below SQLite's limit of 32,766 parameters. */
 export const ROWS_PER_STATEMENT = 500;
@@ -15,13 +16,17 @@ const TABLES = { board: boards, card: cards, routine: routines, profileSettings 
   SQLiteTable
 >;
 
+function addDerivedColumns({ entityType, row }: EntityRow) {
+  return entityType === 'card' ? { ...row, searchText: buildSearchText(row) } : row;
+}
+
 /** Inserts or replaces rows by id. A replaced row keeps its `revision`. */
 export async function upsertRows(
   connection: Connection,
   entityRows: readonly EntityRow[],
 ): Promise<void> {
   for (const [entityType, table] of Object.entries(TABLES)) {
-    const rows = entityRows.filter((item) => item.entityType === entityType).map(({ row }) => row);
+    const rows = entityRows.filter((item) => item.entityType === entityType).map(addDerivedColumns);
     const assignments = Object.keys(getTableColumns(table))
       .filter((name) => name !== 'id' && name !== 'revision')
       .map((name) => [name, sql`excluded.${sql.identifier(toSnakeCase(name))}`] as const);

@@ -37,12 +37,18 @@ export const cards = sqliteTable(
     conflictTexts: text({ mode: 'json' }).$type<string[]>().notNull(),
     createdAt: text().notNull(),
     deletedAt: text(),
+    /** Derived from `payload` by `upsertRows`. */
+    searchText: text(),
   },
   (table) => [
     index('cards_by_date').on(table.boxId, table.deletedAt, table.date, table.type),
     index('cards_by_deletion')
       .on(table.deletedAt)
       .where(sql`deleted_at IS NOT NULL`),
+    // Lets a search scan the text in result order, and read only the rows that match.
+    index('cards_by_search_text')
+      .on(table.boxId, table.deletedAt, table.date, table.type, table.searchText)
+      .where(sql`search_text IS NOT NULL`),
   ],
 );
 
