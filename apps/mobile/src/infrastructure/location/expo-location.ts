@@ -1,0 +1,55 @@
+import * as Location from 'expo-location';
+
+import type { LocationService } from './location';
+
+const MAX_POSITION_AGE_MS = 10 * 60_000;
+const POSITION_TIMEOUT_MS = 15_000;
+const GEOCODER_TIMEOUT_MS = 5_000;
+
+// expo-location has no timeout option, and a position request can stay pending indoors.
+function rejectAfterTimeout<Result>(
+  operation: Promise<Result>,
+  timeoutMs: number,
+): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const timeout = setTimeout(
+      () => reject(new Error(`location request exceeded timeoutMs=${timeoutMs}`)),
+      timeoutMs,
+    );
+    operation.finally(() => clearTimeout(timeout)).then(resolve, reject);
+  });
+}
+
+/** Two decimals are about 1 km: enough for weather, and too coarse to identify an address. */
+function roundDegrees(degrees: number): number {
+  return Math.round(degrees * 100) / 100;
+}
+
+export const expoLocation: LocationService = {
+  async getPermission() {
+    return (await Location.getForegroundPermissionsAsync()).status;
+  },
+
+  async requestPermission() {
+    return (await Location.requestForegroundPermissionsAsync()).granted;
+  },
+
+  async getCoordinates() {
+    const { coords } =
+      (await Location.getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS })) ??
+      (await rejectAfterTimeout(
+        Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Low }),
+        POSITION_TIMEOUT_MS,
+      ));
+    return { latitude: roundDegrees(coords.latitude), longitude: roundDegrees(coords.longitude) };
+  },
+
+  async findPlaceName(coordinates) {
+    // The geocoder rejects offline, and on Android devices that have none.
+    const [address] = await rejectAfterTimeout(
+      Location.reverseGeocodeAsync(coordinates),
+      GEOCODER_TIMEOUT_MS,
+    ).catch(() => []);
+    return address?.city ?? address?.subregion ?? address?.region ?? null;
+  },
+};
