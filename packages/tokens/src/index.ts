@@ -1,3 +1,4 @@
+export * from './backgrounds';
 export * from './colors';
 export * from './metrics';
 export * from './typography';

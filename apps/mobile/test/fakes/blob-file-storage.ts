@@ -48,6 +48,9 @@ export function createBlobFileStorage({
         (path) => !path.includes('/', directoryPath.length + 1),
       ),
     deleteFile,
+    async deleteAllFiles() {
+      await Promise.all([...blobsByPath.keys()].map(deleteFile));
+    },
     async deleteDirectory(directoryPath) {
       await Promise.all(listDescendants(directoryPath).map(deleteFile));
     },

@@ -2,6 +2,9 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import type { FileStorage } from './file-storage';
 
+/** The subdirectory in which expo-sqlite stores the open database. */
+const DATABASE_DIRECTORY_NAME = 'SQLite';
+
 function getFile(path: string): File {
   return new File(Paths.document, path);
 }
@@ -33,4 +36,9 @@ export const expoFileStorage: FileStorage = {
   },
   deleteFile: (path) => deleteIfExists(getFile(path)),
   deleteDirectory: (directoryPath) => deleteIfExists(new Directory(Paths.document, directoryPath)),
+  async deleteAllFiles() {
+    for (const entry of Paths.document.list()) {
+      if (entry.name !== DATABASE_DIRECTORY_NAME) entry.delete();
+    }
+  },
 };

@@ -16,4 +16,6 @@ export interface FileStorage {
   deleteFile(path: string): Promise<void>;
   /** Does nothing if the directory does not exist. */
   deleteDirectory(directoryPath: string): Promise<void>;
+  /** Deletes everything except the database. */
+  deleteAllFiles(): Promise<void>;
 }

@@ -1,0 +1,22 @@
+import { router } from 'expo-router';
+
+import { ListGroup } from '../../../shared/components/list-group';
+import { ListRow } from '../../../shared/components/list-row';
+
+export function DataSection() {
+  return (
+    <ListGroup title="Your data">
+      <ListRow
+        icon="share"
+        title="Export everything"
+        onPress={() => router.push('/settings/export')}
+      />
+      <ListRow icon="download" title="Import" onPress={() => router.push('/settings/import')} />
+      <ListRow
+        icon="restore"
+        title="Recently deleted"
+        onPress={() => router.push('/settings/recently-deleted')}
+      />
+    </ListGroup>
+  );
+}

@@ -1,0 +1,43 @@
+import { router } from 'expo-router';
+
+import { ListGroup } from '../../../shared/components/list-group';
+import { ListRow } from '../../../shared/components/list-row';
+import { showDialog, showToast } from '../../../shared/feedback/feedback';
+import { useEraseJournal } from '../settings-queries';
+
+/** For a journal without an account, whose only copy is on this device. */
+export function EraseSection() {
+  const { mutate: eraseJournal } = useEraseJournal();
+
+  function handleErased(): void {
+    router.dismissTo('/');
+    showToast({ message: 'Your journal was erased.' });
+  }
+
+  async function confirmErasure(): Promise<void> {
+    const selection = await showDialog({
+      title: 'Erase your journal?',
+      message:
+        'Every day, photo and routine in Dayleaf will be removed from this phone. This can’t be undone.',
+      icon: 'delete',
+      severity: 'danger',
+      actions: [
+        { value: 'export', label: 'Export first', variant: 'secondary' },
+        { value: 'erase', label: 'Erase everything', variant: 'danger' },
+      ],
+    });
+    if (selection === 'export') router.push('/settings/export');
+    if (selection === 'erase') eraseJournal(undefined, { onSuccess: handleErased });
+  }
+
+  return (
+    <ListGroup>
+      <ListRow
+        icon="delete"
+        title="Erase journal"
+        isDestructive
+        onPress={() => void confirmErasure()}
+      />
+    </ListGroup>
+  );
+}
