@@ -4,8 +4,10 @@ import type { DeviceLocale } from '../../shared/locale/device-locale';
 import type { CardDefinition } from './card-definition';
 import { moodDefinition } from './mood/mood-definition';
 import { noteDefinition } from './note/note-definition';
+import { photoDefinition } from './photo/photo-definition';
 
 const CARD_DEFINITIONS: { [Type in CardType]?: CardDefinition<Type> } = {
+  photo: photoDefinition,
   note: noteDefinition,
   mood: moodDefinition,
 };

@@ -1,0 +1,19 @@
+export const MEDIA_VARIANTS = ['thumbnail', 'full'] as const;
+export type MediaVariant = (typeof MEDIA_VARIANTS)[number];
+
+export const OWN_PHOTO_DIRECTORY = 'photos';
+/** Photos of friends and box members, which sign-out removes. */
+export const SHARED_PHOTO_DIRECTORY = 'shared-photos';
+
+/** The path of one of the user's own photos, relative to the document directory. */
+export function getPhotoPath(mediaId: string, variant: MediaVariant): string {
+  return `${OWN_PHOTO_DIRECTORY}/${mediaId}-${variant}.jpg`;
+}
+
+export function getSharedPhotoPath(
+  ownerId: string,
+  mediaId: string,
+  variant: MediaVariant,
+): string {
+  return `${SHARED_PHOTO_DIRECTORY}/${ownerId}/${mediaId}-${variant}.jpg`;
+}

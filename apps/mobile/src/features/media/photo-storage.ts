@@ -1,0 +1,90 @@
+import { media } from '../../infrastructure/database/schema/media';
+import type { FileStorage } from '../../infrastructure/files/file-storage';
+import type { JournalStore } from '../../infrastructure/journal/journal-store';
+import type {
+  EncodingOptions,
+  ImageEdits,
+  ImageProcessor,
+  ImageSize,
+} from '../../infrastructure/photos/image-processor';
+import { getPhotoPath, OWN_PHOTO_DIRECTORY, SHARED_PHOTO_DIRECTORY } from './media-paths';
+import { findMedia, upsertMedia } from './media-repository';
+
+/** Keeps every pixel of a 50-megapixel photo. A larger bitmap can exhaust a phone's memory. */
+const FULL_ENCODING = { maxEdgePixels: 8192, quality: 0.92 };
+const THUMBNAIL_ENCODING = { maxEdgePixels: 640, quality: 0.8 };
+
+export interface MediaDependencies {
+  store: JournalStore;
+  files: FileStorage;
+  imageProcessor: ImageProcessor;
+}
+
+export interface StorePhotoOptions extends ImageEdits {
+  /** A new id by default. If this photo is already stored, it is left unchanged. */
+  mediaId?: string;
+}
+
+export async function writeJpeg(
+  { files, imageProcessor }: MediaDependencies,
+  sourceUri: string,
+  path: string,
+  options: EncodingOptions,
+): Promise<ImageSize> {
+  const { uri, width, height } = await imageProcessor.encodeJpeg(sourceUri, options);
+  try {
+    await files.copyFromUri(uri, path);
+    return { width, height };
+  } catch (error) {
+    await files.deleteFile(path);
+    throw error;
+  } finally {
+    await imageProcessor.deleteTemporaryFile(uri);
+  }
+}
+
+/**
+ * Copies the image at `sourceUri` (a file or data URI) into the document directory, as an upright
+ * JPEG without metadata and a thumbnail, and resolves with its media id. Rejects with
+ * `UnreadableImageError` if it cannot be decoded. Must not be called inside a transaction.
+ */
+export async function storePhoto(
+  dependencies: MediaDependencies,
+  sourceUri: string,
+  { mediaId, ...edits }: StorePhotoOptions = {},
+): Promise<string> {
+  const { store, files } = dependencies;
+  // The row precedes the files, so that cleanup finds the files of an interrupted call.
+  const { id, isStored } = await store.write(async ({ connection, createUuid, timestamp }) => {
+    const id = mediaId ?? createUuid();
+    await upsertMedia(connection, { id, createdAt: timestamp });
+    return { id, isStored: (await findMedia(connection, id))?.storedVariant === 'full' };
+  });
+  const fullPath = getPhotoPath(id, 'full');
+  if (isStored && files.hasFile(fullPath)) return id;
+
+  const size = await writeJpeg(dependencies, sourceUri, fullPath, { ...FULL_ENCODING, ...edits });
+  const thumbnailPath = getPhotoPath(id, 'thumbnail');
+  await writeJpeg(dependencies, files.getUri(fullPath), thumbnailPath, THUMBNAIL_ENCODING);
+  await store.write(({ connection, timestamp }) =>
+    upsertMedia(connection, { id, createdAt: timestamp, storedVariant: 'full', ...size }),
+  );
+  return id;
+}
+
+/** Deletes the photos of one friend or box member, or without `ownerId` those of all. */
+export function deleteSharedPhotos(files: FileStorage, ownerId?: string): Promise<void> {
+  return files.deleteDirectory(
+    ownerId ? `${SHARED_PHOTO_DIRECTORY}/${ownerId}` : SHARED_PHOTO_DIRECTORY,
+  );
+}
+
+/** Must not be called inside a transaction. */
+export async function deleteAllPhotos({
+  store,
+  files,
+}: Pick<MediaDependencies, 'store' | 'files'>): Promise<void> {
+  await files.deleteDirectory(OWN_PHOTO_DIRECTORY);
+  await deleteSharedPhotos(files);
+  await store.write(({ connection }) => connection.delete(media));
+}

@@ -1,0 +1,36 @@
+export interface ImageSize {
+  width: number;
+  height: number;
+}
+
+/** In pixels of the image after rotation. */
+export interface CropRect extends ImageSize {
+  originX: number;
+  originY: number;
+}
+
+export interface ImageEdits {
+  /** Clockwise, applied before `cropRect`. */
+  rotationDegrees?: number;
+  cropRect?: CropRect;
+}
+
+export interface EncodingOptions extends ImageEdits {
+  /** A larger source is downscaled while it is decoded, before any edit. */
+  maxEdgePixels: number;
+  /** From 0 to 1. */
+  quality: number;
+}
+
+export interface ImageProcessor {
+  /** Writes an upright JPEG without metadata to a temporary file. */
+  encodeJpeg(sourceUri: string, options: EncodingOptions): Promise<ImageSize & { uri: string }>;
+  /** Deletes a file from `encodeJpeg`, the picker or the camera. Never rejects. */
+  deleteTemporaryFile(uri: string): Promise<void>;
+}
+
+export class UnreadableImageError extends Error {
+  constructor(options?: ErrorOptions) {
+    super('sourceUri is not a decodable image', options);
+  }
+}
