@@ -2,13 +2,16 @@ import type { Card } from '@dayleaf/types';
 import { useEffect } from 'react';
 
 import { addCard, type NewCard } from '../src/features/cards/storage/card-repository';
-import { useJournalStore } from '../src/infrastructure/journal/journal-hooks';
-import type { JournalStore } from '../src/infrastructure/journal/journal-store';
+import type { MediaDependencies } from '../src/features/media/photo-storage';
+import { useMediaDependencies } from '../src/features/media/use-media-dependencies';
 import { isLiveJournalCard, selectCards } from '../src/infrastructure/journal/row-selection';
 import { useDevSettings, type DevSettings } from './dev-settings';
+import { createSampleCommands } from './sample-journal/sample-commands';
 
-function createDevCommands(store: JournalStore) {
+function createDevCommands(dependencies: MediaDependencies) {
+  const { store } = dependencies;
   return {
+    ...createSampleCommands(dependencies),
     updateSettings(settings: Partial<DevSettings>): void {
       useDevSettings.setState(settings);
     },
@@ -29,9 +32,9 @@ declare global {
 
 /** Exposes `devCommands` to the JavaScript console and to browser tests. */
 export function DevCommandBridge(): null {
-  const store = useJournalStore();
+  const dependencies = useMediaDependencies();
   useEffect(() => {
-    globalThis.devCommands = createDevCommands(store);
-  }, [store]);
+    globalThis.devCommands = createDevCommands(dependencies);
+  }, [dependencies]);
   return null;
 }
