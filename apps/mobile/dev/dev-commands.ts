@@ -1,4 +1,5 @@
 import type { Card } from '@dayleaf/types';
+import { router } from 'expo-router';
 import { useEffect } from 'react';
 
 import { addCard, type NewCard } from '../src/features/cards/storage/card-repository';
@@ -12,6 +13,9 @@ function createDevCommands(dependencies: MediaDependencies) {
   const { store } = dependencies;
   return {
     ...createSampleCommands(dependencies),
+    openRoute(path: string): void {
+      router.push(path);
+    },
     updateSettings(settings: Partial<DevSettings>): void {
       useDevSettings.setState(settings);
     },

@@ -3,12 +3,16 @@ import { Platform } from 'react-native';
 import { deviceServices } from '../src/infrastructure/device-services';
 import type { Services } from '../src/infrastructure/services';
 import { createBrowserServices } from './browser/browser-services';
+import { getDevApiUrl } from './dev-api-url';
 import { useDevSettings } from './dev-settings';
+import { requestTestIdToken } from './test-logins';
 
 export async function createDevServices(): Promise<Services> {
   await useDevSettings.persist.rehydrate();
   return {
     ...deviceServices,
+    apiUrl: getDevApiUrl(),
+    requestIdToken: requestTestIdToken,
     ...(Platform.OS === 'web' && (await createBrowserServices())),
   };
 }

@@ -8,6 +8,7 @@ import { AppRoot } from '../src/application/app-root';
 import type { Services } from '../src/infrastructure/services';
 import { DevCommandBridge } from './dev-commands';
 import { createDevServices } from './dev-services';
+import { TestLoginChooser } from './test-logins';
 
 function DevRoot() {
   const [services, setServices] = useState<Services>();
@@ -18,6 +19,7 @@ function DevRoot() {
   return (
     <AppRoot services={services}>
       <DevCommandBridge />
+      <TestLoginChooser />
     </AppRoot>
   );
 }

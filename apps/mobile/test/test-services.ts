@@ -1,8 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import { RefreshControl } from 'react-native';
 
 import type { Services } from '../src/infrastructure/services';
 import { createBlobFileStorage } from './fakes/blob-file-storage';
+import { createFakeApiServer, FAKE_API_URL } from './fakes/fake-api-server';
+import { createFakeNetworkMonitor } from './fakes/fake-network-monitor';
 import { fakeCamera, fakeImageProcessor } from './fakes/fake-photo-services';
+import { createFakeSocket } from './fakes/fake-socket';
+import { createFakeTokenStorage } from './fakes/fake-token-storage';
 import { createNodeSqlDriver } from './node-sql-driver';
 
 /** One device. Rendering the app again with the same object is a relaunch. */
@@ -19,6 +24,13 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
       shareFile: jest.fn(async () => undefined),
       shareText: jest.fn(async () => undefined),
     },
+    apiUrl: FAKE_API_URL,
+    fetch: createFakeApiServer().fetch,
+    openSocket: createFakeSocket().openSocket,
+    network: createFakeNetworkMonitor(),
+    tokenStorage: createFakeTokenStorage(),
+    requestIdToken: async () => 'Alex',
+    RefreshControl,
     ...overrides,
   };
 }

@@ -1,3 +1,4 @@
+export type * from './api-schemas';
 export * from './payloads';
 export * from './rows';
 export * from './text';

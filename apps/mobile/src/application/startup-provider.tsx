@@ -11,13 +11,15 @@ import {
 import { createJournalStore, type JournalStore } from '../infrastructure/journal/journal-store';
 import { loadPreferences } from '../infrastructure/preferences/preferences-store';
 import { useServices, type Services } from '../infrastructure/services';
+import { loadSession, type Session } from '../infrastructure/session/session';
+import { SessionContext } from '../infrastructure/session/session-hooks';
 import { fontSources } from '../shared/theme/fonts';
 import { ErrorScreen } from './error-screen';
 
 async function startApp(
-  { openSqlDriver, createUuid }: Services,
+  { openSqlDriver, createUuid, tokenStorage, apiUrl, fetch }: Services,
   queryClient: QueryClient,
-): Promise<JournalStore> {
+): Promise<{ store: JournalStore; session: Session }> {
   const [database] = await Promise.all([
     openSqlDriver().then(openDatabase),
     loadFonts(fontSources),
@@ -25,7 +27,7 @@ async function startApp(
   ]);
   const store = createJournalStore({ database, createUuid });
   store.subscribe(() => void invalidateJournalQueries(queryClient));
-  return store;
+  return { store, session: await loadSession({ database, tokenStorage, apiUrl, fetch }) };
 }
 
 /** Keeps the splash screen up until the database, the fonts and the preferences are ready. */
@@ -33,7 +35,7 @@ export function StartupProvider({ children }: PropsWithChildren) {
   const services = useServices();
   const queryClient = useQueryClient();
   const {
-    data: store,
+    data: runtime,
     isPending,
     refetch,
   } = useQuery({
@@ -49,6 +51,10 @@ export function StartupProvider({ children }: PropsWithChildren) {
   }, [isPending]);
 
   if (isPending) return null;
-  if (!store) return <ErrorScreen retry={refetch} />;
-  return <JournalStoreContext value={store}>{children}</JournalStoreContext>;
+  if (!runtime) return <ErrorScreen retry={refetch} />;
+  return (
+    <JournalStoreContext value={runtime.store}>
+      <SessionContext value={runtime.session}>{children}</SessionContext>
+    </JournalStoreContext>
+  );
 }

@@ -1,9 +1,16 @@
+import type { ComponentType } from 'react';
+import type { RefreshControlProps } from 'react-native';
+
 import { createRequiredContext } from '../shared/react/required-context';
+import type { Fetch } from './api/api-client';
 import type { SqlDriver } from './database/sql-driver';
 import type { FileStorage } from './files/file-storage';
+import type { NetworkMonitor } from './network/network-monitor';
 import type { Camera } from './photos/camera';
 import type { ImageProcessor } from './photos/image-processor';
 import type { PhotoPicker } from './photos/photo-picker';
+import type { OpenSocket } from './realtime/realtime-socket';
+import type { TokenStorage } from './session/token-storage';
 import type { Sharing } from './sharing/sharing';
 
 /** Every boundary to the device and the network. An entry point supplies the implementations. */
@@ -15,6 +22,14 @@ export interface Services {
   photoPicker: PhotoPicker;
   camera: Camera;
   sharing: Sharing;
+  apiUrl: string;
+  fetch: Fetch;
+  openSocket: OpenSocket;
+  network: NetworkMonitor;
+  tokenStorage: TokenStorage;
+  /** Asks the user to choose a Google account. Resolves with null if they cancel. */
+  requestIdToken: () => Promise<string | null>;
+  RefreshControl: ComponentType<RefreshControlProps>;
 }
 
 export const [ServicesContext, useServices] = createRequiredContext<Services>('ServicesContext');

@@ -1,0 +1,1 @@
+export { ignoreGoogleRedirect as redirectSystemPath } from '../src/infrastructure/session/google-redirect';

@@ -1,0 +1,1 @@
+export { default } from '../src/features/account/sign-in-screen';
