@@ -4,18 +4,19 @@ import { ScrollView, StyleSheet, View, type HostInstance } from 'react-native';
 
 /**
  * A sheet shrinks when the keyboard opens, and iOS does not scroll a resized view by itself. This
- * keeps the bottom edge of the focused input inside the viewport.
+ * keeps the bottom edge of the focused input inside the viewport, also when the content grows.
  */
 export function SheetScrollView({ children }: PropsWithChildren) {
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const contentRef = useRef<HostInstance>(null);
   const focusedElementRef = useRef<HostInstance>(null);
   const scrollOffsetRef = useRef(0);
+  const viewportHeightRef = useRef(Infinity);
 
-  function scrollToFocusedElement(viewportHeight: number): void {
+  function scrollToFocusedElement(): void {
     if (!contentRef.current) return;
     focusedElementRef.current?.measureLayout(contentRef.current, (_x, y, _width, height) => {
-      const minOffset = y + height - viewportHeight;
+      const minOffset = y + height - viewportHeightRef.current;
       if (minOffset > scrollOffsetRef.current)
         scrollViewRef.current?.scrollTo({ y: minOffset, animated: false });
     });
@@ -27,7 +28,11 @@ export function SheetScrollView({ children }: PropsWithChildren) {
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
-      onLayout={(event) => scrollToFocusedElement(event.nativeEvent.layout.height)}
+      onLayout={(event) => {
+        viewportHeightRef.current = event.nativeEvent.layout.height;
+        scrollToFocusedElement();
+      }}
+      onContentSizeChange={scrollToFocusedElement}
       onScroll={(event) => {
         scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
       }}

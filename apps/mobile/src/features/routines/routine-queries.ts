@@ -1,0 +1,33 @@
+import { useJournalMutation, useJournalQuery } from '../../infrastructure/journal/journal-hooks';
+import { useToday } from '../../shared/dates/today-store';
+import { showToast } from '../../shared/feedback/feedback';
+import { deleteRoutine, listRoutines, startRoutines, updateRoutine } from './routine-repository';
+
+export function useRoutines() {
+  return useJournalQuery({ queryKey: ['routines'], read: listRoutines });
+}
+
+export function useUpdateRoutine() {
+  return useJournalMutation(updateRoutine);
+}
+
+export function useDeleteRoutine() {
+  const restoreMutation = useUpdateRoutine();
+  return useJournalMutation(deleteRoutine, {
+    onSuccess: (_result, id) =>
+      showToast({
+        message: 'Routine deleted',
+        action: { label: 'Undo', onPress: () => restoreMutation.mutate({ id, deletedAt: null }) },
+      }),
+  });
+}
+
+/** Renames the routine `id`, or adds one that starts today if `id` is undefined. */
+export function useSaveRoutine(id: string | undefined) {
+  const today = useToday();
+  return useJournalMutation((writer, text: string) =>
+    id === undefined
+      ? startRoutines(writer, [{ id: writer.createUuid(), text, startDate: today }])
+      : updateRoutine(writer, { id, text }),
+  );
+}
