@@ -2,6 +2,8 @@ import type { CardContent, CardType } from '@dayleaf/types';
 
 import type { DeviceLocale } from '../../shared/locale/device-locale';
 import type { CardDefinition } from './card-definition';
+import { checklistDefinition } from './checklist/checklist-definition';
+import { expenseDefinition } from './expense/expense-definition';
 import { moodDefinition } from './mood/mood-definition';
 import { noteDefinition } from './note/note-definition';
 import { photoDefinition } from './photo/photo-definition';
@@ -10,6 +12,8 @@ const CARD_DEFINITIONS: { [Type in CardType]?: CardDefinition<Type> } = {
   photo: photoDefinition,
   note: noteDefinition,
   mood: moodDefinition,
+  checklist: checklistDefinition,
+  expense: expenseDefinition,
 };
 
 export function getCardDefinition<Type extends CardType>(type: Type): CardDefinition<Type> {

@@ -1,0 +1,142 @@
+import { radii, spacing } from '@dayleaf/tokens';
+import { View } from 'react-native';
+
+import { FittedText } from '../../../shared/components/fitted-text';
+import { Icon } from '../../../shared/components/icon';
+import type { IconName } from '../../../shared/components/icon-symbols';
+import { Text, useFontScale } from '../../../shared/components/text';
+import { useDeviceLocale } from '../../../shared/locale/device-locale';
+import { createStyleHook } from '../../../shared/theme/theme';
+import type { CardViewProps } from '../card-definition';
+import { ClampedText } from '../renderer/clamped-text';
+import { describeMoney, type Money } from './amount-input';
+
+const TALL_CARD_PADDING = 14;
+/** A wide card omits its icon rather than give each character of the amount fewer points. */
+const MIN_CHARACTER_WIDTH = 9;
+const MIN_WIDTH_FOR_PRIVACY_LABEL = 165;
+
+interface AmountViewProps extends Pick<CardViewProps<'expense'>, 'size' | 'width' | 'height'> {
+  money: Money;
+  icon: IconName;
+  label: string;
+  note?: string;
+  /** Shows that nobody else can see the amount. */
+  isPrivate?: boolean;
+}
+
+type LayoutProps = AmountViewProps & { amountText: string };
+
+function AmountIcon({ icon, size }: { icon: IconName; size: number }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.icon, { width: size, height: size }]}>
+      <Icon name={icon} size={size / 2} />
+    </View>
+  );
+}
+
+function SmallAmount({ amountText, icon, width }: LayoutProps) {
+  const styles = useStyles();
+  return (
+    <View style={styles.small}>
+      <Icon name={icon} size={20} />
+      <FittedText variant="subheading" maxWidth={width - spacing.xs}>
+        {amountText}
+      </FittedText>
+    </View>
+  );
+}
+
+function WideAmount({ amountText, icon, label, note, isPrivate, width, height }: LayoutProps) {
+  const styles = useStyles();
+  const iconSize = Math.round(height * 0.54);
+  const contentWidth = width - 2 * spacing.sm;
+  const columnWidth = contentWidth - iconSize - spacing.xs;
+  const hasIcon = columnWidth / amountText.length >= MIN_CHARACTER_WIDTH;
+  return (
+    <View style={styles.wide}>
+      {hasIcon && <AmountIcon icon={icon} size={iconSize} />}
+      <View style={styles.column}>
+        <FittedText
+          variant="title"
+          maxWidth={hasIcon ? columnWidth : contentWidth}
+          maxHeight={height * 0.4}
+        >
+          {amountText}
+        </FittedText>
+        <View style={styles.labelRow}>
+          <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.label}>
+            {note || label}
+          </Text>
+          {isPrivate && <Icon name="lock" size={12} color="textSecondary" />}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+function TallAmount({ amountText, icon, label, note, isPrivate, width, height }: LayoutProps) {
+  const styles = useStyles();
+  const hasPrivacyLabel = width / useFontScale() >= MIN_WIDTH_FOR_PRIVACY_LABEL;
+  return (
+    <View style={styles.tall}>
+      <View style={styles.header}>
+        <AmountIcon icon={icon} size={Math.round(height * 0.25)} />
+        {isPrivate && (
+          <View style={styles.labelRow}>
+            <Icon name="lock" size={14} color="textSecondary" />
+            {hasPrivacyLabel && (
+              <Text variant="overline" color="textSecondary">
+                Only you
+              </Text>
+            )}
+          </View>
+        )}
+      </View>
+      <View>
+        <FittedText
+          variant="figure"
+          maxWidth={width - 2 * TALL_CARD_PADDING}
+          maxHeight={height * 0.3}
+        >
+          {amountText}
+        </FittedText>
+        <ClampedText variant="caption" color="textSecondary" maxHeight={height * 0.24}>
+          {note ? `${label} · ${note}` : label}
+        </ClampedText>
+      </View>
+    </View>
+  );
+}
+
+const LAYOUTS = { small: SmallAmount, wide: WideAmount, square: TallAmount, full: TallAmount };
+
+/** The content of any card that shows an amount of money. */
+export function AmountView(props: AmountViewProps) {
+  const locale = useDeviceLocale();
+  const Layout = LAYOUTS[props.size];
+  return <Layout {...props} amountText={describeMoney(props.money, locale)} />;
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  icon: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+    backgroundColor: colors.surface,
+  },
+  small: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xxs },
+  wide: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+  },
+  column: { flex: 1 },
+  labelRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
+  label: { flexShrink: 1 },
+  tall: { flex: 1, justifyContent: 'space-between', padding: TALL_CARD_PADDING },
+  header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+}));
