@@ -5,8 +5,10 @@ import type { Services } from '../src/infrastructure/services';
 import { createBlobFileStorage } from './fakes/blob-file-storage';
 import { createFakeApiServer, FAKE_API_URL } from './fakes/fake-api-server';
 import { createFakeNetworkMonitor } from './fakes/fake-network-monitor';
+import { createFakeNotifications } from './fakes/fake-notifications';
 import { fakeCamera, fakeImageProcessor } from './fakes/fake-photo-services';
 import { createFakeSocket } from './fakes/fake-socket';
+import { FakeTimePicker } from './fakes/fake-time-picker';
 import { createFakeTokenStorage } from './fakes/fake-token-storage';
 import { createNodeSqlDriver } from './node-sql-driver';
 
@@ -31,6 +33,18 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     tokenStorage: createFakeTokenStorage(),
     requestIdToken: async () => 'Alex',
     RefreshControl,
+    captureView: jest.fn(async () => 'file:///cache/capture.png'),
+    photoLibrary: {
+      requestPermission: async () => true,
+      saveImage: jest.fn(async () => undefined),
+    },
+    notifications: createFakeNotifications(),
+    deviceSecurity: {
+      authenticateOwner: jest.fn(async () => 'authenticated' as const),
+      setScreenPrivacy: jest.fn(async () => undefined),
+    },
+    setNativeAppearance: jest.fn(),
+    TimePicker: FakeTimePicker,
     ...overrides,
   };
 }

@@ -1,10 +1,15 @@
 import type { Services } from '../../src/infrastructure/services';
+import { createFakeNotifications } from '../../test/fakes/fake-notifications';
+import { isPermissionGranted } from '../dev-settings';
+import { browserDeviceSecurity } from './browser-device-security';
 import { openBrowserFileStorage } from './browser-file-storage';
 import { browserNetworkMonitor } from './browser-network-monitor';
 import { browserPhotoServices } from './browser-photos';
 import { BrowserRefreshControl } from './browser-refresh-control';
-import { browserSharing } from './browser-sharing';
+import { browserSharing, downloadFile } from './browser-sharing';
+import { BrowserTimePicker } from './browser-time-picker';
 import { browserTokenStorage } from './browser-token-storage';
+import { captureBrowserView } from './browser-view-capture';
 
 /** Replacements for the services whose native modules do not run in a browser. */
 export async function createBrowserServices(): Promise<Partial<Services>> {
@@ -12,6 +17,17 @@ export async function createBrowserServices(): Promise<Partial<Services>> {
     files: await openBrowserFileStorage(),
     ...browserPhotoServices,
     sharing: browserSharing,
+    captureView: captureBrowserView,
+    photoLibrary: {
+      requestPermission: async () => isPermissionGranted('photos'),
+      saveImage: async (uri) => downloadFile(uri, 'dayleaf.png'),
+    },
+    notifications: createFakeNotifications(() =>
+      isPermissionGranted('notifications') ? 'granted' : 'denied',
+    ),
+    deviceSecurity: browserDeviceSecurity,
+    setNativeAppearance: () => undefined,
+    TimePicker: BrowserTimePicker,
     network: browserNetworkMonitor,
     tokenStorage: browserTokenStorage,
     RefreshControl: BrowserRefreshControl,

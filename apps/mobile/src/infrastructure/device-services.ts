@@ -2,8 +2,11 @@ import { randomUUID } from 'expo-crypto';
 import { RefreshControl } from 'react-native';
 
 import { openExpoSqlDriver } from './database/expo-sql-driver';
+import { expoDeviceSecurity } from './device-security/expo-device-security';
 import { expoFileStorage } from './files/expo-file-storage';
 import { netInfoMonitor } from './network/netinfo-monitor';
+import { expoNotifications } from './notifications/expo-notifications';
+import { expoPhotoLibrary } from './photo-library/expo-photo-library';
 import { expoCamera } from './photos/expo-camera';
 import { expoImageProcessor } from './photos/expo-image-processor';
 import { expoPhotoPicker } from './photos/expo-photo-picker';
@@ -12,6 +15,9 @@ import type { Services } from './services';
 import { requestGoogleIdToken } from './session/google-sign-in';
 import { secureTokenStorage } from './session/secure-token-storage';
 import { expoSharing } from './sharing/expo-sharing';
+import { setNativeAppearance } from './system-ui/native-appearance';
+import { NativeTimePicker } from './time-picker/native-time-picker';
+import { captureNativeView } from './view-capture/native-view-capture';
 
 export const deviceServices: Omit<Services, 'apiUrl'> = {
   openSqlDriver: openExpoSqlDriver,
@@ -21,6 +27,12 @@ export const deviceServices: Omit<Services, 'apiUrl'> = {
   photoPicker: expoPhotoPicker,
   camera: expoCamera,
   sharing: expoSharing,
+  captureView: captureNativeView,
+  photoLibrary: expoPhotoLibrary,
+  notifications: expoNotifications,
+  deviceSecurity: expoDeviceSecurity,
+  setNativeAppearance,
+  TimePicker: NativeTimePicker,
   fetch: (request) => fetch(request),
   openSocket: openSocketIoSocket,
   network: netInfoMonitor,

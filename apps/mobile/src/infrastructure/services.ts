@@ -4,14 +4,20 @@ import type { RefreshControlProps } from 'react-native';
 import { createRequiredContext } from '../shared/react/required-context';
 import type { Fetch } from './api/api-client';
 import type { SqlDriver } from './database/sql-driver';
+import type { DeviceSecurity } from './device-security/device-security';
 import type { FileStorage } from './files/file-storage';
 import type { NetworkMonitor } from './network/network-monitor';
+import type { Notifications } from './notifications/notifications';
+import type { PhotoLibrary } from './photo-library/photo-library';
 import type { Camera } from './photos/camera';
 import type { ImageProcessor } from './photos/image-processor';
 import type { PhotoPicker } from './photos/photo-picker';
+import type { Preferences } from './preferences/preferences-store';
 import type { OpenSocket } from './realtime/realtime-socket';
 import type { TokenStorage } from './session/token-storage';
 import type { Sharing } from './sharing/sharing';
+import type { TimePickerProps } from './time-picker/time-picker';
+import type { CaptureView } from './view-capture/view-capture';
 
 /** Every boundary to the device and the network. An entry point supplies the implementations. */
 export interface Services {
@@ -22,6 +28,12 @@ export interface Services {
   photoPicker: PhotoPicker;
   camera: Camera;
   sharing: Sharing;
+  captureView: CaptureView;
+  photoLibrary: PhotoLibrary;
+  notifications: Notifications;
+  deviceSecurity: DeviceSecurity;
+  setNativeAppearance: (appearance: Preferences['appearance']) => void;
+  TimePicker: ComponentType<TimePickerProps>;
   apiUrl: string;
   fetch: Fetch;
   openSocket: OpenSocket;

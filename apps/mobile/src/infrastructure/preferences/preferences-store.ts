@@ -5,10 +5,12 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 /** Settings of this device. They are neither backed up nor exported. */
 export interface Preferences {
   appearance: 'system' | 'light' | 'dark';
+  isAppLockEnabled: boolean;
 }
 
 const DEFAULT_PREFERENCES: Preferences = {
   appearance: 'system',
+  isAppLockEnabled: false,
 };
 
 export const usePreferences = create<Preferences>()(

@@ -1,12 +1,11 @@
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
+import { withSystemUi } from '../system-ui/system-ui-tracker';
 import type { Sharing } from './sharing';
 
 export const expoSharing: Sharing = {
-  async shareFile(uri, mimeType) {
-    await shareAsync(uri, { mimeType });
-  },
+  shareFile: withSystemUi((uri, mimeType) => shareAsync(uri, { mimeType })),
   async shareText(text) {
     await Share.share({ message: text });
   },
