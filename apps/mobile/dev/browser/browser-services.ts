@@ -10,9 +10,11 @@ import { browserSharing, downloadFile } from './browser-sharing';
 import { BrowserTimePicker } from './browser-time-picker';
 import { browserTokenStorage } from './browser-token-storage';
 import { captureBrowserView } from './browser-view-capture';
+import { installTouchArbitration } from './touch-arbitration';
 
 /** Replacements for the services whose native modules do not run in a browser. */
 export async function createBrowserServices(): Promise<Partial<Services>> {
+  installTouchArbitration();
   return {
     files: await openBrowserFileStorage(),
     ...browserPhotoServices,

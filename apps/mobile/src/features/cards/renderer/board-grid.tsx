@@ -1,4 +1,5 @@
 import type { Card } from '@dayleaf/types';
+import { Fragment, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { countRows } from '../grid/grid-layout';
@@ -10,22 +11,27 @@ interface BoardGridProps extends Pick<CardTileProps, 'cardStyle' | 'mode'> {
   cards: readonly Card[];
   width: number;
   onPressCard?: (card: Card) => void;
+  /** Replaces the fixed cell with one that positions its `CardTile` itself. */
+  renderCell?: (tileProps: CardTileProps) => ReactNode;
 }
 
-export function BoardGrid({ cards, cardStyle, width, mode, onPressCard }: BoardGridProps) {
+export function BoardGrid({
+  cards,
+  cardStyle,
+  width,
+  mode,
+  onPressCard,
+  renderCell,
+}: BoardGridProps) {
   return (
     <View style={{ width, height: getSpanLength(countRows(cards), width) }}>
       {cards.map((card) => {
         const { left, top, ...size } = getFrame(card, width);
+        const tileProps = { card, cardStyle, mode, onPress: onPressCard, ...size };
+        if (renderCell) return <Fragment key={card.id}>{renderCell(tileProps)}</Fragment>;
         return (
           <View key={card.id} style={{ position: 'absolute', left, top }}>
-            <CardTile
-              card={card}
-              cardStyle={cardStyle}
-              mode={mode}
-              onPress={onPressCard}
-              {...size}
-            />
+            <CardTile {...tileProps} />
           </View>
         );
       })}

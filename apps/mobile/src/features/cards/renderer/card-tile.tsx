@@ -23,6 +23,8 @@ export interface CardTileProps
   width: number;
   height: number;
   mode: CardDisplayMode;
+  /** Sends every touch to `onPress`, without changing how the content is drawn. */
+  areControlsDisabled?: boolean;
   onPress?: (card: Card) => void;
 }
 
@@ -38,6 +40,7 @@ export function CardTile({
   width,
   height,
   mode,
+  areControlsDisabled,
   onPress,
   ...accessibilityProps
 }: CardTileProps) {
@@ -46,7 +49,10 @@ export function CardTile({
   const [isPressed, setIsPressed] = useState(false);
   const { corners, outer, inset, border } = getCardFrameStyle(cardStyle, card.id, theme);
   const label = `${CARD_APPEARANCES[card.type].label}: ${describeCard(card, locale)}`;
-  const hasControls = mode === 'interactive' && getCardDefinition(card.type).hasInlineControls;
+  const hasControls =
+    mode === 'interactive' &&
+    !areControlsDisabled &&
+    getCardDefinition(card.type).hasInlineControls;
 
   return (
     <View style={[{ width, height, padding: inset }, corners, outer, isPressed && styles.pressed]}>

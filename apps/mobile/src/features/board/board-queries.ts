@@ -1,0 +1,45 @@
+import { keepPreviousData } from '@tanstack/react-query';
+
+import { useJournalMutation, useJournalQuery } from '../../infrastructure/journal/journal-hooks';
+import type { DateRange, LocalDate } from '../../shared/dates/local-date';
+import { playHaptic } from '../../shared/feedback/haptics';
+import type { LayoutItem } from '../cards/grid/grid-layout';
+import { buildDefaultBoard, getBoard } from '../cards/storage/board-repository';
+import { saveLayout } from '../cards/storage/card-repository';
+import { listActiveDays, listFutureDates } from './calendar-repository';
+import { addMoodIfMissing } from './quick-mood-repository';
+
+export function useActiveDays(range: DateRange) {
+  return useJournalQuery({
+    queryKey: ['board-active-days', range],
+    read: (connection) => listActiveDays(connection, range),
+    placeholderData: keepPreviousData,
+  });
+}
+
+/** Keeps the previous day's background until that of `date` has been read. */
+export function useBackgroundId(date: LocalDate): string {
+  const { data: board } = useJournalQuery({
+    queryKey: ['board', date],
+    read: (connection) => getBoard(connection, date),
+    placeholderData: keepPreviousData,
+  });
+  return (board ?? buildDefaultBoard(date)).background;
+}
+
+export function useFutureDates(today: LocalDate) {
+  return useJournalQuery({
+    queryKey: ['board-future-dates', today],
+    read: (connection) => listFutureDates(connection, today),
+  });
+}
+
+export function useAddQuickMood() {
+  return useJournalMutation(addMoodIfMissing, { onSuccess: () => playHaptic('success') });
+}
+
+export function useSaveLayout(date: LocalDate) {
+  return useJournalMutation((writer, layout: readonly LayoutItem[]) =>
+    saveLayout(writer, date, layout),
+  );
+}
