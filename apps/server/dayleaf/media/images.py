@@ -27,19 +27,24 @@ class ProcessedPhoto:
 def process_photo(file: BinaryIO, max_edge_pixels: int | None) -> ProcessedPhoto:
     """Return upright JPEGs without metadata. `max_edge_pixels=None` keeps the resolution."""
     try:
-        image: Image.Image = Image.open(file, formats=ACCEPTED_FORMATS)
-        if image.width * image.height > MAX_PIXEL_COUNT:
-            raise ImageTooLargeError(max_pixel_count=MAX_PIXEL_COUNT)
-        source_edge_pixels = max(image.size)
-        if max_edge_pixels is not None:
-            # reducing_gap=1 decodes a JPEG at the smallest sufficient scale, which saves memory.
-            image.thumbnail((max_edge_pixels, max_edge_pixels), reducing_gap=1)
-        ImageOps.exif_transpose(image, in_place=True)
+        return transcode_image(Image.open(file, formats=ACCEPTED_FORMATS), max_edge_pixels)
+    except (ImageTooLargeError, MemoryError):
+        raise
     except Image.DecompressionBombError as error:
         raise ImageTooLargeError(max_pixel_count=MAX_PIXEL_COUNT) from error
-    except (OSError, SyntaxError, ValueError) as error:
-        raise InvalidImageError("file is not a complete JPEG, PNG or WebP image") from error
+    except Exception as error:
+        # Pillow has no base exception: corrupt EXIF alone raises five unrelated types.
+        raise InvalidImageError("file is not an intact JPEG, PNG or WebP image") from error
 
+
+def transcode_image(image: Image.Image, max_edge_pixels: int | None) -> ProcessedPhoto:
+    if image.width * image.height > MAX_PIXEL_COUNT:
+        raise ImageTooLargeError(max_pixel_count=MAX_PIXEL_COUNT)
+    source_edge_pixels = max(image.size)
+    if max_edge_pixels is not None:
+        # reducing_gap=1 decodes a JPEG at the smallest sufficient scale, which saves memory.
+        image.thumbnail((max_edge_pixels, max_edge_pixels), reducing_gap=1)
+    ImageOps.exif_transpose(image, in_place=True)
     image = convert_to_rgb(image)
     width, height = image.size
     jpeg = encode_jpeg(image, PHOTO_QUALITY)
@@ -63,9 +68,9 @@ def convert_to_rgb(image: Image.Image) -> Image.Image:
 
 
 def encode_jpeg(image: Image.Image, quality: int) -> bytes:
-    icc_profile = image.info.get("icc_profile")
-    # Pillow copies some entries of `info`, such as the comment, into the output.
-    image.info = {"icc_profile": icc_profile}
     output = BytesIO()
-    image.save(output, "JPEG", quality=quality, icc_profile=icc_profile)
+    # Pillow writes EXIF and XMP only on request, but copies the source's comment by default.
+    image.save(
+        output, "JPEG", quality=quality, icc_profile=image.info.get("icc_profile"), comment=b""
+    )
     return output.getvalue()

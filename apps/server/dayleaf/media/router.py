@@ -11,8 +11,9 @@ from dayleaf.media import service
 from dayleaf.media.access import require_media_access
 from dayleaf.media.keys import MEDIA_KEY_PATTERN, MediaKey, parse_media_key
 from dayleaf.media.schemas import MediaResponse, MediaVariant
+from dayleaf.media.upload_route import UploadRoute
 
-router = APIRouter(prefix="/media", tags=["media"])
+router = APIRouter(prefix="/media", tags=["media"], route_class=UploadRoute)
 
 
 @router.post("")

@@ -1,3 +1,4 @@
+from contextlib import suppress
 from io import BytesIO
 
 import pytest
@@ -39,6 +40,14 @@ def test_color_profile_is_kept():
         assert image.info["icc_profile"] == icc_profile
 
 
+@pytest.mark.parametrize(
+    ("image_format", "mode"), [("WEBP", "RGB"), ("PNG", "P"), ("JPEG", "L"), ("JPEG", "CMYK")]
+)
+def test_opaque_image_becomes_an_rgb_jpeg(image_format, mode):
+    for image in process_to_images(encode_image(Image.new(mode, (8, 8)), image_format)):
+        assert (image.format, image.mode) == ("JPEG", "RGB")
+
+
 @pytest.mark.parametrize("image_format", ["PNG", "WEBP"])
 def test_transparent_image_becomes_a_jpeg_on_white(image_format):
     image, _thumbnail = process_to_images(encode_image(Image.new("RGBA", (8, 8)), image_format))
@@ -59,3 +68,19 @@ def test_content_that_is_no_accepted_image_is_refused(content):
 def test_image_above_the_pixel_limit_is_refused():
     with pytest.raises(ImageTooLargeError):
         process_to_images(encode_image(Image.new("1", (9000, 8000)), "PNG"))
+
+
+@pytest.mark.filterwarnings("ignore::UserWarning:PIL")
+def test_corrupt_exif_causes_no_error_other_than_invalid_image():
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    exif[ExifTags.IFD.GPSInfo] = {ExifTags.GPS.GPSLatitude: (52.0, 31.0, 12.0)}
+    exif_bytes = exif.tobytes()
+    sizes = set()
+
+    for index in range(len(exif_bytes)):
+        corrupt_exif = exif_bytes[:index] + b"\x02" + exif_bytes[index + 1 :]
+        with suppress(InvalidImageError):
+            sizes.add(process_to_images(create_jpeg(exif=corrupt_exif))[0].size)
+
+    assert sizes == {(40, 30), (30, 40)}

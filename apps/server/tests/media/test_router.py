@@ -3,7 +3,6 @@ from datetime import UTC, datetime, timedelta
 from uuid import uuid4
 
 import pytest
-from obstore.store import LocalStore
 
 from dayleaf.media.keys import MediaKey, parse_media_key
 from dayleaf.media.service import delete_media
@@ -95,13 +94,18 @@ async def test_photo_that_is_not_uploaded_yet_is_not_found(signed_in_client, pro
     assert (response.status_code, response.json()["code"]) == (404, "media_not_found")
 
 
-async def test_upload_to_a_full_disk_is_refused_and_can_be_retried(signed_in_client, monkeypatch):
-    async def fail_write(*_args, **_kwargs):
+@pytest.mark.parametrize(
+    "write_function", ["obstore.store.LocalStore.put_async", "tempfile.SpooledTemporaryFile.write"]
+)
+async def test_upload_to_a_full_disk_is_refused_and_can_be_retried(
+    signed_in_client, monkeypatch, write_function
+):
+    def fail_write(*_args, **_kwargs):
         raise OSError(errno.ENOSPC, "No space left on device")
 
     media_id = uuid4()
     with monkeypatch.context() as patch:
-        patch.setattr(LocalStore, "put_async", fail_write)
+        patch.setattr(write_function, fail_write)
         refusal = await upload_photo(signed_in_client, media_id=media_id)
 
     remote_key = (await upload_photo(signed_in_client, media_id=media_id)).json()["remoteKey"]
