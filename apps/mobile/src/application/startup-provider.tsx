@@ -13,21 +13,25 @@ import { loadPreferences } from '../infrastructure/preferences/preferences-store
 import { useServices, type Services } from '../infrastructure/services';
 import { loadSession, type Session } from '../infrastructure/session/session';
 import { SessionContext } from '../infrastructure/session/session-hooks';
+import { SyncEngine } from '../infrastructure/sync/sync-engine';
+import { SyncEngineContext } from '../infrastructure/sync/sync-hooks';
 import { fontSources } from '../shared/theme/fonts';
 import { ErrorScreen } from './error-screen';
 
 async function startApp(
   { openSqlDriver, createUuid, tokenStorage, apiUrl, fetch }: Services,
   queryClient: QueryClient,
-): Promise<{ store: JournalStore; session: Session }> {
+): Promise<{ store: JournalStore; session: Session; syncEngine: SyncEngine }> {
   const [database] = await Promise.all([
     openSqlDriver().then(openDatabase),
     loadFonts(fontSources),
     loadPreferences(),
   ]);
   const store = createJournalStore({ database, createUuid });
-  store.subscribe(() => void invalidateJournalQueries(queryClient));
-  return { store, session: await loadSession({ database, tokenStorage, apiUrl, fetch }) };
+  const onRowsChanged = () => void invalidateJournalQueries(queryClient);
+  store.subscribe(onRowsChanged);
+  const session = await loadSession({ database, tokenStorage, apiUrl, fetch });
+  return { store, session, syncEngine: new SyncEngine({ store, session, onRowsChanged }) };
 }
 
 /** Keeps the splash screen up until the database, the fonts and the preferences are ready. */
@@ -54,7 +58,9 @@ export function StartupProvider({ children }: PropsWithChildren) {
   if (!runtime) return <ErrorScreen retry={refetch} />;
   return (
     <JournalStoreContext value={runtime.store}>
-      <SessionContext value={runtime.session}>{children}</SessionContext>
+      <SessionContext value={runtime.session}>
+        <SyncEngineContext value={runtime.syncEngine}>{children}</SyncEngineContext>
+      </SessionContext>
     </JournalStoreContext>
   );
 }

@@ -1,10 +1,12 @@
 import { useDraftRecovery } from '../../features/cards/editor/use-draft-recovery';
 import { useDayRollover } from './use-day-rollover';
 import { useQueryEnvironment } from './use-query-environment';
+import { useSyncLifecycle } from './use-sync-lifecycle';
 
 /** Runs the effects that belong to no screen. As a leaf, its updates re-render nothing else. */
 export function AppLifecycle(): null {
   useQueryEnvironment();
+  useSyncLifecycle();
   useDayRollover();
   useDraftRecovery();
   return null;

@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createApiClient, type ApiClient, type Fetch } from '../api/api-client';
+import { ApiError } from '../api/api-error';
 import type { Database } from '../database/database';
 import { accountLink } from '../database/schema/sync';
 import type { TokenStorage } from './token-storage';
@@ -98,4 +99,11 @@ export async function loadSession({
       await database.write((connection) => connection.update(accountLink).set({ profile: null }));
     },
   };
+}
+
+/** For a mutation: fails like a 401 response while the user is not signed in. */
+export function requireApiClient(session: Session): ApiClient {
+  const { api, status } = session.state.getState();
+  if (!api) throw new ApiError('unauthorized', `no API client while status=${status}`);
+  return api;
 }

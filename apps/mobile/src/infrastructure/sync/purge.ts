@@ -1,0 +1,22 @@
+import { and, lt, notInArray } from 'drizzle-orm';
+
+import type { Connection } from '../database/database';
+import { cards } from '../database/schema/journal';
+import { outbox } from '../database/schema/sync';
+
+export const DELETED_CARD_RETENTION_DAYS = 30;
+const DAY_MS = 86_400_000;
+
+/**
+ * Removes the cards that were deleted more than 30 days before `now`, except those whose deletion
+ * has not reached the server yet. Returns their number.
+ */
+export async function purgeDeletedCards(connection: Connection, now: Date): Promise<number> {
+  const cutoff = new Date(now.getTime() - DELETED_CARD_RETENTION_DAYS * DAY_MS).toISOString();
+  const pendingIds = connection.select({ id: outbox.entityId }).from(outbox);
+  const purgedCards = await connection
+    .delete(cards)
+    .where(and(lt(cards.deletedAt, cutoff), notInArray(cards.id, pendingIds)))
+    .returning({ id: cards.id });
+  return purgedCards.length;
+}

@@ -1,0 +1,174 @@
+import type { SyncRecord } from '@dayleaf/types';
+import { createStore } from 'zustand/vanilla';
+
+import { ApiError } from '../api/api-error';
+import type { Database } from '../database/database';
+import { outbox } from '../database/schema/sync';
+import type { JournalStore } from '../journal/journal-store';
+import type { Session } from '../session/session';
+import { pullPage } from './pull';
+import { pushBatch } from './push';
+import { storeRecords } from './record-storage';
+import { calculateRetryDelay } from './retry-delay';
+import type { SyncContext } from './sync-context';
+
+export type SyncProgress =
+  | { phase: 'push'; sentCount: number; totalCount: number }
+  | { phase: 'pull'; receivedCardCount: number };
+
+export interface SyncStatus {
+  /** Null while no sync is running. */
+  progress: SyncProgress | null;
+  /** Why the last sync failed. Anything but an `ApiError` is a failure of the local database. */
+  error: unknown;
+  /** The user's boxes, as of the last pull. */
+  boxIds: readonly string[];
+}
+
+interface SyncEngineOptions {
+  store: JournalStore;
+  session: Session;
+  /** Called after rows from the server were stored. */
+  onRowsChanged: () => void;
+}
+
+const INITIAL_STATUS: SyncStatus = { progress: null, error: null, boxIds: [] };
+
+/** Runs one sync at a time: it pushes until the outbox is empty, then pulls to the end. */
+export class SyncEngine {
+  readonly status = createStore<SyncStatus>(() => INITIAL_STATUS);
+  private readonly options: SyncEngineOptions;
+  private isStarted = false;
+  private isSyncRequested = false;
+  private runningLoop: Promise<void> | null = null;
+  private failureCount = 0;
+  private retryTimeout: ReturnType<typeof setTimeout> | undefined;
+  /** True until the server's `Retry-After` has passed. */
+  private isThrottled = false;
+
+  constructor(options: SyncEngineOptions) {
+    this.options = options;
+  }
+
+  /** Syncs now, after each local write and on each sign-in. Returns the function that stops it. */
+  start(): () => void {
+    const { store, session } = this.options;
+    const unsubscribeFromStore = store.subscribe(() => void this.requestSync());
+    const unsubscribeFromSession = session.state.subscribe(({ api }, previous) => {
+      if (api === previous.api) return;
+      this.resetState();
+      void this.requestSync();
+    });
+    this.isStarted = true;
+    void this.requestSync();
+    return () => {
+      this.isStarted = false;
+      unsubscribeFromStore();
+      unsubscribeFromSession();
+      this.resetState();
+    };
+  }
+
+  /** Resolves when a sync that began after this call has ended. A failure goes to `status`. */
+  async requestSync(): Promise<void> {
+    if (this.isThrottled) return;
+    this.isSyncRequested = true;
+    this.runningLoop ??= this.runLoop();
+    await this.runningLoop;
+  }
+
+  /** Stores the record of a socket event. If that fails, a sync fetches the record again. */
+  async applyRecord(record: SyncRecord): Promise<void> {
+    try {
+      await this.createContext()?.database.write((connection) =>
+        storeRecords(connection, [record]),
+      );
+      this.options.onRowsChanged();
+    } catch {
+      await this.requestSync();
+    }
+  }
+
+  private async runLoop(): Promise<void> {
+    do {
+      this.isSyncRequested = false;
+      await this.runSync();
+    } while (this.isSyncRequested && !this.isThrottled);
+    this.runningLoop = null;
+  }
+
+  private async runSync(): Promise<void> {
+    const context = this.createContext();
+    if (!context) return;
+    clearTimeout(this.retryTimeout);
+    try {
+      await this.pushOutbox(context);
+      await this.pullChanges(context);
+      this.failureCount = 0;
+      this.status.setState({ progress: null, error: null });
+    } catch (error) {
+      const isCanceled = !this.isCurrentClient(context.api);
+      this.status.setState({ progress: null, error: isCanceled ? null : error });
+      if (!isCanceled) this.scheduleRetry(error);
+    }
+  }
+
+  private async pushOutbox(context: SyncContext): Promise<void> {
+    const countEntries = () => context.database.read((connection) => connection.$count(outbox));
+    const totalCount = await countEntries();
+    this.status.setState({ progress: { phase: 'push', sentCount: 0, totalCount } });
+    while (await pushBatch(context)) {
+      this.options.onRowsChanged();
+      const sentCount = Math.max(0, totalCount - (await countEntries()));
+      this.status.setState({ progress: { phase: 'push', sentCount, totalCount } });
+    }
+  }
+
+  private async pullChanges(context: SyncContext): Promise<void> {
+    let receivedCardCount = 0;
+    let hasMore = true;
+    while (hasMore) {
+      this.status.setState({ progress: { phase: 'pull', receivedCardCount } });
+      const page = await pullPage(context);
+      if (page.hasChangedRows) this.options.onRowsChanged();
+      this.status.setState({ boxIds: page.boxIds });
+      receivedCardCount += page.receivedCardCount;
+      hasMore = page.hasMore;
+    }
+  }
+
+  private scheduleRetry(error: unknown): void {
+    const retryAfterMs = error instanceof ApiError ? error.retryAfterMs : undefined;
+    this.failureCount += 1;
+    this.isThrottled = retryAfterMs !== undefined;
+    const retrySync = () => {
+      this.isThrottled = false;
+      void this.requestSync();
+    };
+    this.retryTimeout = setTimeout(retrySync, calculateRetryDelay(this.failureCount, retryAfterMs));
+  }
+
+  private resetState(): void {
+    clearTimeout(this.retryTimeout);
+    this.failureCount = 0;
+    this.isThrottled = false;
+    this.status.setState(INITIAL_STATUS);
+  }
+
+  private isCurrentClient(api: SyncContext['api']): boolean {
+    return this.isStarted && this.options.session.state.getState().api === api;
+  }
+
+  /** The context refuses to write after its session has ended, so a late response stores nothing. */
+  private createContext(): SyncContext | null {
+    const { store, session } = this.options;
+    const { api } = session.state.getState();
+    if (!api || !this.isStarted) return null;
+    const write: Database['write'] = (operation) =>
+      store.write(({ connection }) => {
+        if (!this.isCurrentClient(api)) throw new ApiError('canceled', 'the session has ended');
+        return operation(connection);
+      });
+    return { api, database: { read: store.read, write } };
+  }
+}
