@@ -81,6 +81,8 @@ def create_api_process(
     """Prepare a uvicorn process whose `Settings` come from `environment` alone."""
     port = find_free_port()
     options = [f"--port={port}", f"--workers={worker_count}", "--log-level=warning"]
+    # Longer than a client's idle timeout, so that no request races with the server's close.
+    options.append("--timeout-keep-alive=75")
     inherited = {
         name: value
         for name, value in os.environ.items()
