@@ -4,6 +4,7 @@ import { RefreshControl } from 'react-native';
 import type { Services } from '../src/infrastructure/services';
 import { createBlobFileStorage } from './fakes/blob-file-storage';
 import { createFakeApiServer, FAKE_API_URL } from './fakes/fake-api-server';
+import { createFakeLocation } from './fakes/fake-location';
 import { createFakeNetworkMonitor } from './fakes/fake-network-monitor';
 import { createFakeNotifications } from './fakes/fake-notifications';
 import { fakeCamera, fakeImageProcessor } from './fakes/fake-photo-services';
@@ -22,6 +23,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     imageProcessor: fakeImageProcessor,
     photoPicker: { pickPhotos: async () => [] },
     camera: fakeCamera,
+    location: createFakeLocation(),
     sharing: {
       shareFile: jest.fn(async () => undefined),
       shareText: jest.fn(async () => undefined),

@@ -3,3 +3,4 @@ export * from './colors';
 export * from './metrics';
 export * from './sign-in-colors';
 export * from './typography';
+export * from './weather-colors';

@@ -1,4 +1,5 @@
 import type { Services } from '../../src/infrastructure/services';
+import { createFakeLocation } from '../../test/fakes/fake-location';
 import { createFakeNotifications } from '../../test/fakes/fake-notifications';
 import { isPermissionGranted } from '../dev-settings';
 import { browserDeviceSecurity } from './browser-device-security';
@@ -18,6 +19,7 @@ export async function createBrowserServices(): Promise<Partial<Services>> {
   return {
     files: await openBrowserFileStorage(),
     ...browserPhotoServices,
+    location: createFakeLocation(() => isPermissionGranted('location')),
     sharing: browserSharing,
     captureView: captureBrowserView,
     photoLibrary: {

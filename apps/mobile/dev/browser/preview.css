@@ -20,3 +20,8 @@ body {
 [data-testid='time-wheel'] [role='radio'] {
   scroll-snap-align: center;
 }
+
+/* On a phone, a multiline input without a height grows with its text. */
+textarea {
+  field-sizing: content;
+}

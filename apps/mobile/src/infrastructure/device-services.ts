@@ -4,6 +4,7 @@ import { RefreshControl } from 'react-native';
 import { openExpoSqlDriver } from './database/expo-sql-driver';
 import { expoDeviceSecurity } from './device-security/expo-device-security';
 import { expoFileStorage } from './files/expo-file-storage';
+import { expoLocation } from './location/expo-location';
 import { netInfoMonitor } from './network/netinfo-monitor';
 import { expoNotifications } from './notifications/expo-notifications';
 import { expoPhotoLibrary } from './photo-library/expo-photo-library';
@@ -26,6 +27,7 @@ export const deviceServices: Omit<Services, 'apiUrl'> = {
   imageProcessor: expoImageProcessor,
   photoPicker: expoPhotoPicker,
   camera: expoCamera,
+  location: expoLocation,
   sharing: expoSharing,
   captureView: captureNativeView,
   photoLibrary: expoPhotoLibrary,

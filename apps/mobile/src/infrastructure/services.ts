@@ -6,6 +6,7 @@ import type { Fetch } from './api/api-client';
 import type { SqlDriver } from './database/sql-driver';
 import type { DeviceSecurity } from './device-security/device-security';
 import type { FileStorage } from './files/file-storage';
+import type { LocationService } from './location/location';
 import type { NetworkMonitor } from './network/network-monitor';
 import type { Notifications } from './notifications/notifications';
 import type { PhotoLibrary } from './photo-library/photo-library';
@@ -27,6 +28,7 @@ export interface Services {
   imageProcessor: ImageProcessor;
   photoPicker: PhotoPicker;
   camera: Camera;
+  location: LocationService;
   sharing: Sharing;
   captureView: CaptureView;
   photoLibrary: PhotoLibrary;

@@ -1,4 +1,6 @@
 import { useDraftRecovery } from '../../features/cards/editor/use-draft-recovery';
+import { useLinkPreviewJob } from '../../features/cards/link/use-link-preview-job';
+import { useRoutineGeneration } from '../../features/routines/use-routine-generation';
 import { useDayRollover } from './use-day-rollover';
 import { useQueryEnvironment } from './use-query-environment';
 import { useSyncLifecycle } from './use-sync-lifecycle';
@@ -9,5 +11,7 @@ export function AppLifecycle(): null {
   useSyncLifecycle();
   useDayRollover();
   useDraftRecovery();
+  useRoutineGeneration();
+  useLinkPreviewJob();
   return null;
 }

@@ -4,9 +4,11 @@ import type { DeviceLocale } from '../../shared/locale/device-locale';
 import type { CardDefinition } from './card-definition';
 import { checklistDefinition } from './checklist/checklist-definition';
 import { expenseDefinition } from './expense/expense-definition';
+import { linkDefinition } from './link/link-definition';
 import { moodDefinition } from './mood/mood-definition';
 import { noteDefinition } from './note/note-definition';
 import { photoDefinition } from './photo/photo-definition';
+import { weatherDefinition } from './weather/weather-definition';
 
 const CARD_DEFINITIONS: { [Type in CardType]?: CardDefinition<Type> } = {
   photo: photoDefinition,
@@ -14,6 +16,8 @@ const CARD_DEFINITIONS: { [Type in CardType]?: CardDefinition<Type> } = {
   mood: moodDefinition,
   checklist: checklistDefinition,
   expense: expenseDefinition,
+  link: linkDefinition,
+  weather: weatherDefinition,
 };
 
 export function getCardDefinition<Type extends CardType>(type: Type): CardDefinition<Type> {

@@ -5,11 +5,14 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 /** Settings of this device. They are neither backed up nor exported. */
 export interface Preferences {
   appearance: 'system' | 'light' | 'dark';
+  /** The provider's credit from the latest weather response, shown with fetched conditions. */
+  weatherAttribution: string;
   isAppLockEnabled: boolean;
 }
 
 const DEFAULT_PREFERENCES: Preferences = {
   appearance: 'system',
+  weatherAttribution: '',
   isAppLockEnabled: false,
 };
 

@@ -1,13 +1,13 @@
-import { radii, spacing } from '@dayleaf/tokens';
-import { View } from 'react-native';
+import { spacing } from '@dayleaf/tokens';
+import { StyleSheet, View } from 'react-native';
 
 import { FittedText } from '../../../shared/components/fitted-text';
 import { Icon } from '../../../shared/components/icon';
 import type { IconName } from '../../../shared/components/icon-symbols';
 import { Text, useFontScale } from '../../../shared/components/text';
 import { useDeviceLocale } from '../../../shared/locale/device-locale';
-import { createStyleHook } from '../../../shared/theme/theme';
 import type { CardViewProps } from '../card-definition';
+import { CardIcon } from '../renderer/card-icon';
 import { ClampedText } from '../renderer/clamped-text';
 import { describeMoney, type Money } from './amount-input';
 
@@ -27,17 +27,7 @@ interface AmountViewProps extends Pick<CardViewProps<'expense'>, 'size' | 'width
 
 type LayoutProps = AmountViewProps & { amountText: string };
 
-function AmountIcon({ icon, size }: { icon: IconName; size: number }) {
-  const styles = useStyles();
-  return (
-    <View style={[styles.icon, { width: size, height: size }]}>
-      <Icon name={icon} size={size / 2} />
-    </View>
-  );
-}
-
 function SmallAmount({ amountText, icon, width }: LayoutProps) {
-  const styles = useStyles();
   return (
     <View style={styles.small}>
       <Icon name={icon} size={20} />
@@ -49,14 +39,13 @@ function SmallAmount({ amountText, icon, width }: LayoutProps) {
 }
 
 function WideAmount({ amountText, icon, label, note, isPrivate, width, height }: LayoutProps) {
-  const styles = useStyles();
   const iconSize = Math.round(height * 0.54);
   const contentWidth = width - 2 * spacing.sm;
   const columnWidth = contentWidth - iconSize - spacing.xs;
   const hasIcon = columnWidth / amountText.length >= MIN_CHARACTER_WIDTH;
   return (
     <View style={styles.wide}>
-      {hasIcon && <AmountIcon icon={icon} size={iconSize} />}
+      {hasIcon && <CardIcon icon={icon} size={iconSize} />}
       <View style={styles.column}>
         <FittedText
           variant="title"
@@ -77,12 +66,11 @@ function WideAmount({ amountText, icon, label, note, isPrivate, width, height }:
 }
 
 function TallAmount({ amountText, icon, label, note, isPrivate, width, height }: LayoutProps) {
-  const styles = useStyles();
   const hasPrivacyLabel = width / useFontScale() >= MIN_WIDTH_FOR_PRIVACY_LABEL;
   return (
     <View style={styles.tall}>
       <View style={styles.header}>
-        <AmountIcon icon={icon} size={Math.round(height * 0.25)} />
+        <CardIcon icon={icon} size={Math.round(height * 0.25)} />
         {isPrivate && (
           <View style={styles.labelRow}>
             <Icon name="lock" size={14} color="textSecondary" />
@@ -119,13 +107,7 @@ export function AmountView(props: AmountViewProps) {
   return <Layout {...props} amountText={describeMoney(props.money, locale)} />;
 }
 
-const useStyles = createStyleHook(({ colors }) => ({
-  icon: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.full,
-    backgroundColor: colors.surface,
-  },
+const styles = StyleSheet.create({
   small: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xxs },
   wide: {
     flex: 1,
@@ -139,4 +121,4 @@ const useStyles = createStyleHook(({ colors }) => ({
   label: { flexShrink: 1 },
   tall: { flex: 1, justifyContent: 'space-between', padding: TALL_CARD_PADDING },
   header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-}));
+});

@@ -20,6 +20,9 @@ export const boards = sqliteTable('boards', {
   deletedAt: text(),
 });
 
+/** SQLite uses a partial index only for a query that repeats its condition. */
+export const isLinkWithoutTitle = sql`type = 'link' AND deleted_at IS NULL AND json_extract(payload, '$.title') IS NULL`;
+
 export const cards = sqliteTable(
   'cards',
   {
@@ -42,6 +45,7 @@ export const cards = sqliteTable(
   },
   (table) => [
     index('cards_by_date').on(table.boxId, table.deletedAt, table.date, table.type),
+    index('links_without_title').on(table.createdAt).where(isLinkWithoutTitle),
     index('cards_by_deletion')
       .on(table.deletedAt)
       .where(sql`deleted_at IS NOT NULL`),
