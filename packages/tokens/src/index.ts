@@ -1,4 +1,5 @@
 export * from './backgrounds';
+export * from './charts';
 export * from './colors';
 export * from './metrics';
 export * from './sign-in-colors';

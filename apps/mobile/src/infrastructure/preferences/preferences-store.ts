@@ -8,12 +8,17 @@ export interface Preferences {
   /** The provider's credit from the latest weather response, shown with fetched conditions. */
   weatherAttribution: string;
   isAppLockEnabled: boolean;
+  isOnThisDayEnabled: boolean;
+  /** The days that "On this day" omits. */
+  hiddenMemoryDates: string[];
 }
 
 const DEFAULT_PREFERENCES: Preferences = {
   appearance: 'system',
   weatherAttribution: '',
   isAppLockEnabled: false,
+  isOnThisDayEnabled: true,
+  hiddenMemoryDates: [],
 };
 
 export const usePreferences = create<Preferences>()(
