@@ -35,7 +35,10 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     tokenStorage: createFakeTokenStorage(),
     requestIdToken: async () => 'Alex',
     RefreshControl,
-    captureView: jest.fn(async () => 'file:///cache/capture.png'),
+    viewCapture: {
+      getRasterDensity: () => 3,
+      capturePng: jest.fn(async () => 'file:///cache/capture.png'),
+    },
     photoLibrary: {
       requestPermission: async () => true,
       saveImage: jest.fn(async () => undefined),

@@ -10,7 +10,7 @@ import { BrowserRefreshControl } from './browser-refresh-control';
 import { browserSharing, downloadFile } from './browser-sharing';
 import { BrowserTimePicker } from './browser-time-picker';
 import { browserTokenStorage } from './browser-token-storage';
-import { captureBrowserView } from './browser-view-capture';
+import { browserViewCapture } from './browser-view-capture';
 import { installTouchArbitration } from './touch-arbitration';
 
 /** Replacements for the services whose native modules do not run in a browser. */
@@ -21,7 +21,7 @@ export async function createBrowserServices(): Promise<Partial<Services>> {
     ...browserPhotoServices,
     location: createFakeLocation(() => isPermissionGranted('location')),
     sharing: browserSharing,
-    captureView: captureBrowserView,
+    viewCapture: browserViewCapture,
     photoLibrary: {
       requestPermission: async () => isPermissionGranted('photos'),
       saveImage: async (uri) => downloadFile(uri, 'dayleaf.png'),

@@ -18,7 +18,7 @@ import { secureTokenStorage } from './session/secure-token-storage';
 import { expoSharing } from './sharing/expo-sharing';
 import { setNativeAppearance } from './system-ui/native-appearance';
 import { NativeTimePicker } from './time-picker/native-time-picker';
-import { captureNativeView } from './view-capture/native-view-capture';
+import { nativeViewCapture } from './view-capture/native-view-capture';
 
 export const deviceServices: Omit<Services, 'apiUrl'> = {
   openSqlDriver: openExpoSqlDriver,
@@ -29,7 +29,7 @@ export const deviceServices: Omit<Services, 'apiUrl'> = {
   camera: expoCamera,
   location: expoLocation,
   sharing: expoSharing,
-  captureView: captureNativeView,
+  viewCapture: nativeViewCapture,
   photoLibrary: expoPhotoLibrary,
   notifications: expoNotifications,
   deviceSecurity: expoDeviceSecurity,

@@ -18,7 +18,7 @@ import type { OpenSocket } from './realtime/realtime-socket';
 import type { TokenStorage } from './session/token-storage';
 import type { Sharing } from './sharing/sharing';
 import type { TimePickerProps } from './time-picker/time-picker';
-import type { CaptureView } from './view-capture/view-capture';
+import type { ViewCapture } from './view-capture/view-capture';
 
 /** Every boundary to the device and the network. An entry point supplies the implementations. */
 export interface Services {
@@ -30,7 +30,7 @@ export interface Services {
   camera: Camera;
   location: LocationService;
   sharing: Sharing;
-  captureView: CaptureView;
+  viewCapture: ViewCapture;
   photoLibrary: PhotoLibrary;
   notifications: Notifications;
   deviceSecurity: DeviceSecurity;

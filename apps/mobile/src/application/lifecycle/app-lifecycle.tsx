@@ -1,6 +1,11 @@
 import { useDraftRecovery } from '../../features/cards/editor/use-draft-recovery';
 import { useLinkPreviewJob } from '../../features/cards/link/use-link-preview-job';
+import {
+  useReminderNavigation,
+  useReminderReconciliation,
+} from '../../features/reminders/use-reminders';
 import { useRoutineGeneration } from '../../features/routines/use-routine-generation';
+import { useNativeAppearance } from '../../features/settings/use-native-appearance';
 import { useDayRollover } from './use-day-rollover';
 import { useQueryEnvironment } from './use-query-environment';
 import { useSyncLifecycle } from './use-sync-lifecycle';
@@ -13,5 +18,8 @@ export function AppLifecycle(): null {
   useDraftRecovery();
   useRoutineGeneration();
   useLinkPreviewJob();
+  useNativeAppearance();
+  useReminderReconciliation();
+  useReminderNavigation();
   return null;
 }

@@ -10,6 +10,8 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { AppLockProvider } from '../../features/app-lock/app-lock-provider';
+import { LockOverlayGuard, LockRouteGuard } from '../../features/app-lock/lock-guards';
 import { FeedbackHost } from '../../shared/feedback/feedback-host';
 import { useTheme } from '../../shared/theme/theme';
 import { AppLifecycle } from '../lifecycle/app-lifecycle';
@@ -38,12 +40,17 @@ export default function RootLayout() {
     >
       <SafeAreaProvider>
         <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-        <Stack
-          screenOptions={({ route }) =>
-            route.name.startsWith('(sheets)/') ? SHEET_OPTIONS : SCREEN_OPTIONS
-          }
-        />
-        <FeedbackHost />
+        <AppLockProvider>
+          <Stack
+            screenLayout={({ children }) => <LockRouteGuard>{children}</LockRouteGuard>}
+            screenOptions={({ route }) =>
+              route.name.startsWith('(sheets)/') ? SHEET_OPTIONS : SCREEN_OPTIONS
+            }
+          />
+          <LockOverlayGuard>
+            <FeedbackHost />
+          </LockOverlayGuard>
+        </AppLockProvider>
         <AppLifecycle />
       </SafeAreaProvider>
     </ThemeProvider>

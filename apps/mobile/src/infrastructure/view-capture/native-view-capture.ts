@@ -1,16 +1,19 @@
 import { PixelRatio, Platform } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
-import type { CaptureView } from './view-capture';
+import type { ViewCapture } from './view-capture';
 
-/** view-shot takes pixels and returns a URI on Android, but takes points and returns a path on iOS. */
-export const captureNativeView: CaptureView = async (view, { width, height }) => {
-  if (Platform.OS === 'android') return captureRef(view, { format: 'png', width, height });
-  const density = PixelRatio.get();
-  const path = await captureRef(view, {
-    format: 'png',
-    width: width / density,
-    height: height / density,
-  });
-  return `file://${path}`;
+export const nativeViewCapture: ViewCapture = {
+  getRasterDensity: () => PixelRatio.get(),
+  async capturePng(view, { width, height }) {
+    if (Platform.OS === 'android') return captureRef(view, { format: 'png', width, height });
+    // On iOS, view-shot takes points instead of pixels and returns a path instead of a URI.
+    const density = PixelRatio.get();
+    const path = await captureRef(view, {
+      format: 'png',
+      width: width / density,
+      height: height / density,
+    });
+    return `file://${path}`;
+  },
 };

@@ -1,9 +1,8 @@
 import type { HostInstance } from 'react-native';
 
-export interface PixelSize {
-  width: number;
-  height: number;
+export interface ViewCapture {
+  /** The pixels per point at which text and artwork are rasterized. Scaling above it blurs them. */
+  getRasterDensity(): number;
+  /** Resolves with the URI of a temporary PNG of `view` that has exactly `pixelSize`. */
+  capturePng(view: HostInstance, pixelSize: { width: number; height: number }): Promise<string>;
 }
-
-/** Resolves with the URI of a temporary PNG of `view` that has exactly `size`. */
-export type CaptureView = (view: HostInstance, size: PixelSize) => Promise<string>;

@@ -2,10 +2,12 @@ import { router } from 'expo-router';
 
 import { ListGroup } from '../../../shared/components/list-group';
 import { ListRow } from '../../../shared/components/list-row';
+import { AppLockRow } from '../../app-lock/app-lock-row';
 
 export function DataSection() {
   return (
     <ListGroup title="Your data">
+      <AppLockRow />
       <ListRow
         icon="share"
         title="Export everything"

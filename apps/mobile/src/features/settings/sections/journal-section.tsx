@@ -1,20 +1,27 @@
 import { router } from 'expo-router';
 
+import { usePreferences } from '../../../infrastructure/preferences/preferences-store';
 import { ListGroup } from '../../../shared/components/list-group';
 import { ListRow } from '../../../shared/components/list-row';
 import { useDefaultCurrency } from '../../profile-settings/profile-settings-queries';
+import { ReminderRow } from '../../reminders/reminder-row';
+import { useRoutines } from '../../routines/routine-queries';
 import { showStreakExplanation } from '../../streak/streak-explanation';
+import { APPEARANCE_LABELS } from '../appearance-labels';
 
 export function JournalSection() {
   const currency = useDefaultCurrency();
+  const routineCount = useRoutines().data?.length;
+  const appearance = usePreferences((preferences) => preferences.appearance);
   return (
     <ListGroup title="Journal">
+      <ReminderRow />
       <ListRow
-        icon="bell"
-        title="Daily reminder"
-        onPress={() => router.push('/settings/reminder')}
+        icon="repeat"
+        title="Routines"
+        value={routineCount === 0 ? 'None' : routineCount?.toString()}
+        onPress={() => router.push('/settings/routines')}
       />
-      <ListRow icon="repeat" title="Routines" onPress={() => router.push('/settings/routines')} />
       <ListRow
         icon="money"
         title="Currency"
@@ -22,6 +29,12 @@ export function JournalSection() {
         onPress={() => router.push('/settings/currency')}
       />
       <ListRow icon="flame" title="How streaks work" onPress={showStreakExplanation} />
+      <ListRow
+        icon="appearance"
+        title="Appearance"
+        value={APPEARANCE_LABELS[appearance]}
+        onPress={() => router.push('/appearance')}
+      />
     </ListGroup>
   );
 }

@@ -1,0 +1,1 @@
+export { default } from '../src/features/postcard/postcard-screen';

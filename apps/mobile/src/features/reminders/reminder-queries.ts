@@ -1,0 +1,39 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+
+import { useJournalQuery } from '../../infrastructure/journal/journal-hooks';
+import { useServices } from '../../infrastructure/services';
+import { useToday } from '../../shared/dates/today-store';
+import { useOnForeground } from '../../shared/react/use-on-foreground';
+import { getReminderSchedule } from './reminder-repository';
+
+const PERMISSION_QUERY_KEY = ['notification-permission'];
+
+export function useReminderSchedule() {
+  const today = useToday();
+  return useJournalQuery({
+    queryKey: ['reminder-schedule', today],
+    read: (connection) => getReminderSchedule(connection, today),
+  });
+}
+
+/** Reads again on return to the foreground, since the system settings may have changed it. */
+export function useNotificationPermission() {
+  const { notifications } = useServices();
+  const { data: permission, refetch } = useQuery({
+    queryKey: PERMISSION_QUERY_KEY,
+    queryFn: () => notifications.getPermission(),
+    networkMode: 'always',
+  });
+  useOnForeground(() => void refetch());
+  return permission;
+}
+
+export function useRequestNotificationPermission() {
+  const { notifications } = useServices();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => notifications.requestPermission(),
+    networkMode: 'always',
+    onSuccess: (permission) => queryClient.setQueryData(PERMISSION_QUERY_KEY, permission),
+  });
+}
