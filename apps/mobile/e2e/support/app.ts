@@ -43,6 +43,10 @@ export function getButton(scope: Page | Locator, name: string | RegExp): Locator
   return scope.getByRole('button', { name, exact: true }).last();
 }
 
+export async function openRoute(page: Page, path: string): Promise<void> {
+  await page.evaluate((argument) => devCommands.openRoute(argument), path);
+}
+
 export async function openTab(page: Page, name: string): Promise<void> {
   await page.getByRole('tab', { name }).click();
 }

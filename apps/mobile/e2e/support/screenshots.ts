@@ -28,13 +28,15 @@ export const test = baseTest.extend({
   },
 });
 
+export function getScreenshotPath(page: Page, name: string): string {
+  const directoryName = `${test.info().project.name}-${page.viewportSize()?.width}`;
+  return path.join(REPOSITORY_ROOT, 'screenshots', directoryName, `${name}.png`);
+}
+
 /** Writes `screenshots/<scheme>-<width>/<name>.png`, and checks names, roles and contrast. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
-  const directoryName = `${test.info().project.name}-${page.viewportSize()?.width}`;
-  await page.screenshot({
-    path: path.join(REPOSITORY_ROOT, 'screenshots', directoryName, `${name}.png`),
-  });
+  await page.screenshot({ path: getScreenshotPath(page, name) });
 
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
