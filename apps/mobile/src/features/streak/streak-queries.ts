@@ -1,11 +1,21 @@
 import { useJournalQuery } from '../../infrastructure/journal/journal-hooks';
 import { useToday } from '../../shared/dates/today-store';
-import { getStreak } from './streak-repository';
+import { getBestStreak, getStreak } from './streak-repository';
 
 export function useStreak() {
   const today = useToday();
   return useJournalQuery({
     queryKey: ['streak', today],
     read: (connection) => getStreak(connection, today),
+  });
+}
+
+/** The query's cost grows with the journal, so it runs only while `isEnabled`. */
+export function useBestStreak({ isEnabled }: { isEnabled: boolean }) {
+  const today = useToday();
+  return useJournalQuery({
+    queryKey: ['best-streak', today],
+    read: (connection) => getBestStreak(connection, today),
+    enabled: isEnabled,
   });
 }

@@ -30,3 +30,16 @@ export async function getStreak(connection: Connection, today: LocalDate): Promi
   const dayCount = await countConsecutiveDays(connection, today);
   return dayCount > 0 ? dayCount : countConsecutiveDays(connection, addCalendarDays(today, -1));
 }
+
+/** Returns the longest streak up to `today`. It reads only the date index. */
+export async function getBestStreak(connection: Connection, today: LocalDate): Promise<number> {
+  // Consecutive days have the same difference between their day number and their row number.
+  const [row] = await connection.values<[number]>(sql`
+    SELECT count(*) AS day_count
+    FROM (
+      SELECT julianday(date) - row_number() OVER (ORDER BY date) AS streak_id
+      FROM (SELECT DISTINCT date FROM ${cards} WHERE ${isLiveJournalCard} AND date <= ${today})
+    )
+    GROUP BY streak_id ORDER BY day_count DESC LIMIT 1`);
+  return row?.[0] ?? 0;
+}

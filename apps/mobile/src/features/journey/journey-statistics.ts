@@ -1,0 +1,38 @@
+import { MOOD_LEVELS, type MoodLevel } from '@dayleaf/types';
+
+import { calculateSum } from '../../shared/collections/statistics';
+import type { DailySpending } from './journey-repository';
+
+export interface CurrencySpending {
+  currency: string;
+  totalHundredths: number;
+  days: DailySpending[];
+}
+
+export function roundMoodLevel(meanLevel: number): MoodLevel {
+  return MOOD_LEVELS.find((level) => meanLevel < level + 0.5) ?? 5;
+}
+
+export function formatMeanLevel(meanLevel: number, languageTag: string): string {
+  return meanLevel.toLocaleString(languageTag, {
+    minimumFractionDigits: 1,
+    maximumFractionDigits: 1,
+  });
+}
+
+/** Returns 0 only if no item is done, and 100 only if all are. */
+export function calculateCompletionPercent(doneCount: number, itemCount: number): number {
+  if (doneCount === 0) return 0;
+  if (doneCount === itemCount) return 100;
+  return Math.min(Math.max(Math.round((100 * doneCount) / itemCount), 1), 99);
+}
+
+/** Amounts in different currencies are not comparable, so the one used on most days is first. */
+export function groupByCurrency(spending: readonly DailySpending[]): CurrencySpending[] {
+  return [...new Set(spending.map((day) => day.currency))]
+    .map((currency) => {
+      const days = spending.filter((day) => day.currency === currency);
+      return { currency, days, totalHundredths: calculateSum(days.map((day) => day.hundredths)) };
+    })
+    .sort((first, second) => second.days.length - first.days.length);
+}

@@ -1,0 +1,51 @@
+import { sizes, spacing } from '@dayleaf/tokens';
+import type { Card } from '@dayleaf/types';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { Ref } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { getYearMonth } from '../../shared/dates/year-month';
+import type { SearchResults } from './search-repository';
+import { SearchResultRow } from './search-result-row';
+
+interface SearchResultListProps {
+  ref: Ref<FlashListRef<Card>>;
+  results: SearchResults;
+  onEndReached: () => void;
+}
+
+function isSameMonth(card: Card, otherCard: Card | undefined): boolean {
+  return otherCard !== undefined && getYearMonth(card.date) === getYearMonth(otherCard.date);
+}
+
+export function SearchResultList({
+  ref,
+  results: { cards, terms },
+  onEndReached,
+}: SearchResultListProps) {
+  const insets = useSafeAreaInsets();
+  return (
+    <FlashList
+      ref={ref}
+      data={cards}
+      keyExtractor={(card) => card.id}
+      renderItem={({ item, index }) => (
+        <SearchResultRow
+          card={item}
+          terms={terms}
+          isFirstOfMonth={!isSameMonth(item, cards[index - 1])}
+          isLastOfMonth={!isSameMonth(item, cards[index + 1])}
+        />
+      )}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={1}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{
+        paddingHorizontal: sizes.screenMargin,
+        paddingBottom: insets.bottom + spacing.md,
+      }}
+    />
+  );
+}
