@@ -80,9 +80,8 @@ export function ReorderableItem({ itemKey, list, onMove, renderContent }: Reorde
   };
 
   const dragGesture = usePanGesture({
-    ...(requiresLongPress
-      ? { activateAfterLongPress: LONG_PRESS_MS }
-      : { minDistance: DRAG_THRESHOLD }),
+    activateAfterLongPress: requiresLongPress ? LONG_PRESS_MS : 0,
+    minDistance: requiresLongPress ? undefined : DRAG_THRESHOLD,
     onActivate: () => {
       'worklet';
       drag.set({ fromIndex: index, toIndex: index });
