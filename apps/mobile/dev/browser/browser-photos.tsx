@@ -1,9 +1,14 @@
-import { useEffect, useImperativeHandle, useRef } from 'react';
+import { Asset } from 'expo-asset';
+import { Image } from 'expo-image';
+import { useImperativeHandle } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { CameraPreviewProps } from '../../src/infrastructure/photos/camera';
 import { expoImageProcessor } from '../../src/infrastructure/photos/expo-image-processor';
 import type { Services } from '../../src/infrastructure/services';
 import { isPermissionGranted } from '../dev-settings';
+import coffee from '../sample-journal/pictures/coffee.jpg';
+import plant from '../sample-journal/pictures/plant.jpg';
 
 function chooseFiles(): Promise<string[]> {
   const input = Object.assign(document.createElement('input'), {
@@ -19,19 +24,11 @@ function chooseFiles(): Promise<string[]> {
   });
 }
 
-function CanvasCameraPreview({ ref, facing, onReady }: CameraPreviewProps) {
-  const canvasRef = useRef<HTMLCanvasElement>(null);
-  useImperativeHandle(ref, () => ({ takePhoto: async () => canvasRef.current?.toDataURL() ?? '' }));
-  useEffect(() => {
-    const context = canvasRef.current?.getContext('2d');
-    if (!context) return;
-    context.fillStyle = facing === 'back' ? 'skyblue' : 'salmon';
-    context.fillRect(0, 0, 900, 1200);
-    onReady();
-  }, [facing, onReady]);
-  return (
-    <canvas ref={canvasRef} width={900} height={1200} style={{ width: '100%', height: '100%' }} />
-  );
+/** Shows and captures a sample picture in place of a live image. */
+function SampleCameraPreview({ ref, facing, onReady }: CameraPreviewProps) {
+  const { uri } = Asset.fromModule(facing === 'back' ? plant : coffee);
+  useImperativeHandle(ref, () => ({ takePhoto: async () => uri }));
+  return <Image alt="" source={{ uri }} onLoad={onReady} style={StyleSheet.absoluteFill} />;
 }
 
 export const browserPhotoServices: Pick<Services, 'imageProcessor' | 'photoPicker' | 'camera'> = {
@@ -45,6 +42,6 @@ export const browserPhotoServices: Pick<Services, 'imageProcessor' | 'photoPicke
   camera: {
     hasPermission: async () => isPermissionGranted('camera'),
     requestPermission: async () => isPermissionGranted('camera'),
-    Preview: CanvasCameraPreview,
+    Preview: SampleCameraPreview,
   },
 };

@@ -5,9 +5,10 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from '../../shared/components/icon';
 import { useReportImageLoading } from '../../shared/images/image-load-tracker';
 import { createStyleHook } from '../../shared/theme/theme';
-import { useMediaUri, type MediaSource } from './use-media-uri';
+import { useMediaUri, type MediaSource } from './media-queries';
 
-interface MediaImageProps extends MediaSource, Pick<ImageProps, 'contentFit' | 'onLoad'> {
+interface MediaImageProps extends MediaSource, Pick<ImageProps, 'contentFit'> {
+  onLoadAspectRatio?: (aspectRatio: number) => void;
   /** The duration in milliseconds of the cross-fade from the previous photo. */
   transitionMs?: number;
   /** Must give the image a size. By default it fills its parent. */
@@ -18,7 +19,7 @@ interface MediaImageProps extends MediaSource, Pick<ImageProps, 'contentFit' | '
 export function MediaImage({
   contentFit = 'cover',
   transitionMs,
-  onLoad,
+  onLoadAspectRatio,
   style = StyleSheet.absoluteFill,
   ...source
 }: MediaImageProps) {
@@ -39,7 +40,8 @@ export function MediaImage({
           transition={transitionMs}
           // A disk cache would keep a second copy that outlives the photo's deletion.
           cachePolicy="memory"
-          onLoad={onLoad}
+          loading="eager"
+          onLoad={({ source: { width, height } }) => onLoadAspectRatio?.(width / height)}
           onDisplay={() => setDisplayedUri(uri)}
           onError={() => setFailedUri(uri)}
           style={StyleSheet.absoluteFill}

@@ -35,9 +35,6 @@ export async function writeJpeg(
   try {
     await files.copyFromUri(uri, path);
     return { width, height };
-  } catch (error) {
-    await files.deleteFile(path);
-    throw error;
   } finally {
     await imageProcessor.deleteTemporaryFile(uri);
   }
@@ -70,6 +67,15 @@ export async function storePhoto(
     upsertMedia(connection, { id, createdAt: timestamp, storedVariant: 'full', ...size }),
   );
   return id;
+}
+
+/** Stored photos never change, because other devices keep their copies by media id. */
+export function storeEditedCopy(
+  dependencies: MediaDependencies,
+  mediaId: string,
+  edits: ImageEdits,
+): Promise<string> {
+  return storePhoto(dependencies, dependencies.files.getUri(getPhotoPath(mediaId, 'full')), edits);
 }
 
 /** Deletes the photos of one friend or box member, or without `ownerId` those of all. */

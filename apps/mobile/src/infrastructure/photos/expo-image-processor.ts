@@ -2,11 +2,12 @@ import { File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 
 import { UnreadableImageError, type EncodingOptions, type ImageProcessor } from './image-processor';
+import { getPixelRect } from './pixel-rect';
 
 /** Decoding applies the EXIF orientation, and the resulting bitmap carries no metadata. */
 async function renderImage(
   sourceUri: string,
-  { maxEdgePixels, rotationDegrees, cropRect }: EncodingOptions,
+  { maxEdgePixels, rotationDegrees, cropRegion }: EncodingOptions,
 ): Promise<ImageRef> {
   const context = ImageManipulator.manipulate(sourceUri, {
     maxWidth: maxEdgePixels,
@@ -14,7 +15,11 @@ async function renderImage(
   });
   try {
     if (rotationDegrees) context.rotate(rotationDegrees);
-    if (cropRect) context.crop(cropRect);
+    if (cropRegion) {
+      const rotatedImage = await context.renderAsync();
+      context.crop(getPixelRect(cropRegion, rotatedImage));
+      rotatedImage.release();
+    }
     return await context.renderAsync();
   } catch (cause) {
     throw new UnreadableImageError({ cause });

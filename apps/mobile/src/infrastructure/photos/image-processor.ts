@@ -3,16 +3,18 @@ export interface ImageSize {
   height: number;
 }
 
-/** In pixels of the image after rotation. */
-export interface CropRect extends ImageSize {
-  originX: number;
-  originY: number;
+/** In fractions, from 0 to 1, of the image's width and height. */
+export interface CropRegion {
+  left: number;
+  top: number;
+  width: number;
+  height: number;
 }
 
 export interface ImageEdits {
-  /** Clockwise, applied before `cropRect`. */
+  /** Clockwise, applied before `cropRegion`. */
   rotationDegrees?: number;
-  cropRect?: CropRect;
+  cropRegion?: CropRegion;
 }
 
 export interface EncodingOptions extends ImageEdits {

@@ -7,4 +7,6 @@ export const photoDefinition: CardDefinition<'photo'> = {
   View: PhotoView,
   Editor: PhotoEditor,
   describePayload: ({ mediaIds }) => formatCount(mediaIds.length, 'photo'),
+  // The view takes no touches, but screen readers must reach its upload badge.
+  hasInlineControls: true,
 };

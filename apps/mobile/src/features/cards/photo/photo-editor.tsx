@@ -1,43 +1,124 @@
-import { Button } from '../../../shared/components/button';
+import { leafCorners, spacing } from '@dayleaf/tokens';
+import { useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
 import { useServices } from '../../../infrastructure/services';
 import { FieldError } from '../../../shared/components/field-error';
-import { MediaImage } from '../../media/media-image';
-import { storePhoto } from '../../media/photo-storage';
-import { useMediaDependencies } from '../../media/use-media-dependencies';
+import { showToast } from '../../../shared/feedback/feedback';
+import { moveItem } from '../../../shared/reorder/item-order';
+import { createStyleHook } from '../../../shared/theme/theme';
+import { getPhotoPath } from '../../media/media-paths';
+import { usePlanLimits } from '../../pro/use-plan-limits';
 import type { CardEditorProps } from '../card-definition';
 import { CardEditorSheet } from '../editor/card-editor-sheet';
 import { useCardEditor } from '../editor/use-card-editor';
+import { CameraModal } from './camera-modal';
+import { CropModal } from './crop/crop-modal';
 import { parsePhotoDraft, photoDraftSchema } from './photo-draft';
+import { PhotoPreview } from './photo-preview';
+import { PhotoPrompt } from './photo-prompt';
+import { PhotoSourceControls } from './photo-source-controls';
+import { PhotoStrip } from './photo-strip';
+import { usePhotoSources } from './use-photo-sources';
+import { openPhotoViewer } from './viewer/open-photo-viewer';
+
+/** The share of the window that leaves room for the thumbnails, a banner and the buttons. */
+const PREVIEW_HEIGHT_RATIO = 0.33;
 
 export function PhotoEditor({ session }: CardEditorProps<'photo'>) {
-  const { photoPicker } = useServices();
-  const dependencies = useMediaDependencies();
+  const styles = useStyles();
+  const { files } = useServices();
+  const { maxPhotosPerCard } = usePlanLimits();
+  const previewHeight = useWindowDimensions().height * PREVIEW_HEIGHT_RATIO;
   const editor = useCardEditor({
     session,
     draftSchema: photoDraftSchema,
-    initialDraft: session.card?.payload ?? { mediaIds: [] },
+    initialDraft: { mediaIds: [...new Set(session.card?.payload.mediaIds)] },
     parseDraft: parsePhotoDraft,
     getInitialSize: () => 'square',
   });
-  const lastMediaId = editor.draft.mediaIds.at(-1);
+  const { mediaIds } = editor.draft;
+  const [selectedId, setSelectedId] = useState(mediaIds[0]);
+  const [cropTargetId, setCropTargetId] = useState<string>();
+  const selectedIndex = mediaIds.findIndex((id) => id === selectedId);
 
-  async function pickPhoto(): Promise<void> {
-    const uris = await photoPicker.pickPhotos(1);
-    if (uris === 'denied' || !uris[0]) return;
-    const mediaId = await storePhoto(dependencies, uris[0]);
-    editor.updateDraft(({ mediaIds }) => ({ mediaIds: [...mediaIds, mediaId] }));
+  const sources = usePhotoSources(mediaIds.length, (mediaId) => {
+    editor.updateDraft((draft) => ({ mediaIds: [...draft.mediaIds, mediaId] }));
+    setSelectedId(mediaId);
+  });
+
+  function removeSelectedPhoto(): void {
+    editor.updateDraft({ mediaIds: mediaIds.filter((id) => id !== selectedId) });
+    setSelectedId(mediaIds[selectedIndex + 1] ?? mediaIds[selectedIndex - 1]);
+  }
+
+  function startCrop(mediaId: string): void {
+    if (files.hasFile(getPhotoPath(mediaId, 'full'))) setCropTargetId(mediaId);
+    else showToast({ message: 'You can crop this photo once it has downloaded.' });
+  }
+
+  function finishCrop(croppedId: string): void {
+    editor.updateDraft((draft) => ({
+      mediaIds: draft.mediaIds.map((id) => (id === cropTargetId ? croppedId : id)),
+    }));
+    setSelectedId(croppedId);
+    setCropTargetId(undefined);
+  }
+
+  function saveCard(): void {
+    if (sources.busySource) showToast({ message: 'Your photos are still being added.' });
+    else editor.saveCard();
   }
 
   return (
-    <CardEditorSheet editor={editor} title="Photos">
-      {lastMediaId && <MediaImage mediaId={lastMediaId} variant="full" style={{ height: 240 }} />}
-      <FieldError message={editor.errors.mediaIds} />
-      <Button
-        label="Library"
-        icon="photoLibrary"
-        variant="secondary"
-        onPress={() => void pickPhoto()}
-      />
-    </CardEditorSheet>
+    <>
+      <CardEditorSheet editor={{ ...editor, saveCard }} title="Photos">
+        <View style={styles.content}>
+          <View style={[styles.preview, { height: previewHeight }]}>
+            {selectedId === undefined ? (
+              <PhotoPrompt onPress={() => sources.openSource('library')} />
+            ) : (
+              <PhotoPreview
+                mediaId={selectedId}
+                onOpen={() => openPhotoViewer({ mediaIds, initialIndex: selectedIndex })}
+                onCrop={() => startCrop(selectedId)}
+                onRemove={removeSelectedPhoto}
+                onMoveToStart={
+                  selectedIndex > 0
+                    ? () => editor.updateDraft({ mediaIds: moveItem(mediaIds, selectedIndex, 0) })
+                    : undefined
+                }
+              />
+            )}
+          </View>
+          {mediaIds.length > 0 && (
+            <PhotoStrip
+              mediaIds={mediaIds}
+              selectedIndex={selectedIndex}
+              maxCount={maxPhotosPerCard}
+              onSelect={setSelectedId}
+              onReorder={(reorderedIds) => editor.updateDraft({ mediaIds: reorderedIds })}
+            />
+          )}
+          <FieldError message={editor.errors.mediaIds} />
+          <PhotoSourceControls sources={sources} />
+        </View>
+      </CardEditorSheet>
+      {sources.isCameraOpen && (
+        <CameraModal onCapture={sources.addCapturedPhoto} onClose={sources.closeCamera} />
+      )}
+      {cropTargetId !== undefined && (
+        <CropModal
+          mediaId={cropTargetId}
+          onCrop={finishCrop}
+          onClose={() => setCropTargetId(undefined)}
+        />
+      )}
+    </>
   );
 }
+
+const useStyles = createStyleHook(({ colors }) => ({
+  content: { gap: spacing.sm },
+  preview: { ...leafCorners, overflow: 'hidden', backgroundColor: colors.surfaceInput },
+}));

@@ -1,0 +1,1 @@
+export { default } from '../../src/features/cards/photo/viewer/photo-viewer-screen';

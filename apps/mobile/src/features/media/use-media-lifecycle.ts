@@ -1,0 +1,43 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { useSession } from '../../infrastructure/session/session-hooks';
+import { useOnForeground } from '../../shared/react/use-on-foreground';
+import { processBackupQueues, startPhotoBackup } from './backup/backup-lifecycle';
+import { invalidatePendingUploadCounts } from './media-queries';
+import { deleteUnreferencedPhotos } from './photo-cleanup';
+import { useTransferProgress } from './transfer-progress';
+import { useMediaDependencies } from './use-media-dependencies';
+
+/** Keeps the cleanup's queries behind those of the first screen. */
+const CLEANUP_DELAY_MS = 5000;
+
+/** Backs up photos while the user is signed in, and deletes unreferenced ones after launch. */
+export function useMediaLifecycle(): void {
+  const { store, files, imageProcessor } = useMediaDependencies();
+  const session = useSession();
+  const queryClient = useQueryClient();
+
+  useEffect(
+    () => startPhotoBackup({ store, files, imageProcessor }, session),
+    [store, files, imageProcessor, session],
+  );
+  // Retry timers do not advance while the app is suspended.
+  useOnForeground(processBackupQueues);
+
+  useEffect(
+    () =>
+      useTransferProgress.subscribe((current, previous) => {
+        if (current.upload !== previous.upload) void invalidatePendingUploadCounts(queryClient);
+      }),
+    [queryClient],
+  );
+
+  useEffect(() => {
+    const timeout = setTimeout(() => {
+      // A failed cleanup loses nothing, and the next launch repeats it.
+      deleteUnreferencedPhotos(store, files).catch(() => undefined);
+    }, CLEANUP_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, [store, files]);
+}
