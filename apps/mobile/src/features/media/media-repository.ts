@@ -80,6 +80,14 @@ export async function listMissingMediaIds(
   return rows.map(([mediaId]) => mediaId);
 }
 
+/** A value that changes whenever a photo card is written, on this device or by a sync. */
+export async function readPhotoCardVersion(connection: Connection): Promise<string> {
+  const rows = await connection.values(sql`
+    SELECT count(*), total(revision), max(updated_at)
+    FROM cards WHERE type = 'photo' AND deleted_at IS NULL`);
+  return JSON.stringify(rows);
+}
+
 /** Queues every photo for upload, when the journal is linked to a different account. */
 export async function resetUploadState(connection: Connection): Promise<void> {
   await connection

@@ -18,13 +18,16 @@ const isUnreferenced = sql`
     WHERE cards.type = 'photo'
   )
   AND NOT EXISTS (SELECT 1 FROM drafts WHERE instr(value, media.id) OR instr(card, media.id))
-  AND NOT EXISTS (SELECT 1 FROM outbox WHERE instr(change, media.id))`;
+  AND NOT EXISTS (SELECT 1 FROM outbox WHERE instr(change, media.id))
+  AND NOT EXISTS (SELECT 1 FROM rejected_rows WHERE instr(change, media.id))`;
 
-/** While the cursor is cleared, the server can hold cards that this device lacks. */
+/** Until a pull has reached the end, the server can hold cards that this device lacks. */
 const isNotNeededByServer = sql`
-  (upload_state = 'uploaded' OR NOT EXISTS (SELECT 1 FROM account_link WHERE cursor IS NULL))`;
+  (upload_state = 'uploaded' OR NOT EXISTS (
+    SELECT 1 FROM account_link WHERE cursor IS NULL OR last_synced_at IS NULL
+  ))`;
 
-/** Deletes the photos that no card (deleted or not), draft or unsent change refers to. */
+/** Deletes the photos that no card (deleted or not), draft, unsent or rejected change refers to. */
 export function deleteUnreferencedPhotos(store: JournalStore, files: FileStorage): Promise<void> {
   // The transaction prevents a new reference between the query and the deletion.
   return store.write(async ({ connection, timestamp }) => {

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { useSession } from '../../infrastructure/session/session-hooks';
 import { useOnForeground } from '../../shared/react/use-on-foreground';
 import { processBackupQueues, startPhotoBackup } from './backup/backup-lifecycle';
-import { invalidatePendingUploadCounts } from './media-queries';
+import { invalidatePendingUploadCounts, usePhotoCardVersion } from './media-queries';
 import { deleteUnreferencedPhotos } from './photo-cleanup';
 import { useTransferProgress } from './transfer-progress';
 import { useMediaDependencies } from './use-media-dependencies';
@@ -17,11 +17,13 @@ export function useMediaLifecycle(): void {
   const { store, files, imageProcessor } = useMediaDependencies();
   const session = useSession();
   const queryClient = useQueryClient();
+  const photoCardVersion = usePhotoCardVersion();
 
   useEffect(
     () => startPhotoBackup({ store, files, imageProcessor }, session),
     [store, files, imageProcessor, session],
   );
+  useEffect(processBackupQueues, [photoCardVersion]);
   // Retry timers do not advance while the app is suspended.
   useOnForeground(processBackupQueues);
 

@@ -1,7 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import { create } from 'zustand';
 
-import type { RowChange } from '../../../infrastructure/journal/row-change';
 import type { Session } from '../../../infrastructure/session/session';
 import { PLAN_LIMITS } from '../../pro/plan-limits';
 import { hasActivePro } from '../../pro/use-plan-limits';
@@ -15,10 +14,6 @@ export const useActiveBackup = create<{ backup: PhotoBackup | null }>(() => ({ b
 
 export function processBackupQueues(): void {
   void useActiveBackup.getState().backup?.processQueues();
-}
-
-function isPhotoCardChange(change: RowChange): boolean {
-  return change.entityType === 'card' && change.after.type === 'photo';
 }
 
 function createSessionBackup(
@@ -63,9 +58,6 @@ export function startPhotoBackup(dependencies: MediaDependencies, session: Sessi
     }),
     onlineManager.subscribe((isOnline) => {
       if (isOnline) void useActiveBackup.getState().backup?.retryTransfers();
-    }),
-    dependencies.store.subscribe((changes) => {
-      if (changes.some(isPhotoCardChange)) processBackupQueues();
     }),
   ];
   restartBackup();

@@ -5,13 +5,16 @@ import type { TransferProgress } from '../transfer-progress';
 /** Both methods reject when the request fails. */
 export interface MediaApi {
   /** Resolves with the resolution of the server's copy, or `tooLarge` if it refuses `file`. */
-  uploadPhoto(
+  uploadPhoto: (
     mediaId: string,
     file: Blob,
     signal: AbortSignal,
-  ): Promise<'full' | 'reduced' | 'tooLarge'>;
+  ) => Promise<'full' | 'reduced' | 'tooLarge'>;
   /** Resolves with null if the photo is not uploaded yet or not shared with the user. */
-  downloadPhoto(photo: RemotePhoto, signal: AbortSignal): Promise<Uint8Array<ArrayBuffer> | null>;
+  downloadPhoto: (
+    photo: RemotePhoto,
+    signal: AbortSignal,
+  ) => Promise<Uint8Array<ArrayBuffer> | null>;
 }
 
 export interface TransferContext extends MediaDependencies {

@@ -1,0 +1,102 @@
+import { expect, test, type Page } from '@playwright/test';
+
+import { openSecondDevice, signIn } from '../support/account';
+import { getButton, launchApp, openNewCardEditor, relaunchApp, saveEditor } from '../support/app';
+import { API_URL } from '../support/environment';
+import {
+  EXIF_PHOTO_PATH,
+  getPhotoCard,
+  inspectImage,
+  listMediaIds,
+  pickPhotos,
+  UPRIGHT_EXIF_PHOTO,
+} from '../support/photos';
+import { seedPhotoCard } from '../support/sample-journal';
+
+async function addExifPhoto(page: Page): Promise<void> {
+  await openNewCardEditor(page, 'Photo');
+  await pickPhotos(page, EXIF_PHOTO_PATH, '1 of 10');
+  await saveEditor(page);
+}
+
+test('a signed-out user picks, rotates and crops a photo without any request', async ({ page }) => {
+  const requestUrls: string[] = [];
+  page.on('request', (request) => requestUrls.push(request.url()));
+  await launchApp(page);
+  await addExifPhoto(page);
+  await relaunchApp(page);
+  await expect.poll(() => inspectImage(getPhotoCard(page))).toEqual(UPRIGHT_EXIF_PHOTO);
+
+  await getButton(page, 'Photo: 1 photo').click();
+  await getButton(page, 'Crop').click();
+  await getButton(page, 'Rotate').click();
+  await getButton(page, 'Rotate').click();
+  await page.getByRole('radio', { name: 'Square' }).click();
+  await getButton(page, 'Done').click();
+  await saveEditor(page);
+
+  await expect
+    .poll(() => inspectImage(getPhotoCard(page)))
+    .toEqual({ width: 300, height: 300, topColor: 'blue', bottomColor: 'red' });
+  expect(requestUrls.filter((url) => url.startsWith(API_URL))).toEqual([]);
+});
+
+test('a user takes a photo, drags it to the front and swipes through the viewer', async ({
+  page,
+}) => {
+  await launchApp(page);
+  const [seededId] = await seedPhotoCard(page);
+  await getButton(page, 'Photo: 1 photo').click();
+  await getButton(page, 'Camera').click();
+  await getButton(page, 'Take photo').click();
+
+  await page.getByRole('radio', { name: 'Photo 2' }).hover();
+  await page.mouse.down();
+  await page.clock.runFor(500);
+  await page.mouse.move(30, 600, { steps: 5 });
+  await page.mouse.up();
+  await expect(page.getByRole('radio', { name: 'Photo 1' })).toBeChecked();
+
+  await getButton(page, 'View full screen').click();
+  await page.getByRole('dialog', { name: 'Photo 1 of 2' }).hover({ position: { x: 350, y: 400 } });
+  await page.mouse.down();
+  await page.mouse.move(20, 400, { steps: 10 });
+  await page.mouse.up();
+  await getButton(page.getByRole('dialog', { name: 'Photo 2 of 2' }), 'Close').click();
+
+  await saveEditor(page);
+  expect(await listMediaIds(page)).toEqual([expect.any(String), seededId]);
+});
+
+test('a second device shows a placeholder, then the photo once an interrupted upload resumes', async ({
+  page,
+}) => {
+  await launchApp(page);
+  const user = await signIn(page);
+  // The first upload gets no response, so the relaunch interrupts it.
+  await page.route('**/media', () => undefined);
+  await addExifPhoto(page);
+  await expect(page.getByText('1 waiting')).toBeVisible();
+
+  const secondPage = await openSecondDevice(page);
+  await signIn(secondPage, user);
+  await expect(secondPage.getByTestId('photo-placeholder')).toBeVisible();
+
+  const download = secondPage.waitForResponse(
+    (response) => response.ok() && response.url().endsWith('variant=full'),
+    { timeout: 60_000 },
+  );
+  await page.route('**/media', (route) => route.continue());
+  const upload = page.waitForResponse('**/media');
+  await relaunchApp(page);
+  await upload;
+  await expect(getPhotoCard(page)).not.toContainText('waiting');
+
+  await secondPage.clock.fastForward('01:00');
+  await expect.poll(() => inspectImage(getPhotoCard(secondPage))).toEqual(UPRIGHT_EXIF_PHOTO);
+  expect((await (await download).body()).includes('Exif')).toBe(false);
+
+  await secondPage.route(`${API_URL}/**`, (route) => route.abort());
+  await relaunchApp(secondPage);
+  await expect.poll(() => inspectImage(getPhotoCard(secondPage))).toEqual(UPRIGHT_EXIF_PHOTO);
+});
