@@ -1,5 +1,6 @@
 import { useDraftRecovery } from '../../features/cards/editor/use-draft-recovery';
 import { useLinkPreviewJob } from '../../features/cards/link/use-link-preview-job';
+import { useMediaLifecycle } from '../../features/media/use-media-lifecycle';
 import {
   useReminderNavigation,
   useReminderReconciliation,
@@ -14,6 +15,7 @@ import { useSyncLifecycle } from './use-sync-lifecycle';
 export function AppLifecycle(): null {
   useQueryEnvironment();
   useSyncLifecycle();
+  useMediaLifecycle();
   useDayRollover();
   useDraftRecovery();
   useRoutineGeneration();

@@ -19,14 +19,26 @@ async function deleteIfExists(entry: File | Directory): Promise<void> {
   if (entry.exists) entry.delete();
 }
 
+/** A full disk or a killed process never leaves a truncated file at `path`. */
+async function writeAtomically(path: string, write: (file: File) => Promise<void>): Promise<void> {
+  const partialFile = prepareFile(`${path}.partial`);
+  try {
+    await write(partialFile);
+  } catch (error) {
+    await deleteIfExists(partialFile);
+    throw error;
+  }
+  await partialFile.move(getFile(path), { overwrite: true });
+}
+
 export const expoFileStorage: FileStorage = {
   getUri: (path) => getFile(path).uri,
   hasFile: (path) => getFile(path).exists,
   getBlob: getFile,
   readFile: (path) => getFile(path).bytes(),
-  writeFile: async (path, bytes) => prepareFile(path).write(bytes),
-  copyFromUri: async (sourceUri, path) =>
-    new File(sourceUri).copy(prepareFile(path), { overwrite: true }),
+  writeFile: (path, bytes) => writeAtomically(path, (file) => file.write(bytes)),
+  copyFromUri: (sourceUri, path) =>
+    writeAtomically(path, (file) => new File(sourceUri).copy(file, { overwrite: true })),
   listFiles(directoryPath) {
     const directory = new Directory(Paths.document, directoryPath);
     const entries = directory.exists ? directory.list() : [];

@@ -1,6 +1,7 @@
 /**
  * The app's document directory. Every `path` is relative to it, because its absolute location
- * changes when the app is updated on iOS. Writes create parent directories and overwrite.
+ * changes when the app is updated on iOS. Writes are atomic, create parent directories and
+ * overwrite.
  */
 export interface FileStorage {
   getUri(path: string): string;
