@@ -43,6 +43,7 @@ export function SheetScrollView({ children }: PropsWithChildren) {
         collapsable={false}
         onFocus={({ target }) => {
           focusedElementRef.current = typeof target === 'object' ? target : null;
+          scrollToFocusedElement();
         }}
         onBlur={() => {
           focusedElementRef.current = null;
