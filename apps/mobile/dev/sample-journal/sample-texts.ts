@@ -57,6 +57,11 @@ export const LINKS = [
   { url: 'https://example.org/lemon-cake', title: 'A one-bowl lemon cake' },
   { url: 'https://example.net/night-trains', title: 'Europe by night train' },
   { url: 'https://example.com/repotting', title: 'When to repot a houseplant' },
+  { url: 'https://example.net/birdsong', title: 'Learn five birds by ear' },
+  { url: 'https://example.com/slow-mornings', title: 'In praise of slow mornings' },
+  { url: 'https://example.org/bike-repair', title: 'Mend a puncture in minutes' },
+  { url: 'https://example.net/cello-suites', title: 'The cello suites, live' },
+  { url: 'https://example.com/winter-stars', title: 'What to see in the winter sky' },
   { url: 'https://example.org/sketching', title: 'Sketching for beginners' },
 ];
 

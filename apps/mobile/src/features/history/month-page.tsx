@@ -18,18 +18,17 @@ import { MonthCalendar } from './month-calendar';
 const PHOTO_COLUMN_COUNT = 3;
 
 interface MonthPhoto {
-  key: string;
   mediaId: string;
   date: LocalDate;
 }
 
+/** A photo that is on several cards is listed once. */
 function listPhotos(days: readonly HistoryDay[]): MonthPhoto[] {
-  return days
+  const photos = days
     .flatMap((day) => day.cards)
     .filter((card) => card.type === 'photo')
-    .flatMap(({ id, date, payload }) =>
-      payload.mediaIds.map((mediaId, index) => ({ key: `${id}:${index}`, mediaId, date })),
-    );
+    .flatMap(({ date, payload }) => payload.mediaIds.map((mediaId) => ({ mediaId, date })));
+  return [...new Map(photos.map((photo) => [photo.mediaId, photo])).values()];
 }
 
 function PhotoTile({ photo: { mediaId, date } }: { photo: MonthPhoto }) {
@@ -55,7 +54,7 @@ export function MonthPage({ month }: { month: YearMonth }) {
     <FlashList
       data={photos}
       numColumns={PHOTO_COLUMN_COUNT}
-      keyExtractor={(photo) => photo.key}
+      keyExtractor={(photo) => photo.mediaId}
       renderItem={({ item }) => <PhotoTile photo={item} />}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}

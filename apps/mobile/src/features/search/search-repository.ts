@@ -1,5 +1,5 @@
 import type { Card, CardType } from '@dayleaf/types';
-import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
+import { and, desc, isNotNull, sql } from 'drizzle-orm';
 
 import type { Connection } from '../../infrastructure/database/database';
 import { cards } from '../../infrastructure/database/schema/journal';
@@ -32,7 +32,8 @@ export async function searchCards(
     where: and(
       isLiveJournalCard,
       isNotNull(cards.searchText),
-      type === null ? undefined : eq(cards.type, type),
+      // The unary plus stops the query planner from choosing `cards_by_date` for this condition.
+      type === null ? undefined : sql`+${cards.type} = ${type}`,
       // Unlike LIKE, instr() has no wildcard characters.
       ...terms.map((term) => sql`instr(${cards.searchText}, ${term}) > 0`),
     ),

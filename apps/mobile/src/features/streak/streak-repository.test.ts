@@ -1,7 +1,7 @@
 import { addTestCard, createTestStore } from '../../../test/test-store';
 import { toLocalDate } from '../../shared/dates/local-date';
 import { deleteCard } from '../cards/storage/card-repository';
-import { getStreak } from './streak-repository';
+import { getBestStreak, getStreak } from './streak-repository';
 
 let store;
 
@@ -69,5 +69,34 @@ describe('getStreak', () => {
     await store.write((writer) => deleteCard(writer, card));
 
     expect(await readStreak('2027-01-05')).toBe(1);
+  });
+});
+
+describe('getBestStreak', () => {
+  function readBestStreak(today) {
+    return store.read((connection) => getBestStreak(connection, today));
+  }
+
+  it('is 0 for an empty journal', async () => {
+    expect(await readBestStreak('2027-01-08')).toBe(0);
+  });
+
+  it('finds the longest run of days, across a new year', async () => {
+    await addNotes(
+      '2026-12-30',
+      '2026-12-31',
+      '2026-12-31',
+      '2027-01-01',
+      '2027-01-07',
+      '2027-01-08',
+    );
+
+    expect(await readBestStreak('2027-01-08')).toBe(3);
+  });
+
+  it('ignores days after today', async () => {
+    await addNotes('2027-01-08', '2027-01-09');
+
+    expect(await readBestStreak('2027-01-08')).toBe(1);
   });
 });

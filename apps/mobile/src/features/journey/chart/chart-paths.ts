@@ -1,6 +1,7 @@
 import type { Series } from './chart-series';
 
 const BAR_WIDTH_RATIO = 0.64;
+const MIN_BAR_WIDTH = 1;
 /** Distinguishes a value of zero from a day without data. */
 const MIN_BAR_HEIGHT = 2;
 const DOT_RADIUS = 1.25;
@@ -82,7 +83,7 @@ export function buildDotsPath(series: Series, scale: ChartScale): string {
 }
 
 export function buildBarsPath(series: Series, scale: ChartScale): string {
-  const halfWidth = (scale.dayWidth * BAR_WIDTH_RATIO) / 2;
+  const halfWidth = Math.max(scale.dayWidth * BAR_WIDTH_RATIO, MIN_BAR_WIDTH) / 2;
   return splitIntoSegments(series, scale)
     .flat()
     .map(({ x, y }) => {

@@ -11,6 +11,7 @@ import {
 } from './chart-paths';
 import { calculateMovingAverage, type Series } from './chart-series';
 
+const MAX_MARKED_DAY_COUNT = 30;
 const MAX_DETAILED_DAY_COUNT = 90;
 const LINE_PROPS = {
   fill: 'none',
@@ -40,7 +41,7 @@ export function SeriesPaths({
     const buildDaysPath = kind === 'line' ? buildDotsPath : buildBarsPath;
     return (
       <>
-        <Path d={buildDaysPath(series, scale)} fill={color} fillOpacity={0.36} />
+        <Path d={buildDaysPath(series, scale)} fill={color} fillOpacity={0.3} />
         <Path
           d={buildLinePath(calculateMovingAverage(series), scale)}
           stroke={color}
@@ -54,6 +55,9 @@ export function SeriesPaths({
     <>
       <Path d={buildAreaPath(series, scale)} fill={chartColors[scheme].moodArea} />
       <Path d={buildLinePath(series, scale)} stroke={color} {...LINE_PROPS} />
+      {series.length <= MAX_MARKED_DAY_COUNT && (
+        <Path d={buildDotsPath(series, scale)} fill={color} stroke={color} strokeWidth={2.5} />
+      )}
     </>
   );
 }

@@ -1,0 +1,32 @@
+import { getButton, launchApp, openTab } from '../support/app';
+import { getRadio } from '../support/history';
+import { loadSampleJournal } from '../support/sample-journal';
+import { captureScreen, test } from '../support/screenshots';
+
+test('history and search', async ({ page }) => {
+  await launchApp(page);
+  await openTab(page, 'History');
+  await captureScreen(page, 'history-empty');
+
+  await loadSampleJournal(page);
+  await captureScreen(page, 'history-current-month');
+
+  await getButton(page, 'Previous month').click();
+  await captureScreen(page, 'history');
+
+  await getButton(page, /choose a month/).click();
+  await captureScreen(page, 'history-month-picker');
+
+  await getButton(page, /choose a year/).click();
+  await captureScreen(page, 'history-year-picker');
+
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Search').click();
+  await captureScreen(page, 'search-empty');
+
+  await page.getByLabel('Search your journal').fill('river');
+  await captureScreen(page, 'search');
+
+  await getRadio(page, 'Checklists').click();
+  await captureScreen(page, 'search-no-results');
+});

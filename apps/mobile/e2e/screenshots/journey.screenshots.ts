@@ -1,0 +1,26 @@
+import { launchApp, openTab, seedCards } from '../support/app';
+import { getRadio } from '../support/history';
+import { loadSampleJournal } from '../support/sample-journal';
+import { captureScreen, test } from '../support/screenshots';
+
+test('journey', async ({ page }) => {
+  await launchApp(page);
+  await openTab(page, 'Journey');
+  await captureScreen(page, 'journey-empty');
+
+  await seedCards(page, [{ content: { type: 'mood', payload: { level: 4, tag: null } } }]);
+  await captureScreen(page, 'journey-first-day');
+
+  await loadSampleJournal(page);
+  await captureScreen(page, 'journey');
+
+  await getRadio(page, '90 days').click();
+  await page.getByRole('img', { name: /^Mood chart/ }).tap();
+  await captureScreen(page, 'journey-day-selected');
+
+  await getRadio(page, '365 days').click();
+  await captureScreen(page, 'journey-year');
+
+  await page.getByText(/^Your average mood/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'journey-year-in-moods');
+});
