@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { usePreferences } from '../../../infrastructure/preferences/preferences-store';
 import { ListGroup } from '../../../shared/components/list-group';
 import { ListRow } from '../../../shared/components/list-row';
+import { OnThisDaySettingsRow } from '../../on-this-day/on-this-day-settings-row';
 import { useDefaultCurrency } from '../../profile-settings/profile-settings-queries';
 import { ReminderRow } from '../../reminders/reminder-row';
 import { useRoutines } from '../../routines/routine-queries';
@@ -28,6 +29,7 @@ export function JournalSection() {
         value={currency}
         onPress={() => router.push('/settings/currency')}
       />
+      <OnThisDaySettingsRow />
       <ListRow icon="flame" title="How streaks work" onPress={showStreakExplanation} />
       <ListRow
         icon="appearance"
