@@ -13,7 +13,7 @@ const TRIP_INTERVAL_DAYS = 110;
 const BACKGROUNDS = ['sage', 'sage', 'blush', 'mist'];
 
 // Streams from 0 upward belong to the days, so a longer journal has the same recent days.
-const CARD_COUNT_STREAM = -1;
+const CARD_COUNT_STREAM = -4;
 const ROUTINE_STREAM = -2;
 
 export interface SampleJournalOptions {
