@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { RefreshControl } from 'react-native';
 
 import type { Services } from '../src/infrastructure/services';
+import { createBlobDocuments } from './fakes/blob-documents';
 import { createBlobFileStorage } from './fakes/blob-file-storage';
 import { createFakeApiServer, FAKE_API_URL } from './fakes/fake-api-server';
 import { createFakeLocation } from './fakes/fake-location';
@@ -20,6 +21,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     openSqlDriver: async () => driver,
     createUuid: randomUUID,
     files: createBlobFileStorage(),
+    documents: createBlobDocuments(),
     imageProcessor: fakeImageProcessor,
     photoPicker: { pickPhotos: async () => [] },
     camera: fakeCamera,

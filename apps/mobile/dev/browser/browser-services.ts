@@ -3,6 +3,7 @@ import { createFakeLocation } from '../../test/fakes/fake-location';
 import { createFakeNotifications } from '../../test/fakes/fake-notifications';
 import { isPermissionGranted } from '../dev-settings';
 import { browserDeviceSecurity } from './browser-device-security';
+import { browserDocuments } from './browser-documents';
 import { openBrowserFileStorage } from './browser-file-storage';
 import { browserNetworkMonitor } from './browser-network-monitor';
 import { browserPhotoServices } from './browser-photos';
@@ -18,6 +19,7 @@ export async function createBrowserServices(): Promise<Partial<Services>> {
   installTouchArbitration();
   return {
     files: await openBrowserFileStorage(),
+    documents: browserDocuments,
     ...browserPhotoServices,
     location: createFakeLocation(() => isPermissionGranted('location')),
     sharing: browserSharing,

@@ -3,6 +3,7 @@ import { RefreshControl } from 'react-native';
 
 import { openExpoSqlDriver } from './database/expo-sql-driver';
 import { expoDeviceSecurity } from './device-security/expo-device-security';
+import { expoDocuments } from './documents/expo-documents';
 import { expoFileStorage } from './files/expo-file-storage';
 import { expoLocation } from './location/expo-location';
 import { netInfoMonitor } from './network/netinfo-monitor';
@@ -24,6 +25,7 @@ export const deviceServices: Omit<Services, 'apiUrl'> = {
   openSqlDriver: openExpoSqlDriver,
   createUuid: randomUUID,
   files: expoFileStorage,
+  documents: expoDocuments,
   imageProcessor: expoImageProcessor,
   photoPicker: expoPhotoPicker,
   camera: expoCamera,

@@ -5,6 +5,7 @@ import { createRequiredContext } from '../shared/react/required-context';
 import type { Fetch } from './api/api-client';
 import type { SqlDriver } from './database/sql-driver';
 import type { DeviceSecurity } from './device-security/device-security';
+import type { Documents } from './documents/documents';
 import type { FileStorage } from './files/file-storage';
 import type { LocationService } from './location/location';
 import type { NetworkMonitor } from './network/network-monitor';
@@ -25,6 +26,7 @@ export interface Services {
   openSqlDriver: () => Promise<SqlDriver>;
   createUuid: () => string;
   files: FileStorage;
+  documents: Documents;
   imageProcessor: ImageProcessor;
   photoPicker: PhotoPicker;
   camera: Camera;
