@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useTodayController } from '../../features/board/today-controller-provider';
 import { ADD_BUTTON_SIZE, AddCardButton } from '../../features/cards/picker/add-card-button';
 import { Icon } from '../../shared/components/icon';
 import { Text } from '../../shared/components/text';
@@ -10,6 +11,7 @@ import { useToday } from '../../shared/dates/today-store';
 import { TabBarBackground } from './tab-bar-background';
 import { TABS, type TabDefinition } from './tabs';
 
+const TODAY_ROUTE_NAME = 'index';
 const TAB_HEIGHT = 58;
 /** How far the add button rises above the bar. */
 const BUTTON_OVERHANG = 16;
@@ -18,10 +20,12 @@ function Tab({
   tab,
   isActive,
   hasLeadingGap,
+  onPress,
 }: {
   tab: TabDefinition;
   isActive: boolean;
   hasLeadingGap: boolean;
+  onPress: () => void;
 }) {
   const color = isActive ? 'accent' : 'textSecondary';
   return (
@@ -29,7 +33,7 @@ function Tab({
       role="tab"
       aria-label={tab.label}
       aria-selected={isActive}
-      onPress={() => router.navigate(tab.href)}
+      onPress={onPress}
       style={[styles.tab, hasLeadingGap && styles.tabAfterButton]}
     >
       <Icon name={tab.icon} size={24} color={color} isFilled={isActive} />
@@ -47,6 +51,15 @@ function Tab({
 export function TabBar({ activeRouteName }: { activeRouteName: string | undefined }) {
   const insets = useSafeAreaInsets();
   const today = useToday();
+  const { date: visibleDate, selectDate, isArranging } = useTodayController();
+  const isTodayTabActive = activeRouteName === TODAY_ROUTE_NAME;
+  if (isTodayTabActive && isArranging) return null;
+
+  function openTab(tab: TabDefinition): void {
+    if (tab.routeName === TODAY_ROUTE_NAME) selectDate(today);
+    router.navigate(tab.href);
+  }
+
   return (
     <View style={[styles.container, { paddingBottom: insets.bottom }]}>
       <TabBarBackground height={TAB_HEIGHT + insets.bottom} />
@@ -57,10 +70,11 @@ export function TabBar({ activeRouteName }: { activeRouteName: string | undefine
             tab={tab}
             isActive={tab.routeName === activeRouteName}
             hasLeadingGap={index === TABS.length / 2}
+            onPress={() => openTab(tab)}
           />
         ))}
       </View>
-      <AddCardButton date={today} style={styles.addButton} />
+      <AddCardButton date={isTodayTabActive ? visibleDate : today} style={styles.addButton} />
     </View>
   );
 }

@@ -17,3 +17,10 @@ export function getCardSize({ w, h }: CellSpan): CardSize {
   if (h === 1) return w === 1 ? 'small' : 'wide';
   return w === 4 ? 'full' : 'square';
 }
+
+export const CARD_SIZE_OPTIONS: readonly { size: CardSize; label: string }[] = [
+  { size: 'small', label: 'Small' },
+  { size: 'wide', label: 'Wide' },
+  { size: 'square', label: 'Square' },
+  { size: 'full', label: 'Full' },
+];

@@ -1,0 +1,101 @@
+import { radii, sizes, spacing } from '@dayleaf/tokens';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { Icon } from '../../../shared/components/icon';
+import { useTheme } from '../../../shared/theme/theme';
+import { CARD_SPANS, type CardSize } from '../../cards/grid/card-size';
+import { getNearestSize } from '../../cards/grid/drag-geometry';
+import { getSpanLength } from '../../cards/grid/grid-metrics';
+import { DRAG_ACTIVATION_DISTANCE } from './drag-state';
+
+const KNOB_SIZE = 30;
+
+interface Dimensions {
+  width: number;
+  height: number;
+}
+
+interface ResizeHandleProps extends Dimensions {
+  gridWidth: number;
+  /** Called during the gesture, each time that another size becomes the nearest. */
+  onResize: (size: CardSize) => void;
+}
+
+/** The handle at a card's corner. A dashed outline follows it while the card snaps between sizes. */
+export function ResizeHandle({ width, height, gridWidth, onResize }: ResizeHandleProps) {
+  const { colors } = useTheme();
+  const startDimensions = useSharedValue({ width, height });
+  const outline = useSharedValue<Dimensions | null>(null);
+  const minLength = getSpanLength(1, gridWidth);
+  const maxHeight = getSpanLength(CARD_SPANS.full.h, gridWidth);
+
+  const resizeGesture = usePanGesture({
+    minDistance: DRAG_ACTIVATION_DISTANCE,
+    onActivate: () => {
+      'worklet';
+      startDimensions.set({ width, height });
+    },
+    onUpdate: ({ translationX, translationY }) => {
+      'worklet';
+      const start = startDimensions.get();
+      const previous = outline.get() ?? start;
+      const next = {
+        width: clamp(start.width + translationX, minLength, gridWidth),
+        height: clamp(start.height + translationY, minLength, maxHeight),
+      };
+      outline.set(next);
+      const size = getNearestSize(next, gridWidth);
+      if (size !== getNearestSize(previous, gridWidth)) scheduleOnRN(onResize, size);
+    },
+    onDeactivate: () => {
+      'worklet';
+      outline.set(null);
+    },
+  });
+
+  const frameStyle = useAnimatedStyle(() => ({ width, height, ...outline.get() }));
+  const outlineStyle = useAnimatedStyle(() => ({ opacity: outline.get() ? 1 : 0 }));
+
+  return (
+    <Animated.View style={[styles.frame, frameStyle]}>
+      <Animated.View style={[styles.outline, { borderColor: colors.accent }, outlineStyle]} />
+      <GestureDetector gesture={resizeGesture}>
+        <View collapsable={false} style={styles.touchArea}>
+          <View style={[styles.knob, { backgroundColor: colors.accent }]}>
+            <Icon name="resize" size={16} color="onAccent" />
+          </View>
+        </View>
+      </GestureDetector>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { position: 'absolute', left: 0, top: 0, pointerEvents: 'box-none' },
+  outline: {
+    ...StyleSheet.absoluteFill,
+    borderRadius: radii.small,
+    borderWidth: 1.5,
+    borderStyle: 'dashed',
+    pointerEvents: 'none',
+  },
+  touchArea: {
+    position: 'absolute',
+    right: -spacing.md,
+    bottom: -spacing.md,
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  knob: {
+    width: KNOB_SIZE,
+    height: KNOB_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+  },
+});

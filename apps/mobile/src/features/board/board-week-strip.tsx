@@ -1,0 +1,34 @@
+import { moodColors } from '@dayleaf/tokens';
+
+import { WeekStrip } from '../../shared/components/week-strip';
+import { addCalendarDays, getWeekRange, type LocalDate } from '../../shared/dates/local-date';
+import { useDeviceLocale } from '../../shared/locale/device-locale';
+import { useTheme } from '../../shared/theme/theme';
+import { useActiveDays } from './board-queries';
+import type { BoardController } from './use-board-controller';
+
+/** Marks each day that has a card with a dot, in the color of its mood if it has one. */
+export function BoardWeekStrip({ controller }: { controller: BoardController }) {
+  const { colors } = useTheme();
+  const week = getWeekRange(controller.date, useDeviceLocale().firstWeekday);
+  // A swipe shows the adjacent weeks before the selection changes.
+  const { data: activeDays } = useActiveDays({
+    startDate: addCalendarDays(week.startDate, -7),
+    endDate: addCalendarDays(week.endDate, 7),
+  });
+
+  function getDotColor(date: LocalDate): string | undefined {
+    const day = activeDays?.find((activeDay) => activeDay.date === date);
+    if (!day) return undefined;
+    return day.moodLevel === null ? colors.borderStrong : moodColors[day.moodLevel];
+  }
+
+  return (
+    <WeekStrip
+      selectedDate={controller.date}
+      onSelectDate={controller.selectDate}
+      futureDates={controller.pages.futureDates}
+      getDotColor={getDotColor}
+    />
+  );
+}
