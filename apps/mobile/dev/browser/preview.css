@@ -25,3 +25,9 @@ body {
 textarea {
   field-sizing: content;
 }
+
+/* Gesture Handler resets `touchAction` to none whenever a gesture's configuration changes. */
+[data-testid='pager'],
+[data-testid='editable-grid'] {
+  touch-action: pan-y !important;
+}

@@ -109,8 +109,8 @@ export function Pager({
 
   const pageIndexes = hasSwiped ? [index - 1, index, index + 1] : [index];
   return (
-    <GestureDetector gesture={swipeGesture} touchAction="pan-y">
-      <View collapsable={false} style={styles.viewport}>
+    <GestureDetector gesture={swipeGesture}>
+      <View testID="pager" collapsable={false} style={styles.viewport}>
         {pageIndexes
           .filter((pageIndex) => pageIndex <= maxIndex)
           .map((pageIndex) => (

@@ -75,8 +75,12 @@ export function EditableGrid({
 
   return (
     <View>
-      <GestureDetector gesture={longPressGesture} touchAction="pan-y">
-        <View collapsable={false} style={{ height: getSpanLength(rowCount, width) }}>
+      <GestureDetector gesture={longPressGesture}>
+        <View
+          testID="editable-grid"
+          collapsable={false}
+          style={{ height: getSpanLength(rowCount, width) }}
+        >
           {isArranging && (
             <GridGuides
               state={state}

@@ -1,4 +1,4 @@
-import { radii, sizes, spacing } from '@dayleaf/tokens';
+import { radii, sizes } from '@dayleaf/tokens';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -12,6 +12,8 @@ import { getSpanLength } from '../../cards/grid/grid-metrics';
 import { DRAG_ACTIVATION_DISTANCE } from './drag-state';
 
 const KNOB_SIZE = 30;
+/** The touch area extends past the card by the screen's margin. */
+const CORNER_OFFSET = sizes.screenMargin - sizes.touchTarget;
 
 interface Dimensions {
   width: number;
@@ -56,36 +58,43 @@ export function ResizeHandle({ width, height, gridWidth, onResize }: ResizeHandl
     },
   });
 
-  const frameStyle = useAnimatedStyle(() => ({ width, height, ...outline.get() }));
-  const outlineStyle = useAnimatedStyle(() => ({ opacity: outline.get() ? 1 : 0 }));
+  const outlineStyle = useAnimatedStyle(() => ({
+    opacity: outline.get() ? 1 : 0,
+    ...outline.get(),
+  }));
+  const cornerStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: outline.get()?.width ?? width },
+      { translateY: outline.get()?.height ?? height },
+    ],
+  }));
 
   return (
-    <Animated.View style={[styles.frame, frameStyle]}>
+    <>
       <Animated.View style={[styles.outline, { borderColor: colors.accent }, outlineStyle]} />
-      <GestureDetector gesture={resizeGesture}>
-        <View collapsable={false} style={styles.touchArea}>
-          <View style={[styles.knob, { backgroundColor: colors.accent }]}>
-            <Icon name="resize" size={16} color="onAccent" />
+      <Animated.View style={[styles.corner, cornerStyle]}>
+        <GestureDetector gesture={resizeGesture}>
+          <View collapsable={false} style={styles.touchArea}>
+            <View style={[styles.knob, { backgroundColor: colors.accent }]}>
+              <Icon name="resize" size={16} color="onAccent" />
+            </View>
           </View>
-        </View>
-      </GestureDetector>
-    </Animated.View>
+        </GestureDetector>
+      </Animated.View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { position: 'absolute', left: 0, top: 0, pointerEvents: 'box-none' },
   outline: {
-    ...StyleSheet.absoluteFill,
+    position: 'absolute',
     borderRadius: radii.small,
     borderWidth: 1.5,
     borderStyle: 'dashed',
     pointerEvents: 'none',
   },
+  corner: { position: 'absolute', left: CORNER_OFFSET, top: CORNER_OFFSET },
   touchArea: {
-    position: 'absolute',
-    right: -spacing.md,
-    bottom: -spacing.md,
     width: sizes.touchTarget,
     height: sizes.touchTarget,
     alignItems: 'center',
