@@ -8,11 +8,13 @@ import { useMediaDependencies } from '../src/features/media/use-media-dependenci
 import { isLiveJournalCard, selectCards } from '../src/infrastructure/journal/row-selection';
 import { useDevSettings, type DevSettings } from './dev-settings';
 import { createSampleCommands } from './sample-journal/sample-commands';
+import { createSyncCommands } from './sync-commands';
 
 function createDevCommands(dependencies: MediaDependencies) {
   const { store } = dependencies;
   return {
     ...createSampleCommands(dependencies),
+    ...createSyncCommands(store),
     openRoute(path: string): void {
       router.push(path);
     },

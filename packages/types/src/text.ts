@@ -11,6 +11,7 @@ export const TEXT_LIMITS = {
   place: 100,
   comment: 300,
   boxName: 40,
+  displayName: 40,
 } as const;
 
 // With the `u` flag, the surrogate range matches only surrogates that are not part of a pair.

@@ -2,6 +2,7 @@ import { expect, type Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
 import { createApiClient, type ApiClient } from '../../src/infrastructure/api/api-client';
+import type { SyncState } from '../../src/infrastructure/sync/sync-state';
 import { getButton, launchApp } from './app';
 import { API_URL } from './environment';
 
@@ -69,4 +70,10 @@ export async function pullToRefresh(page: Page): Promise<void> {
     await session.send('Input.dispatchTouchEvent', { type, timestamp, touchPoints: [{ x: 8, y }] });
   }
   await session.detach();
+}
+
+export async function expectSyncStates(page: Page, expectedStates: SyncState[]): Promise<void> {
+  await expect
+    .poll(() => page.evaluate(() => devCommands.listSyncStates()))
+    .toEqual(expectedStates);
 }

@@ -8,6 +8,7 @@ import {
 import { useRoutineGeneration } from '../../features/routines/use-routine-generation';
 import { useNativeAppearance } from '../../features/settings/use-native-appearance';
 import { useDayRollover } from './use-day-rollover';
+import { useDeletedCardPurge } from './use-deleted-card-purge';
 import { useQueryEnvironment } from './use-query-environment';
 import { useSyncLifecycle } from './use-sync-lifecycle';
 
@@ -17,6 +18,7 @@ export function AppLifecycle(): null {
   useSyncLifecycle();
   useMediaLifecycle();
   useDayRollover();
+  useDeletedCardPurge();
   useDraftRecovery();
   useRoutineGeneration();
   useLinkPreviewJob();

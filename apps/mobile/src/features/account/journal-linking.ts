@@ -23,6 +23,7 @@ import { findAccountLink } from '../../infrastructure/sync/account-link';
 import { removeCardsOfOtherBoxes, SYNCED_TABLES } from '../../infrastructure/sync/record-storage';
 import { rejectChanges } from '../../infrastructure/sync/rejected-rows';
 import { buildDefaultBoard } from '../cards/storage/board-repository';
+import { resetUploadState } from '../media/media-repository';
 import { DEFAULT_PROFILE_SETTINGS } from '../profile-settings/profile-settings-repository';
 import {
   buildDefaultRoutineCard,
@@ -82,6 +83,7 @@ async function unlinkJournal(connection: Connection, userId: string): Promise<vo
   await removeCardsOfOtherBoxes(connection, []);
   await connection.delete(outbox);
   await connection.delete(accountLink);
+  await resetUploadState(connection);
   for (const table of SYNCED_TABLES) await connection.update(table).set({ revision: 0 });
   await connection
     .update(boards)

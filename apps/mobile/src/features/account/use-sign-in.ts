@@ -1,29 +1,40 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import type { UseMutationResult } from '@tanstack/react-query';
 
 import { createApiClient } from '../../infrastructure/api/api-client';
-import { useJournalStore } from '../../infrastructure/journal/journal-hooks';
 import { useServices } from '../../infrastructure/services';
-import { useSession } from '../../infrastructure/session/session-hooks';
 import { findAccountLink } from '../../infrastructure/sync/account-link';
-import { linkJournal } from './journal-linking';
+import { readPendingCounts } from '../backup/pending-counts';
+import {
+  completeSignIn,
+  revokeSession,
+  signOut,
+  type AccountDependencies,
+} from './account-actions';
+import { askForAccountSwitchMode } from './account-dialogs';
+import { useAccountMutation } from './account-queries';
+
+/** Resolves with false if the journal belongs to another account and the user cancels. */
+async function prepareJournal(dependencies: AccountDependencies, userId: string): Promise<boolean> {
+  const { store } = dependencies;
+  const link = await store.read(findAccountLink);
+  if (!link || link.userId === userId) return true;
+  const mode = await askForAccountSwitchMode(await store.read(readPendingCounts));
+  if (mode) await signOut(dependencies, mode);
+  return mode !== null;
+}
 
 /** The mutation resolves with false if the user cancels. */
 export function useSignIn(): UseMutationResult<boolean, Error, void> {
-  const { apiUrl, fetch, requestIdToken } = useServices();
-  const session = useSession();
-  const store = useJournalStore();
-
-  async function signIn(): Promise<boolean> {
+  const { apiUrl: baseUrl, fetch, requestIdToken } = useServices();
+  return useAccountMutation(async (dependencies) => {
     const idToken = await requestIdToken();
     if (idToken === null) return false;
-    const { sessionToken, profile } = await createApiClient({ baseUrl: apiUrl, fetch }).request(
-      (http) => http.POST('/auth/google', { body: { idToken } }),
+    const response = await createApiClient({ baseUrl, fetch }).request((http) =>
+      http.POST('/auth/google', { body: { idToken } }),
     );
-    const link = await store.read(findAccountLink);
-    if (link?.userId !== profile.id) await store.write((writer) => linkJournal(writer, profile.id));
-    await session.start(sessionToken, profile);
-    return true;
-  }
-
-  return useMutation({ mutationFn: signIn, networkMode: 'always' });
+    const isConfirmed = await prepareJournal(dependencies, response.profile.id);
+    if (isConfirmed) await completeSignIn(dependencies, response);
+    else await revokeSession(createApiClient({ baseUrl, fetch, token: response.sessionToken }));
+    return isConfirmed;
+  });
 }

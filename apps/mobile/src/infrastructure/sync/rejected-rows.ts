@@ -37,6 +37,8 @@ export async function listRejectedRows(connection: Connection): Promise<Rejected
   return connection.select().from(rejectedRows).orderBy(desc(rejectedRows.id));
 }
 
-export async function discardRejectedRow(connection: Connection, id: number): Promise<void> {
-  await connection.delete(rejectedRows).where(eq(rejectedRows.id, id));
+/** Resolves with false if the row was already discarded. */
+export async function discardRejectedRow(connection: Connection, id: number): Promise<boolean> {
+  const rows = await connection.delete(rejectedRows).where(eq(rejectedRows.id, id)).returning();
+  return rows.length > 0;
 }

@@ -6,6 +6,7 @@ import type { Database } from '../database/database';
 import { outbox } from '../database/schema/sync';
 import type { JournalStore } from '../journal/journal-store';
 import type { Session } from '../session/session';
+import { findAccountLink } from './account-link';
 import { pullPage } from './pull';
 import { pushBatch } from './push';
 import { storeRecords } from './record-storage';
@@ -23,6 +24,8 @@ export interface SyncStatus {
   error: unknown;
   /** The user's boxes, as of the last pull. */
   boxIds: readonly string[];
+  /** Null until the first sync after a sign-in has finished. */
+  lastSyncedAt: string | null;
 }
 
 interface SyncEngineOptions {
@@ -32,7 +35,7 @@ interface SyncEngineOptions {
   onRowsChanged: () => void;
 }
 
-const INITIAL_STATUS: SyncStatus = { progress: null, error: null, boxIds: [] };
+const INITIAL_STATUS: SyncStatus = { progress: null, error: null, boxIds: [], lastSyncedAt: null };
 
 /** Runs one sync at a time: it pushes until the outbox is empty, then pulls to the end. */
 export class SyncEngine {
@@ -102,8 +105,10 @@ export class SyncEngine {
     if (!context) return;
     clearTimeout(this.retryTimeout);
     try {
+      await this.loadLastSyncTime();
       await this.pushOutbox(context);
       await this.pullChanges(context);
+      await this.loadLastSyncTime();
       this.failureCount = 0;
       this.status.setState({ progress: null, error: null });
     } catch (error) {
@@ -111,6 +116,11 @@ export class SyncEngine {
       this.status.setState({ progress: null, error: isCanceled ? null : error });
       if (!isCanceled) this.scheduleRetry(error);
     }
+  }
+
+  private async loadLastSyncTime(): Promise<void> {
+    const link = await this.options.store.read(findAccountLink);
+    this.status.setState({ lastSyncedAt: link?.lastSyncedAt ?? null });
   }
 
   private async pushOutbox(context: SyncContext): Promise<void> {

@@ -19,8 +19,11 @@ export function buildEditorHref({ cardId, type, date }: EditorTarget): Href {
   return { pathname: EDITOR_PATHNAME, params: { cardId, type, date } };
 }
 
-export function openCardEditor({ id, type, date }: Card): void {
-  router.navigate(buildEditorHref({ cardId: id, type, date }));
+/** A card with several versions asks for a choice between them first. */
+export function openCardEditor({ id, type, date, conflictTexts }: Card): void {
+  if (conflictTexts.length > 0)
+    router.navigate({ pathname: '/card-versions', params: { cardId: id } });
+  else router.navigate(buildEditorHref({ cardId: id, type, date }));
 }
 
 export function useBuildNewCardHref(date: LocalDate): (type: CardType) => Href {

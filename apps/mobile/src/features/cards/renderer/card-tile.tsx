@@ -5,6 +5,7 @@ import { Pressable, StyleSheet, View, type AccessibilityProps, type ViewProps } 
 import { MaxFontScaleContext } from '../../../shared/components/text';
 import { useDeviceLocale } from '../../../shared/locale/device-locale';
 import { useTheme } from '../../../shared/theme/theme';
+import { CONFLICT_BADGE_INSET, ConflictBadge } from '../../conflicts/conflict-badge';
 import { CARD_APPEARANCES, getCardColor } from '../card-appearance';
 import type { CardDisplayMode, CardViewProps } from '../card-definition';
 import { describeCard, getCardDefinition } from '../card-definitions';
@@ -48,7 +49,10 @@ export function CardTile({
   const locale = useDeviceLocale();
   const [isPressed, setIsPressed] = useState(false);
   const { corners, outer, inset, border } = getCardFrameStyle(cardStyle, card.id, theme);
-  const label = `${CARD_APPEARANCES[card.type].label}: ${describeCard(card, locale)}`;
+  const hasConflict = mode === 'interactive' && card.conflictTexts.length > 0;
+  const badgeInset = hasConflict && card.w > 1 ? CONFLICT_BADGE_INSET : 0;
+  const description = `${CARD_APPEARANCES[card.type].label}: ${describeCard(card, locale)}`;
+  const label = hasConflict ? `${description}, two versions` : description;
   const hasControls =
     mode === 'interactive' &&
     !areControlsDisabled &&
@@ -73,18 +77,22 @@ export function CardTile({
         )}
         <View
           aria-hidden={!hasControls}
-          style={hasControls ? styles.contentWithControls : styles.content}
+          style={[
+            hasControls ? styles.contentWithControls : styles.content,
+            { marginBottom: badgeInset },
+          ]}
         >
           <MaxFontScaleContext value={mode === 'print' ? 1 : MAX_CARD_FONT_SCALE}>
             <CardView
               card={card}
               size={getCardSize(card)}
               width={width - 2 * inset}
-              height={height - 2 * inset}
+              height={height - 2 * inset - badgeInset}
               mode={mode}
             />
           </MaxFontScaleContext>
         </View>
+        {hasConflict && <ConflictBadge hasLabel={badgeInset > 0} />}
         <View style={[styles.border, corners, border]} />
       </View>
     </View>

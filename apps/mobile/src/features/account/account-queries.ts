@@ -1,0 +1,35 @@
+import {
+  useMutation,
+  useQueryClient,
+  type UseMutationOptions,
+  type UseMutationResult,
+} from '@tanstack/react-query';
+
+import {
+  invalidateJournalQueries,
+  useJournalStore,
+} from '../../infrastructure/journal/journal-hooks';
+import { useServices } from '../../infrastructure/services';
+import { SERVER_QUERY_KEY, useSession } from '../../infrastructure/session/session-hooks';
+import type { AccountDependencies } from './account-actions';
+
+/** Runs an `action` that changes the account, then drops everything cached for the former one. */
+export function useAccountMutation<Input = void, Result = void>(
+  action: (dependencies: AccountDependencies, input: Input) => Promise<Result>,
+  options?: Pick<UseMutationOptions<Result, Error, Input>, 'onSuccess' | 'onError'>,
+): UseMutationResult<Result, Error, Input> {
+  const store = useJournalStore();
+  const session = useSession();
+  const { files } = useServices();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (input: Input) => action({ store, session, files }, input),
+    // The default networkMode, 'online', would wait silently while the device is offline.
+    networkMode: 'always',
+    onSettled() {
+      void queryClient.resetQueries({ queryKey: [SERVER_QUERY_KEY] });
+      void invalidateJournalQueries(queryClient);
+    },
+    ...options,
+  });
+}
