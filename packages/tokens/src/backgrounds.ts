@@ -31,7 +31,7 @@ export const backgrounds: readonly [BackgroundDefinition, ...BackgroundDefinitio
     id: 'sage',
     label: 'Sage dots',
     patternName: 'dots',
-    light: { color: '#E4EBDC', patternColor: '#B3C5AB' },
+    light: { color: '#DAE3D3', patternColor: '#ADBFA6' },
     dark: { color: '#121C16', patternColor: '#2D4235' },
   },
   { id: 'blush', label: 'Blush', light: { color: '#F3D6CF' }, dark: { color: '#241718' } },
@@ -55,7 +55,7 @@ export const backgrounds: readonly [BackgroundDefinition, ...BackgroundDefinitio
     id: 'meadow',
     label: 'Meadow',
     patternName: 'leaves',
-    light: { color: '#D7E5CF', patternColor: '#BDD3B3' },
+    light: { color: '#CFE0C5', patternColor: '#B8CFAC' },
     dark: { color: '#0F1D16', patternColor: '#1E3527' },
   },
   {
@@ -69,7 +69,7 @@ export const backgrounds: readonly [BackgroundDefinition, ...BackgroundDefinitio
     id: 'tide',
     label: 'Tide',
     patternName: 'waves',
-    light: { color: '#D9EAE7', patternColor: '#B4D4D1' },
+    light: { color: '#C8E0DC', patternColor: '#ABCEC9' },
     dark: { color: '#0E1C1E', patternColor: '#1E383B' },
   },
   {
@@ -90,7 +90,7 @@ export const backgrounds: readonly [BackgroundDefinition, ...BackgroundDefinitio
     id: 'lilac',
     label: 'Lilac confetti',
     patternName: 'confetti',
-    light: { color: '#E4DCEE', patternColor: '#C7B8DD' },
+    light: { color: '#DDD3EA', patternColor: '#C3B3DA' },
     dark: { color: '#1A1625', patternColor: '#3A3153' },
   },
 ];

@@ -18,6 +18,7 @@ import { requestGoogleIdToken } from './session/google-sign-in';
 import { secureTokenStorage } from './session/secure-token-storage';
 import { expoSharing } from './sharing/expo-sharing';
 import { setNativeAppearance } from './system-ui/native-appearance';
+import { withSystemUi } from './system-ui/system-ui-tracker';
 import { NativeTimePicker } from './time-picker/native-time-picker';
 import { nativeViewCapture } from './view-capture/native-view-capture';
 
@@ -27,9 +28,9 @@ export const deviceServices: Omit<Services, 'apiUrl'> = {
   files: expoFileStorage,
   documents: expoDocuments,
   imageProcessor: expoImageProcessor,
-  photoPicker: expoPhotoPicker,
-  camera: expoCamera,
-  location: expoLocation,
+  photoPicker: { pickPhotos: withSystemUi((limit) => expoPhotoPicker.pickPhotos(limit)) },
+  camera: { ...expoCamera, requestPermission: withSystemUi(() => expoCamera.requestPermission()) },
+  location: { ...expoLocation, requestPermission: withSystemUi(expoLocation.requestPermission) },
   sharing: expoSharing,
   viewCapture: nativeViewCapture,
   photoLibrary: expoPhotoLibrary,
@@ -41,6 +42,6 @@ export const deviceServices: Omit<Services, 'apiUrl'> = {
   openSocket: openSocketIoSocket,
   network: netInfoMonitor,
   tokenStorage: secureTokenStorage,
-  requestIdToken: requestGoogleIdToken,
+  requestIdToken: withSystemUi(requestGoogleIdToken),
   RefreshControl,
 };

@@ -1,10 +1,7 @@
 import { useDraftRecovery } from '../../features/cards/editor/use-draft-recovery';
 import { useLinkPreviewJob } from '../../features/cards/link/use-link-preview-job';
 import { useMediaLifecycle } from '../../features/media/use-media-lifecycle';
-import {
-  useReminderNavigation,
-  useReminderReconciliation,
-} from '../../features/reminders/use-reminders';
+import { useReminderReconciliation } from '../../features/reminders/use-reminder-reconciliation';
 import { useRoutineGeneration } from '../../features/routines/use-routine-generation';
 import { useNativeAppearance } from '../../features/settings/use-native-appearance';
 import { useDayRollover } from './use-day-rollover';
@@ -24,6 +21,5 @@ export function AppLifecycle(): null {
   useLinkPreviewJob();
   useNativeAppearance();
   useReminderReconciliation();
-  useReminderNavigation();
   return null;
 }

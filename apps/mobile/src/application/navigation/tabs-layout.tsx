@@ -1,6 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 
 import { TodayControllerProvider } from '../../features/board/today-controller-provider';
+import { ReminderPressHandler } from '../../features/reminders/reminder-press-handler';
 import { TabBar } from './tab-bar';
 import { TABS } from './tabs';
 
@@ -15,6 +16,7 @@ export default function TabsLayout() {
           <Tabs.Screen key={routeName} name={routeName} />
         ))}
       </Tabs>
+      <ReminderPressHandler />
     </TodayControllerProvider>
   );
 }

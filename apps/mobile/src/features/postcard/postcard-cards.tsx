@@ -7,18 +7,19 @@ import { CARD_SPANS } from '../cards/grid/card-size';
 import { countRows } from '../cards/grid/grid-layout';
 import { getFrame } from '../cards/grid/grid-metrics';
 import { CardTile } from '../cards/renderer/card-tile';
+import { CollageBackdrop } from './collage-backdrop';
 import { CARD_AREA_LENGTH, PAGE_DENSITY, scaleSize, type Size } from './postcard-metrics';
 import { ScaledView } from './scaled-view';
 
 /** The distance in points between rows on a phone, for which the cards' text sizes are chosen. */
-const BOARD_ROW_PITCH = 92;
+const BOARD_ROW_PITCH = 90;
 const SHORT_NOTE_LENGTH = 100;
 const SHORT_CHECKLIST_LENGTH = 6;
 
 const SINGLE_CARD_LAYOUTS = {
   default: { span: CARD_SPANS.square, width: 310, height: 310, preferredScale: 1.6 },
   shortNote: { span: CARD_SPANS.full, width: 400, height: 290, preferredScale: 1.5 },
-  large: { span: CARD_SPANS.square, width: 436, height: 436, preferredScale: 1.2 },
+  large: { span: CARD_SPANS.square, width: 420, height: 420, preferredScale: 1.15 },
 };
 
 function getSingleCardLayout({ type, payload }: Card) {
@@ -91,6 +92,7 @@ export function PostcardCards({ cards, cardStyle }: PostcardCardsProps) {
   const singleCard = cards.length === 1 ? cards[0] : undefined;
   return (
     <View style={styles.area}>
+      {singleCard && <CollageBackdrop />}
       {singleCard ? (
         <SingleCard card={singleCard} cardStyle={cardStyle} />
       ) : (
@@ -105,7 +107,7 @@ const styles = StyleSheet.create({
   singleCard: { alignItems: 'center', transform: [{ rotate: '-2.5deg' }] },
   tape: {
     position: 'absolute',
-    top: -17,
+    top: -21,
     width: 112,
     height: 32,
     backgroundColor: postcardTapeColor,

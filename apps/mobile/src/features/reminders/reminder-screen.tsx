@@ -61,7 +61,7 @@ function ReminderForm({ reminderTime }: { reminderTime: string | null }) {
         )}
       </ListGroup>
       <Text variant="label" color="textSecondary" style={{ paddingHorizontal: spacing.xxs }}>
-        Once you’ve added something, that day’s reminder is skipped.
+        Skipped on days when you’ve already added a card.
       </Text>
     </ScreenScrollView>
   );

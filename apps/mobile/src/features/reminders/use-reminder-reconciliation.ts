@@ -1,11 +1,10 @@
-import { router } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useServices } from '../../infrastructure/services';
 import { showToast } from '../../shared/feedback/feedback';
 import { useDeviceLocale } from '../../shared/locale/device-locale';
 import { useOnForeground } from '../../shared/react/use-on-foreground';
-import { isReminderId, planReminders } from './reminder-planner';
+import { planReminders } from './reminder-planner';
 import { useNotificationPermission, useReminderSchedule } from './reminder-queries';
 import { reconcileReminders } from './reminder-reconciler';
 
@@ -30,15 +29,4 @@ export function useReminderReconciliation(): void {
   const handleInputChange = useEffectEvent(updateReminders);
   useEffect(() => handleInputChange(), [schedule, permission, timeZone]);
   useOnForeground(updateReminders);
-}
-
-export function useReminderNavigation(): void {
-  const { notifications } = useServices();
-  useEffect(
-    () =>
-      notifications.subscribeToPresses((id) => {
-        if (isReminderId(id)) router.dismissTo('/');
-      }),
-    [notifications],
-  );
 }

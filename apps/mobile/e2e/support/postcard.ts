@@ -1,0 +1,27 @@
+import type { Page } from '@playwright/test';
+import { readFile } from 'node:fs/promises';
+import type { PNG } from 'pngjs';
+
+import { getButton } from './app';
+
+export type Rgb = [red: number, green: number, blue: number];
+
+/** Presses a button of the open postcard screen, and resolves with the exported file's bytes. */
+export async function exportPostcard(page: Page, buttonName = 'Share'): Promise<Buffer> {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    getButton(page, buttonName).click(),
+  ]);
+  return readFile(await download.path());
+}
+
+/** The share of the pixels of `image`, from 0 to 1, for which `isMatch` is true. */
+export function calculatePixelShare(image: PNG, isMatch: (color: Rgb) => boolean): number {
+  const { data, width, height } = image;
+  let matchCount = 0;
+  for (let offset = 0; offset < data.length; offset += 4) {
+    if (isMatch([data.readUInt8(offset), data.readUInt8(offset + 1), data.readUInt8(offset + 2)]))
+      matchCount++;
+  }
+  return matchCount / (width * height);
+}

@@ -1,0 +1,22 @@
+import { router } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+
+import { useServices } from '../../infrastructure/services';
+import { useToday } from '../../shared/dates/today-store';
+import { useTodayController } from '../board/today-controller-provider';
+import { isReminderId } from './reminder-planner';
+
+/** Opens today's board when a reminder is pressed, even if the Today tab shows another day. */
+export function ReminderPressHandler(): null {
+  const { notifications } = useServices();
+  const { selectDate } = useTodayController();
+  const today = useToday();
+  const handlePress = useEffectEvent((notificationId: string) => {
+    if (!isReminderId(notificationId)) return;
+    selectDate(today);
+    if (router.canDismiss()) router.dismissAll();
+    router.navigate('/');
+  });
+  useEffect(() => notifications.subscribeToPresses((id) => handlePress(id)), [notifications]);
+  return null;
+}
