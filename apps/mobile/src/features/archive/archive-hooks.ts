@@ -1,0 +1,38 @@
+import { useEffect } from 'react';
+
+import { useJournalQuery } from '../../infrastructure/journal/journal-hooks';
+import { useServices } from '../../infrastructure/services';
+import { useToday } from '../../shared/dates/today-store';
+import { useMediaDependencies } from '../media/use-media-dependencies';
+import { exportJournal, type ArchiveDependencies, type ExportFileType } from './export-journal';
+import { getJournalTotals } from './export-repository';
+import { useCancelableTask } from './use-cancelable-task';
+
+export function useArchiveDependencies(): ArchiveDependencies {
+  const { documents } = useServices();
+  return { ...useMediaDependencies(), documents };
+}
+
+/**
+ * Deletes temporary files on mount and on unmount. An export cannot be deleted when the share sheet
+ * closes, because on Android the receiving app opens it after that.
+ */
+export function useTemporaryFileCleanup(): void {
+  const { documents } = useServices();
+  useEffect(() => {
+    void documents.deleteTemporaryFiles();
+    return () => void documents.deleteTemporaryFiles();
+  }, [documents]);
+}
+
+export function useJournalTotals() {
+  return useJournalQuery({ queryKey: ['totals'], read: getJournalTotals, gcTime: 0 });
+}
+
+export function useExportTask() {
+  const dependencies = useArchiveDependencies();
+  const today = useToday();
+  return useCancelableTask((fileType: ExportFileType, reportProgress) =>
+    exportJournal(dependencies, { fileType, today }, reportProgress),
+  );
+}
