@@ -6,6 +6,9 @@ import { applyMigrations } from './migrator';
 import type { SqlDriver, SqlValue } from './sql-driver';
 import { runInTransaction } from './transaction';
 
+/** The default of 2 MiB is smaller than ten years' search index, which each keystroke scans. */
+const PAGE_CACHE_KIB = 8192;
+
 /** The query builder. Its `.get()` is not supported: take the first element of the result. */
 export type Connection = SqliteRemoteDatabase;
 
@@ -20,6 +23,7 @@ export interface Database {
 
 export async function openDatabase(driver: SqlDriver): Promise<Database> {
   await driver.runScript('PRAGMA journal_mode = WAL');
+  await driver.runScript(`PRAGMA cache_size = -${PAGE_CACHE_KIB}`);
   await applyMigrations(driver, MIGRATIONS);
 
   const mutex = new Mutex();
