@@ -1,0 +1,49 @@
+import { ApiError } from '../../infrastructure/api/api-error';
+import { describeSyncProgress } from './backup-progress';
+import { describeBackup, getBackupFailure } from './backup-status';
+
+function getLabel({ changeCount = 0, photoCount = 0, hasSynced = true, ...conditions }) {
+  const failure = getBackupFailure({
+    isExpired: false,
+    isOnline: true,
+    error: null,
+    ...conditions,
+  });
+  return describeBackup({ failure, pendingCounts: { changeCount, photoCount }, hasSynced }).label;
+}
+
+describe('describeBackup', () => {
+  it.each([
+    ['Backed up', {}],
+    ['Checking…', { hasSynced: false }],
+    ['2 changes and 1 photo waiting', { changeCount: 2, photoCount: 1 }],
+    ['Offline · 1 change waiting', { isOnline: false, changeCount: 1 }],
+    ['Can’t connect', { error: new ApiError('unreachable', 'timeout') }],
+    ['Backup paused', { error: new Error('database or disk is full') }],
+    ['Sign in again', { isExpired: true, changeCount: 1 }],
+  ])('says "%s"', (expected, state) => {
+    expect(getLabel(state)).toBe(expected);
+  });
+});
+
+describe('describeSyncProgress', () => {
+  const status = { lastSyncedAt: '2027-01-08T09:00:00.000Z', error: null };
+
+  it('shows nothing for an everyday sync', () => {
+    const progress = { phase: 'push', sentCount: 0, totalCount: 3 };
+
+    expect(describeSyncProgress({ ...status, progress })).toBeNull();
+  });
+
+  it('shows the percentage of a large upload', () => {
+    const progress = { phase: 'push', sentCount: 500, totalCount: 2000 };
+
+    expect(describeSyncProgress({ ...status, progress })).toMatchObject({ detail: '25%' });
+  });
+
+  it('shows nothing for a retry that has not got through', () => {
+    const progress = { phase: 'push', sentCount: 0, totalCount: 2000 };
+
+    expect(describeSyncProgress({ ...status, progress, error: new Error('offline') })).toBeNull();
+  });
+});
