@@ -19,10 +19,12 @@ function ConnectionNotice() {
 export function BoardBackupNotices() {
   const failure = useBackupFailure();
   return (
-    <>
+    <View style={{ gap: spacing.xs }}>
       {(failure === 'offline' || failure === 'server') && <ConnectionNotice />}
       <BackupAlerts />
-    </>
+      {/* Adds a gap below the last notice, and no height when there is none. */}
+      <View />
+    </View>
   );
 }
 

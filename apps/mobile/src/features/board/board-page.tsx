@@ -4,6 +4,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import type { LocalDate } from '../../shared/dates/local-date';
+import { BoardBackupNotices } from '../backup/board-backup-notices';
+import { SyncRefreshControl } from '../backup/sync-refresh-control';
 import { useBoard, useBoardCards } from '../cards/storage/card-queries';
 import { EditableGrid } from './arrange/editable-grid';
 import { BoardFooter } from './board-footer';
@@ -32,8 +34,10 @@ export function BoardPage({ date, selectedCardId, onSelectCard, bottomInset }: B
     <Animated.ScrollView
       {...scrollViewProps}
       scrollEnabled={!isDragging}
+      refreshControl={<SyncRefreshControl enabled={!isArranging} />}
       contentContainerStyle={[styles.content, { paddingBottom: bottomInset + spacing.xl }]}
     >
+      <BoardBackupNotices />
       <View onLayout={measureGrid}>
         <EditableGrid
           board={board}
