@@ -45,7 +45,11 @@ async function seedWeek(page: Page): Promise<void> {
     buildNote('Rain all day.', { date: '2027-01-06' }),
     buildMood(2, null, { date: '2027-01-05' }),
     buildMood(3, null, { date: '2027-01-04' }),
+    buildNote('Made it to the top for sunrise', { date: '2026-01-08' }),
   ]);
+  await seedPhotoCard(page, { pictures: ['coffee'], size: 'small' });
+  await seedPhotoCard(page, { pictures: ['plant'], size: 'small' });
+  await seedPhotoCard(page, { pictures: ['sunrise'], date: '2026-01-08' });
   await expect(getNote(page, NOTE_TEXT)).toBeVisible();
 }
 

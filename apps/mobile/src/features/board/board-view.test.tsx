@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { BackHandler, Platform } from 'react-native';
 
 import { pressButton, renderApp } from '../../../test/render-app';
@@ -25,8 +25,9 @@ describe('board', () => {
     const { cardButton, readCard } = await openPastDay();
 
     await fireEvent(cardButton, 'accessibilityAction', { nativeEvent: { actionName } });
+    await act(() => jest.advanceTimersByTimeAsync(0));
 
-    await waitFor(async () => expect(await readCard()).toMatchObject(expected));
+    expect(await readCard()).toMatchObject(expected);
   });
 
   it('adds to the pushed day from its own button', async () => {

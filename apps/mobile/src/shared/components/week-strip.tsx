@@ -61,7 +61,13 @@ function DayButton({
       <Text variant="bodyStrong" color={isSelected ? 'onAccent' : 'textPrimary'}>
         {Number(date.slice(-2))}
       </Text>
-      <View style={[styles.dot, { backgroundColor: dotColor }]} />
+      <View
+        style={[
+          styles.dot,
+          { backgroundColor: dotColor },
+          isSelected && dotColor !== undefined && styles.selectedDot,
+        ]}
+      />
     </Touchable>
   );
 }
@@ -154,4 +160,5 @@ const useStyles = createStyleHook(({ colors }) => ({
   today: { backgroundColor: colors.accentSubtle },
   selectedDay: { backgroundColor: colors.accent },
   dot: { width: 6, height: 6, marginTop: 1, borderRadius: radii.full },
+  selectedDot: { boxShadow: `0 0 0 1px ${colors.onAccent}` },
 }));

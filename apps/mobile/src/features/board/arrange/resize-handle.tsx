@@ -1,5 +1,5 @@
 import { radii, sizes } from '@dayleaf/tokens';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -106,5 +106,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.full,
+    // The Material symbol lies on the other diagonal.
+    transform: [{ rotate: Platform.OS === 'ios' ? '0deg' : '90deg' }],
   },
 });
