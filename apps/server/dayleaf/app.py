@@ -1,3 +1,4 @@
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from functools import partial
@@ -26,6 +27,10 @@ from dayleaf.sync.purge import PURGE_INTERVAL, purge_deleted_cards
 from dayleaf.sync.router import router as sync_router
 from dayleaf.weather.router import router as weather_router
 
+# A push holds tens of thousands of objects. At Python's default threshold, the garbage collector
+# scans them, and every long-lived object, several times per batch.
+GC_ALLOCATION_THRESHOLD = 50_000
+
 ROUTERS = [
     accounts_router,
     billing_router,
@@ -39,6 +44,7 @@ ROUTERS = [
 
 def create_app(settings: Settings, services: Services) -> FastAPI:
     configure_log_redaction()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     engine = create_database_engine(settings.database_url)
     media_storage = create_media_storage(settings)
     realtime = RealtimeServer(engine, settings)

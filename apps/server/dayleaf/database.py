@@ -40,11 +40,7 @@ def create_database_engine(database_url: str) -> AsyncEngine:
         # Overflow connections are closed after use, so a busy server would keep reconnecting.
         max_overflow=0,
         pool_timeout=CONNECTION_TIMEOUT_SECONDS,
-        connect_args={
-            "timeout": CONNECTION_TIMEOUT_SECONDS,
-            # In other zones, historic timestamps in JSON have offsets that RFC 3339 forbids.
-            "server_settings": {"timezone": "UTC"},
-        },
+        connect_args={"timeout": CONNECTION_TIMEOUT_SECONDS},
     )
     event.listen(engine.sync_engine, "do_connect", open_driver_connection)
     event.listen(engine.sync_engine, "handle_error", translate_transient_error)

@@ -124,14 +124,13 @@ async def remove_user_from_boxes(
     Returns the remaining members of each affected box, for `EventPublisher.publish_box_changed`.
     """
     await lock_profile(session, user_id=user_id)
-    is_author = col(Card.author_id) == user_id
     box_ids = {
         *await session.exec(select(BoxMember.box_id).where(BoxMember.user_id == user_id)),
-        *await session.exec(select(Card.scope_id).where(is_author).distinct()),
+        *await session.exec(select(Card.scope_id).where(Card.author_id == user_id).distinct()),
     }
     # Deleting the profile locks the journal's scope; including it here keeps the id order.
     scope_revisions = await lock_scopes(session, scope_ids=[user_id, *box_ids])
-    await purge.purge_cards(session, condition=is_author, scope_revisions=scope_revisions)
+    await purge.purge_authored_cards(session, author_id=user_id, scope_revisions=scope_revisions)
     for box in await queries.list_boxes(session, user_id=user_id):
         await leave_box(session, storage, box_id=box.id, user_id=user_id)
     return await load_member_ids(session, box_ids=box_ids)

@@ -1,12 +1,14 @@
 """UUIDv5 ids of the rows that two devices can create independently."""
 
 import datetime
+from functools import lru_cache
 from uuid import UUID, uuid5
 
 ID_NAMESPACE = UUID("6f1d3c52-8a47-4b0e-9c35-d2e7a1b94f60")
 PROFILE_SETTINGS_ID = uuid5(ID_NAMESPACE, "profile-settings")
 
 
+@lru_cache(maxsize=1024)
 def derive_board_id(date: datetime.date) -> UUID:
     return uuid5(ID_NAMESPACE, f"board:{date}")
 

@@ -25,18 +25,24 @@ class Scope(SQLModel, table=True):
     revision: int = Field(default=0, sa_type=BigInteger)
 
 
+def build_revision_index(name: str) -> Index:
+    # The predicate is always true. It hides the index from lookups by (scope_id, id), for which
+    # a planner without statistics prefers it to the primary key and then scans the whole scope.
+    return Index(name, "scope_id", "revision", postgresql_where=column("revision").is_not(None))
+
+
 class ScopedEntity(SQLModel):
     scope_id: UUID = Field(primary_key=True, foreign_key="scope.id", ondelete="CASCADE")
     id: UUID = Field(primary_key=True)
     revision: int = Field(sa_type=BigInteger)
+    # Sync reads only this column, and a pull sends it without parsing. Queries use the others.
+    record_json: str = Field(sa_type=Text)
 
 
 class Board(ScopedEntity, table=True):
     __table_args__ = (
-        Index("ix_board_revision", "scope_id", "revision"),
-        Index("ix_board_date", "scope_id", "date", unique=True),
-        # The circle feed reads each friend's newest shared boards.
-        Index("ix_board_shared", "scope_id", "date", postgresql_where=column("shared_with_circle")),
+        build_revision_index("ix_board_revision"),
+        Index("ix_board_date", "date", "scope_id", unique=True),
     )
 
     date: datetime.date
@@ -51,8 +57,8 @@ class Board(ScopedEntity, table=True):
 
 class Card(ScopedEntity, table=True):
     __table_args__ = (
-        Index("ix_card_revision", "scope_id", "revision"),
-        Index("ix_card_date", "scope_id", "date"),
+        build_revision_index("ix_card_revision"),
+        Index("ix_card_date", "date", "scope_id"),
         Index("ix_card_author", "author_id", postgresql_where=column("author_id").is_not(None)),
         Index(
             "ix_card_personal",
@@ -78,8 +84,7 @@ class Card(ScopedEntity, table=True):
 
     board_id: UUID | None
     box_id: UUID | None
-    # SET NULL keeps a deleted account's purged box cards, from which devices learn of the deletion.
-    author_id: UUID | None = Field(foreign_key="profile.id", ondelete="SET NULL")
+    author_id: UUID | None = Field(foreign_key="profile.id", ondelete="CASCADE")
     date: datetime.date
     type: str = Field(sa_type=Text)
     x: int
@@ -98,7 +103,7 @@ class Card(ScopedEntity, table=True):
 
 
 class Routine(ScopedEntity, table=True):
-    __table_args__ = (Index("ix_routine_revision", "scope_id", "revision"),)
+    __table_args__ = (build_revision_index("ix_routine_revision"),)
 
     text: str = Field(sa_type=Text)
     active: bool

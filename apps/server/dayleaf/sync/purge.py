@@ -15,6 +15,7 @@ from dayleaf.media.storage import MediaStorage
 from dayleaf.sync import store
 from dayleaf.sync.models import Card, build_media_condition
 from dayleaf.sync.redaction import erase_card_content
+from dayleaf.sync.rows import PurgedCardRow
 from dayleaf.sync.store import RowKey
 
 PURGE_INTERVAL = timedelta(minutes=10)
@@ -28,27 +29,35 @@ async def purge_deleted_cards(engine: AsyncEngine, storage: MediaStorage) -> Non
             scope_revisions = await store.lock_scopes(session, scope_ids=[scope_id])
             condition = is_due & (col(Card.scope_id) == scope_id)
             media_keys = await list_media_keys(session, condition=condition)
-            await purge_cards(session, condition=condition, scope_revisions=scope_revisions)
+            cards = await build_purged_cards(session, condition=condition)
+            await store.save_rows(session, rows=cards, scope_revisions=scope_revisions)
             await delete_unused_media(session, storage, keys=media_keys)
             await session.commit()
 
 
-async def purge_cards(
-    session: AsyncSession, *, condition: ColumnElement[bool], scope_revisions: dict[UUID, int]
+async def purge_authored_cards(
+    session: AsyncSession, *, author_id: UUID, scope_revisions: dict[UUID, int]
 ) -> None:
-    """Erase the cards that match `condition` in the locked scopes, and mark them as deleted."""
-    keys = await session.exec(
-        select(Card.scope_id, Card.id).where(condition, col(Card.scope_id).in_(scope_revisions))
-    )
-    records = await store.load_records(session, keys={RowKey(*key) for key in keys})
-    cards = {
-        key: erase_card_content(record.row)
-        for key, record in records.items()
-        if record.entity_type == "card"
-    }
+    """Purge a user's box cards and clear their author, so that they outlast the user's profile."""
+    cards = await build_purged_cards(session, condition=col(Card.author_id) == author_id)
     for card in cards.values():
+        card.author_id = None
         card.deleted_at = card.deleted_at or get_current_time()
     await store.save_rows(session, rows=cards, scope_revisions=scope_revisions)
+
+
+async def build_purged_cards(
+    session: AsyncSession, *, condition: ColumnElement[bool]
+) -> dict[RowKey, PurgedCardRow]:
+    keys = await session.exec(select(Card.scope_id, Card.id).where(condition))
+    records = await store.load_records(session, keys={RowKey(*key) for key in keys})
+    cards = {}
+    for key, record in records.items():
+        if record.entity_type == "card":
+            cards[key] = erase_card_content(record.row)
+        elif record.entity_type == "purgedCard":
+            cards[key] = record.row
+    return cards
 
 
 async def list_media_keys(

@@ -14,7 +14,12 @@ def redact_record(record: Record, *, viewer_id: UUID) -> Record:
 
 def redact_for_other_members(record: CardRecord) -> Record:
     if record.row.deleted_at is None:
-        return record.model_copy(update={"row": remove_private_fields(record.row)})
+        return CardRecord(
+            scope_id=record.scope_id,
+            revision=record.revision,
+            entity_type="card",
+            row=remove_private_fields(record.row),
+        )
     return PurgedCardRecord(
         scope_id=record.scope_id,
         revision=record.revision,

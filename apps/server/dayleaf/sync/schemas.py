@@ -1,3 +1,4 @@
+from functools import cached_property
 from typing import Annotated, Literal
 from uuid import UUID
 
@@ -49,6 +50,10 @@ class RecordBase(ApiModel):
     scope_id: UUID
     revision: int
 
+    @cached_property
+    def json_text(self) -> str:
+        return self.model_dump_json()
+
 
 class CardRecord(RecordBase):
     entity_type: Literal["card"]
@@ -89,8 +94,11 @@ class PushResponse(ApiModel):
     records: list[Record] = Field(description="The current version of each row in the batch.")
 
 
-class PullResponse(ApiModel):
-    records: list[Record]
+class PullProgress(ApiModel):
     cursor: str = Field(description="The value of `since` for the next pull.")
     has_more: bool
     scope_ids: list[UUID] = Field(description="The caller's journal and current boxes.")
+
+
+class PullResponse(PullProgress):
+    records: list[Record]

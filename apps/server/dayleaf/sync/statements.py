@@ -4,14 +4,12 @@ Rows cross the driver as JSON and ids as arrays, so a statement's text is indepe
 batch size and no ORM object is created.
 """
 
-from uuid import UUID
-
 from sqlalchemy import (
     JSON,
     ColumnElement,
-    Select,
-    Table,
+    Integer,
     Text,
+    Update,
     Uuid,
     any_,
     bindparam,
@@ -19,7 +17,6 @@ from sqlalchemy import (
     cast,
     column,
     func,
-    literal,
     select,
     union_all,
     update,
@@ -38,31 +35,11 @@ from dayleaf.sync.models import (
     ScopedEntity,
 )
 
-
-def get_table(model: type[ScopedEntity]) -> Table:
-    return model.metadata.tables[str(model.__tablename__)]
-
-
-def select_records(
-    model: type[ScopedEntity], entity_type: ColumnElement[str]
-) -> Select[UUID, UUID, int, str]:
-    """Select each row's key, its revision and the JSON text of its record."""
-    document = func.json_build_object(
-        *("scope_id", model.scope_id),
-        *("revision", model.revision),
-        *("entity_type", entity_type),
-        *("row", get_table(model).table_valued()),
-    )
-    return select(
-        col(model.scope_id),
-        col(model.id),
-        col(model.revision),
-        cast(document, Text).label("document"),
-    )
+ENTITY_MODELS: list[type[ScopedEntity]] = [Card, Board, Routine, ProfileSettings]
 
 
 def build_upsert(model: type[ScopedEntity]) -> Insert:
-    table = get_table(model)
+    table = model.metadata.tables[str(model.__tablename__)]
     rows = (
         func.json_to_recordset(cast(bindparam("rows", type_=Text), JSON))
         .table_valued(*(column(item.name, item.type) for item in table.columns))
@@ -77,27 +54,53 @@ def build_upsert(model: type[ScopedEntity]) -> Insert:
     return statement.on_conflict_do_update(index_elements=table.primary_key, set_=values)
 
 
+def build_save(model: type[ScopedEntity]) -> Update:
+    """Upsert rows, and advance each scope's counter to its highest revision among them."""
+    saved = build_upsert(model).returning(col(model.scope_id), col(model.revision)).cte()
+    latest = (
+        select(saved.c.scope_id, func.max(saved.c.revision).label("revision"))
+        .group_by(saved.c.scope_id)
+        .subquery()
+    )
+    return (
+        update(Scope)
+        .where(col(Scope.id) == latest.c.scope_id)
+        .values(revision=func.greatest(Scope.revision, latest.c.revision))
+    )
+
+
 RECORDS = union_all(
-    select_records(Card, case((col(Card.is_purged), "purgedCard"), else_="card")),
-    select_records(Board, literal("board")),
-    select_records(Routine, literal("routine")),
-    select_records(ProfileSettings, literal("profileSettings")),
+    *(
+        select(col(model.scope_id), col(model.id), col(model.revision), col(model.record_json))
+        for model in ENTITY_MODELS
+    )
 ).subquery()
 
-SELECT_RECORDS_BY_ID = select(RECORDS.c.document).where(
-    RECORDS.c.scope_id == any_(bindparam("scope_ids", type_=ARRAY(Uuid))),
-    RECORDS.c.id == any_(bindparam("entity_ids", type_=ARRAY(Uuid))),
+ROW_KEYS = (
+    func.unnest(
+        bindparam("scope_ids", type_=ARRAY(Uuid)), bindparam("entity_ids", type_=ARRAY(Uuid))
+    )
+    .table_valued("scope_id", "id")
+    .render_derived()
 )
 
+# A subquery per key yields its record or NULL. For a join, the planner scans the whole scope.
+SELECT_RECORDS_BY_KEY = select(
+    select(RECORDS.c.record_json)
+    .where(RECORDS.c.scope_id == ROW_KEYS.c.scope_id, RECORDS.c.id == ROW_KEYS.c.id)
+    .scalar_subquery()
+).select_from(ROW_KEYS)
+
 SELECT_RECORDS_BY_REVISION = (
-    select(RECORDS.c.document)
+    select(RECORDS.c.record_json)
     .where(RECORDS.c.scope_id == bindparam("scope_id"))
     .where(RECORDS.c.revision > bindparam("after_revision"))
     .order_by(RECORDS.c.revision)
-    .limit(bindparam("limit"))
+    # With a known limit above its row estimate, the planner sorts the scope for every page.
+    .limit(select(bindparam("limit", type_=Integer)).scalar_subquery())
 )
 
-UPSERT_ROWS = {model: build_upsert(model) for model in ScopedEntity.__subclasses__()}
+SAVE_ROWS = {model: build_save(model) for model in ENTITY_MODELS}
 
 SELECT_USER_SCOPES = union_all(
     select(col(Scope.id), col(Scope.revision)).where(col(Scope.id) == bindparam("user_id")),
@@ -113,8 +116,6 @@ LOCK_SCOPES = (
     .order_by(col(Scope.id))
     .with_for_update(key_share=True)
 )
-
-UPDATE_SCOPE_REVISION = update(Scope).where(col(Scope.id) == bindparam("scope_id"))
 
 INSERT_APPLIED_CHANGES = (
     insert(AppliedChange)

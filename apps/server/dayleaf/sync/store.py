@@ -42,21 +42,22 @@ async def lock_scopes(session: AsyncSession, *, scope_ids: Iterable[UUID]) -> di
 async def load_records(session: AsyncSession, *, keys: set[RowKey]) -> dict[RowKey, Record]:
     connection = await session.connection()
     parameters = {
-        "scope_ids": list({key.scope_id for key in keys}),
+        "scope_ids": [key.scope_id for key in keys],
         "entity_ids": [key.entity_id for key in keys],
     }
-    documents = await connection.scalars(statements.SELECT_RECORDS_BY_ID, parameters)
-    records = map(RECORD_ADAPTER.validate_json, documents)
-    return {key: record for record in records if (key := get_record_key(record)) in keys}
+    record_texts = await connection.scalars(statements.SELECT_RECORDS_BY_KEY, parameters)
+    records = [parse_record(text) for text in record_texts if text is not None]
+    return {RowKey(record.scope_id, record.row.id): record for record in records}
 
 
-async def list_records(
+async def list_record_texts(
     session: AsyncSession, *, scope_id: UUID, after_revision: int, limit: int
-) -> list[Record]:
+) -> list[str]:
+    """Return the JSON text of a scope's records, in revision order."""
     connection = await session.connection()
     parameters = {"scope_id": scope_id, "after_revision": after_revision, "limit": limit}
-    documents = await connection.scalars(statements.SELECT_RECORDS_BY_REVISION, parameters)
-    return [RECORD_ADAPTER.validate_json(document) for document in documents]
+    result = await connection.scalars(statements.SELECT_RECORDS_BY_REVISION, parameters)
+    return list(result.all())
 
 
 async def save_rows(
@@ -75,20 +76,18 @@ async def save_rows(
         records[key] = RECORD_ADAPTER.validate_python(
             position | {"entity_type": entity_type, "row": row}
         )
-        values_by_model[model].append(position | build_column_values(row))
+        values_by_model[model].append(
+            position | build_column_values(row) | {"record_json": records[key].json_text}
+        )
 
     connection = await session.connection()
     for model, values in values_by_model.items():
-        await connection.execute(statements.UPSERT_ROWS[model], {"rows": to_json(values).decode()})
-    await connection.execute(
-        statements.UPDATE_SCOPE_REVISION,
-        [{"scope_id": scope_id, "revision": revision} for scope_id, revision in revisions.items()],
-    )
+        await connection.execute(statements.SAVE_ROWS[model], {"rows": to_json(values).decode()})
     return records
 
 
-def get_record_key(record: Record) -> RowKey:
-    return RowKey(record.scope_id, record.row.id)
+def parse_record(record_text: str) -> Record:
+    return RECORD_ADAPTER.validate_json(record_text)
 
 
 def get_entity_mapping(row: Row) -> tuple[str, type[ScopedEntity]]:

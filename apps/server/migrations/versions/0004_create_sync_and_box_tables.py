@@ -56,6 +56,7 @@ def upgrade() -> None:
         sa.Column("scope_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("record_json", sa.Text(), nullable=False),
         sa.Column("date", sa.Date(), nullable=False),
         sa.Column("background", sa.Text(), nullable=False),
         sa.Column("card_style", sa.Text(), nullable=False),
@@ -67,20 +68,20 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["scope_id"], ["scope.id"], ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("scope_id", "id"),
     )
-    op.create_index("ix_board_date", "board", ["scope_id", "date"], unique=True)
-    op.create_index("ix_board_revision", "board", ["scope_id", "revision"], unique=False)
+    op.create_index("ix_board_date", "board", ["date", "scope_id"], unique=True)
     op.create_index(
-        "ix_board_shared",
+        "ix_board_revision",
         "board",
-        ["scope_id", "date"],
+        ["scope_id", "revision"],
         unique=False,
-        postgresql_where=sa.text("shared_with_circle"),
+        postgresql_where=sa.text("revision IS NOT NULL"),
     )
     op.create_table(
         "card",
         sa.Column("scope_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("record_json", sa.Text(), nullable=False),
         sa.Column("board_id", sa.Uuid(), nullable=True),
         sa.Column("box_id", sa.Uuid(), nullable=True),
         sa.Column("author_id", sa.Uuid(), nullable=True),
@@ -97,7 +98,7 @@ def upgrade() -> None:
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("purge_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("is_purged", sa.Boolean(), nullable=False),
-        sa.ForeignKeyConstraint(["author_id"], ["profile.id"], ondelete="SET NULL"),
+        sa.ForeignKeyConstraint(["author_id"], ["profile.id"], ondelete="CASCADE"),
         sa.ForeignKeyConstraint(["scope_id"], ["scope.id"], ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("scope_id", "id"),
     )
@@ -108,7 +109,7 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("author_id IS NOT NULL"),
     )
-    op.create_index("ix_card_date", "card", ["scope_id", "date"], unique=False)
+    op.create_index("ix_card_date", "card", ["date", "scope_id"], unique=False)
     op.create_index(
         "ix_card_media",
         "card",
@@ -135,12 +136,19 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("purge_at IS NOT NULL"),
     )
-    op.create_index("ix_card_revision", "card", ["scope_id", "revision"], unique=False)
+    op.create_index(
+        "ix_card_revision",
+        "card",
+        ["scope_id", "revision"],
+        unique=False,
+        postgresql_where=sa.text("revision IS NOT NULL"),
+    )
     op.create_table(
         "profile_settings",
         sa.Column("scope_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("record_json", sa.Text(), nullable=False),
         sa.Column("default_currency", sa.Text(), nullable=True),
         sa.Column("reminder_time", sa.Text(), nullable=True),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
@@ -152,6 +160,7 @@ def upgrade() -> None:
         sa.Column("scope_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("record_json", sa.Text(), nullable=False),
         sa.Column("text", sa.Text(), nullable=False),
         sa.Column("active", sa.Boolean(), nullable=False),
         sa.Column("start_date", sa.Date(), nullable=False),
@@ -161,7 +170,13 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["scope_id"], ["scope.id"], ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("scope_id", "id"),
     )
-    op.create_index("ix_routine_revision", "routine", ["scope_id", "revision"], unique=False)
+    op.create_index(
+        "ix_routine_revision",
+        "routine",
+        ["scope_id", "revision"],
+        unique=False,
+        postgresql_where=sa.text("revision IS NOT NULL"),
+    )
 
 
 def downgrade() -> None:
@@ -192,9 +207,6 @@ def downgrade() -> None:
         "ix_card_author", table_name="card", postgresql_where=sa.text("author_id IS NOT NULL")
     )
     op.drop_table("card")
-    op.drop_index(
-        "ix_board_shared", table_name="board", postgresql_where=sa.text("shared_with_circle")
-    )
     op.drop_index("ix_board_revision", table_name="board")
     op.drop_index("ix_board_date", table_name="board")
     op.drop_table("board")
