@@ -2,7 +2,7 @@
 
 from collections import defaultdict
 from collections.abc import Iterable, Mapping
-from datetime import timedelta
+from datetime import UTC, datetime, timedelta
 from typing import NamedTuple
 from uuid import UUID
 
@@ -24,6 +24,8 @@ from dayleaf.sync.rows import (
 from dayleaf.sync.schemas import Record
 
 PURGE_DELAY = timedelta(days=30)
+# The `deleted_at` with which a device asks for a card to be purged without delay.
+ERASURE_TIME = datetime(2000, 1, 1, tzinfo=UTC)
 RECORD_ADAPTER = TypeAdapter[Record](Record)
 
 
@@ -109,6 +111,7 @@ def build_column_values(row: Row) -> dict[str, object]:
     if not isinstance(row, CardRowBase):
         return vars(row)
     is_purged = isinstance(row, PurgedCardRow)
+    purge_delay = timedelta() if row.deleted_at == ERASURE_TIME else PURGE_DELAY
     # The server's clock, because `deleted_at` comes from a device that may be weeks behind.
-    purge_at = get_current_time() + PURGE_DELAY if row.deleted_at and not is_purged else None
+    purge_at = get_current_time() + purge_delay if row.deleted_at and not is_purged else None
     return vars(row) | {"is_purged": is_purged, "purge_at": purge_at}

@@ -50,6 +50,17 @@ async def test_card_is_purged_30_days_after_the_server_received_its_deletion(
     assert await pull_rows(signed_in_client) == [expected]
 
 
+async def test_erased_card_is_purged_without_delay(signed_in_client, push_card, purge_after_days):
+    await push_card(DELETED_NOTE)
+    erased_note = edit_row(DELETED_NOTE, 2, deletedAt="2000-01-01T00:00:00.000Z")
+    await push_card(erased_note, before=DELETED_NOTE)
+
+    await purge_after_days(0)
+
+    [record] = (await pull_page(signed_in_client))["records"]
+    assert record["entityType"] == "purgedCard"
+
+
 async def test_device_that_returns_after_45_days_learns_of_the_deletion(
     signed_in_client, push_card, purge_after_days
 ):

@@ -1,3 +1,4 @@
+import { useTemporaryFileCleanup } from '../../features/archive/use-temporary-file-cleanup';
 import { useDraftRecovery } from '../../features/cards/editor/use-draft-recovery';
 import { useLinkPreviewJob } from '../../features/cards/link/use-link-preview-job';
 import { useMediaLifecycle } from '../../features/media/use-media-lifecycle';
@@ -14,6 +15,7 @@ export function AppLifecycle(): null {
   useQueryEnvironment();
   useSyncLifecycle();
   useMediaLifecycle();
+  useTemporaryFileCleanup();
   useDayRollover();
   useDeletedCardPurge();
   useDraftRecovery();

@@ -1,5 +1,3 @@
-import { useEffect } from 'react';
-
 import { useJournalQuery } from '../../infrastructure/journal/journal-hooks';
 import { useServices } from '../../infrastructure/services';
 import { useToday } from '../../shared/dates/today-store';
@@ -11,18 +9,6 @@ import { useCancelableTask } from './use-cancelable-task';
 export function useArchiveDependencies(): ArchiveDependencies {
   const { documents } = useServices();
   return { ...useMediaDependencies(), documents };
-}
-
-/**
- * Deletes temporary files on mount and on unmount. An export cannot be deleted when the share sheet
- * closes, because on Android the receiving app opens it after that.
- */
-export function useTemporaryFileCleanup(): void {
-  const { documents } = useServices();
-  useEffect(() => {
-    void documents.deleteTemporaryFiles();
-    return () => void documents.deleteTemporaryFiles();
-  }, [documents]);
 }
 
 export function useJournalTotals() {

@@ -11,7 +11,7 @@ import { Screen } from '../../shared/components/screen';
 import { showToast } from '../../shared/feedback/feedback';
 import { navigateBack } from '../../shared/navigation/navigate-back';
 import { formatCount } from '../../shared/text/format-count';
-import { useExportTask, useJournalTotals, useTemporaryFileCleanup } from './archive-hooks';
+import { useExportTask, useJournalTotals } from './archive-hooks';
 import { formatByteCount } from './archive-limits';
 import type { ExportFileType, ExportResult } from './export-journal';
 import { ExportOptions } from './export-options';
@@ -19,6 +19,7 @@ import { FileRefusalError } from './file-refusal';
 import { StepLayout } from './step-layout';
 import { TaskProgress } from './task-progress';
 import { TotalsRow } from './totals-row';
+import { useTemporaryFileCleanup } from './use-temporary-file-cleanup';
 
 function describeExportError(error: Error): string {
   return error instanceof FileRefusalError

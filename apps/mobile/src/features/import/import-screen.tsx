@@ -2,7 +2,7 @@ import { useServices } from '../../infrastructure/services';
 import { NavigationHeader } from '../../shared/components/navigation-header';
 import { Screen } from '../../shared/components/screen';
 import { showToast } from '../../shared/feedback/feedback';
-import { useTemporaryFileCleanup } from '../archive/archive-hooks';
+import { useTemporaryFileCleanup } from '../archive/use-temporary-file-cleanup';
 import { TaskProgress } from '../archive/task-progress';
 import { useImportTask, usePreviewTask } from './import-hooks';
 import { FileStep } from './steps/file-step';

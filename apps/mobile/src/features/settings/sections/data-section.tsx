@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { ListGroup } from '../../../shared/components/list-group';
 import { ListRow } from '../../../shared/components/list-row';
 import { AppLockRow } from '../../app-lock/app-lock-row';
+import { RecentlyDeletedRow } from '../../recently-deleted/recently-deleted-row';
 
 export function DataSection() {
   return (
@@ -14,11 +15,7 @@ export function DataSection() {
         onPress={() => router.push('/settings/export')}
       />
       <ListRow icon="download" title="Import" onPress={() => router.push('/settings/import')} />
-      <ListRow
-        icon="restore"
-        title="Recently deleted"
-        onPress={() => router.push('/settings/recently-deleted')}
-      />
+      <RecentlyDeletedRow />
     </ListGroup>
   );
 }
