@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 
 import { createApiClient, type ApiClient } from '../../src/infrastructure/api/api-client';
 import type { SyncState } from '../../src/infrastructure/sync/sync-state';
-import { getButton, launchApp } from './app';
+import { getButton, launchApp, openRoute } from './app';
 import { API_URL } from './environment';
 
 export interface TestUser {
@@ -36,7 +36,7 @@ export async function submitSignIn(page: Page, user: TestUser): Promise<void> {
 /** Signs the running app in, to a new account by default, and returns to the current screen. */
 export async function signIn(page: Page, existingUser?: TestUser): Promise<TestUser> {
   const user = existingUser ?? (await createUser());
-  await page.evaluate(() => devCommands.openRoute('/sign-in'));
+  await openRoute(page, '/sign-in');
   await submitSignIn(page, user);
   await expect(getButton(page, 'Sign in with Google')).toBeHidden();
   return user;
@@ -76,4 +76,11 @@ export async function expectSyncStates(page: Page, expectedStates: SyncState[]):
   await expect
     .poll(() => page.evaluate(() => devCommands.listSyncStates()))
     .toEqual(expectedStates);
+}
+
+/** Ends the device's session on the server, without the app knowing. */
+export async function revokeDeviceSession(page: Page): Promise<void> {
+  const token = await page.evaluate(() => localStorage.getItem('session-token') ?? undefined);
+  const api = createApiClient({ baseUrl: API_URL, fetch, token });
+  await api.request((http) => http.POST('/auth/signout'));
 }
