@@ -45,6 +45,8 @@ interface PagerProps {
   /** There is no minimum index. */
   maxIndex: number;
   isEnabled?: boolean;
+  /** Mounts the adjacent pages without waiting for a swipe. */
+  shouldPreload?: boolean;
   onIndexChange: (index: number) => void;
   renderPage: (index: number) => ReactNode;
 }
@@ -57,6 +59,7 @@ export function Pager({
   index,
   maxIndex,
   isEnabled = true,
+  shouldPreload = false,
   onIndexChange,
   renderPage,
 }: PagerProps) {
@@ -107,7 +110,7 @@ export function Pager({
     },
   });
 
-  const pageIndexes = hasSwiped ? [index - 1, index, index + 1] : [index];
+  const pageIndexes = hasSwiped || shouldPreload ? [index - 1, index, index + 1] : [index];
   return (
     <GestureDetector gesture={swipeGesture}>
       <View testID="pager" collapsable={false} style={styles.viewport}>
