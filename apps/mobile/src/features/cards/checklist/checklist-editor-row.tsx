@@ -65,8 +65,7 @@ export function ChecklistEditorRow({
   reorderControls: { index, dragGesture, accessibilityProps },
 }: ChecklistEditorRowProps) {
   const styles = useStyles();
-  const inputLabel = `Item ${index + 1}`;
-  const name = item.text.trim() || inputLabel;
+  const name = item.text.trim() || 'empty item';
 
   return (
     <View style={styles.container}>
@@ -84,7 +83,7 @@ export function ChecklistEditorRow({
           <CheckIndicator isChecked={item.done} />
         </Touchable>
         <TextInput
-          label={inputLabel}
+          label={`Item ${index + 1}`}
           placeholder="Something to do"
           autoFocus={autoFocus}
           multiline

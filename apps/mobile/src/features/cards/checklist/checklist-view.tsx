@@ -30,7 +30,7 @@ function WideChecklist({ card, height }: ChecklistViewProps) {
         <Text variant="overline" color="textSecondary">
           {nextItem ? 'Next' : 'To do'}
         </Text>
-        <ClampedText variant="labelStrong" maxHeight={height - OVERLINE_HEIGHT - spacing.md}>
+        <ClampedText variant="labelStrong" maxHeight={height - OVERLINE_HEIGHT - spacing.sm}>
           {nextItem?.text ?? 'All done'}
         </ClampedText>
       </View>

@@ -12,7 +12,7 @@ export const WEATHER_GROUPS = {
   rainShowers: { label: 'Showers', codes: [80, 81, 82] },
   snowShowers: { label: 'Snow showers', codes: [85, 86] },
   thunderstorm: { label: 'Storm', codes: [95, 97] },
-  hail: { label: 'Storm and hail', codes: [96, 99] },
+  hail: { label: 'Hailstorm', codes: [96, 99] },
   unknown: { label: 'Unsettled', codes: [] },
 } as const;
 

@@ -25,7 +25,7 @@ type LayoutProps = WeatherConditionsProps & { temperature: string | null; label:
 function SmallConditions({ weather, temperature, label, width, height }: LayoutProps) {
   return (
     <View style={styles.small}>
-      <WeatherArtwork code={weather.code} size={height * 0.46} />
+      <WeatherArtwork code={weather.code} size={height * (temperature ? 0.46 : 0.38)} />
       {temperature ? (
         <FittedText variant="subheading" maxWidth={width - spacing.xs} maxHeight={height * 0.34}>
           {temperature}
@@ -50,7 +50,7 @@ function WideConditions({ weather, temperature, label, width, height }: LayoutPr
             {temperature}
           </FittedText>
         ) : (
-          <ClampedText variant="proseSmall" maxHeight={height * 0.6}>
+          <ClampedText variant="labelStrong" maxHeight={height * 0.6}>
             {label}
           </ClampedText>
         )}
@@ -90,7 +90,7 @@ function TallConditions({ weather, temperature, label, size, width, height }: La
           </Text>
         </View>
       ) : (
-        <Text variant={isFull ? 'heading' : 'prose'} numberOfLines={1}>
+        <Text variant={isFull ? 'subheading' : 'prose'} numberOfLines={1}>
           {label}
         </Text>
       )}

@@ -1,0 +1,55 @@
+import { TEST_LOCALE } from '../../../../test/factories';
+import { formatPartialAmount } from '../../../shared/money/money-format';
+import { applyKey, describeMoney, parseAmount } from './amount-input';
+
+describe('applyKey', () => {
+  it.each([
+    ['', 'separator', '0.'],
+    ['0', '0', '0'],
+    ['0', '4', '4'],
+    ['4.7', 'separator', '4.7'],
+    ['4.', 'backspace', '4'],
+    ['999999.', '9', '999999.9'],
+  ])('turns "%s" and the key %s into "%s"', (amount, key, expected) => {
+    expect(applyKey(amount, key)).toEqual({ amount: expected });
+  });
+
+  it.each(['4.70', '999999'])('explains why it refuses a digit after %s', (amount) => {
+    expect(applyKey(amount, '1')).toEqual({ amount, error: expect.any(String) });
+  });
+});
+
+describe('parseAmount', () => {
+  it.each([
+    ['4.7', 'EUR', '4.70'],
+    ['4.', 'EUR', '4.00'],
+    ['999999.99', 'EUR', '999999.99'],
+    ['680.00', 'JPY', '680'],
+  ])('stores %s %s as %s', (amount, currency, expected) => {
+    expect(parseAmount({ amount, currency })).toEqual({ amount: expected });
+  });
+
+  it.each([
+    ['', 'EUR'],
+    ['0.00', 'EUR'],
+    ['4.70', 'JPY'],
+  ])('refuses "%s" %s', (amount, currency) => {
+    expect(parseAmount({ amount, currency })).toHaveProperty('error');
+  });
+});
+
+describe('amount display', () => {
+  it.each([
+    ['', 'en-GB', '€0'],
+    ['1234.5', 'en-GB', '€1,234.5'],
+    ['4.', 'de-DE', '4,\u00a0€'],
+    ['4.70', 'de-DE', '4,70\u00a0€'],
+  ])('shows the partly typed "%s" in %s as %s', (amount, languageTag, expected) => {
+    expect(formatPartialAmount(amount, 'EUR', languageTag)).toBe(expected);
+  });
+
+  it('distinguishes JPY from CNY', () => {
+    expect(describeMoney({ amount: '680', currency: 'JPY' }, TEST_LOCALE)).toBe('JP¥680');
+    expect(describeMoney({ amount: '20', currency: 'CNY' }, TEST_LOCALE)).toBe('CN¥20.00');
+  });
+});
