@@ -9,8 +9,6 @@ import { useMediaUri, type MediaSource } from './media-queries';
 
 interface MediaImageProps extends MediaSource, Pick<ImageProps, 'contentFit'> {
   onLoadAspectRatio?: (aspectRatio: number) => void;
-  /** The duration in milliseconds of the cross-fade from the previous photo. */
-  transitionMs?: number;
   /** Must give the image a size. By default it fills its parent. */
   style?: StyleProp<ViewStyle>;
 }
@@ -18,7 +16,6 @@ interface MediaImageProps extends MediaSource, Pick<ImageProps, 'contentFit'> {
 /** A stored photo, downloaded if necessary. It is decorative: its parent carries the label. */
 export function MediaImage({
   contentFit = 'cover',
-  transitionMs,
   onLoadAspectRatio,
   style = StyleSheet.absoluteFill,
   ...source
@@ -34,10 +31,10 @@ export function MediaImage({
     <View aria-hidden style={[styles.frame, style]}>
       {hasImage ? (
         <Image
+          testID="photo"
           alt=""
           source={{ uri }}
           contentFit={contentFit}
-          transition={transitionMs}
           // A disk cache would keep a second copy that outlives the photo's deletion.
           cachePolicy="memory"
           loading="eager"

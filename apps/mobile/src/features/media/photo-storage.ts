@@ -1,4 +1,3 @@
-import { media } from '../../infrastructure/database/schema/media';
 import type { FileStorage } from '../../infrastructure/files/file-storage';
 import type { JournalStore } from '../../infrastructure/journal/journal-store';
 import type {
@@ -7,7 +6,7 @@ import type {
   ImageProcessor,
   ImageSize,
 } from '../../infrastructure/photos/image-processor';
-import { getPhotoPath, OWN_PHOTO_DIRECTORY, SHARED_PHOTO_DIRECTORY } from './media-paths';
+import { getPhotoPath, SHARED_PHOTO_DIRECTORY } from './media-paths';
 import { findMedia, upsertMedia } from './media-repository';
 
 /** Keeps every pixel of a 50-megapixel photo. A larger bitmap can exhaust a phone's memory. */
@@ -83,14 +82,4 @@ export function deleteSharedPhotos(files: FileStorage, ownerId?: string): Promis
   return files.deleteDirectory(
     ownerId ? `${SHARED_PHOTO_DIRECTORY}/${ownerId}` : SHARED_PHOTO_DIRECTORY,
   );
-}
-
-/** Must not be called inside a transaction. */
-export async function deleteAllPhotos({
-  store,
-  files,
-}: Pick<MediaDependencies, 'store' | 'files'>): Promise<void> {
-  await files.deleteDirectory(OWN_PHOTO_DIRECTORY);
-  await deleteSharedPhotos(files);
-  await store.write(({ connection }) => connection.delete(media));
 }

@@ -67,7 +67,12 @@ export function PhotoStrip({
           )}
         />
       </ScrollView>
-      <Text variant="overline" color="textSecondary" maxFontSizeMultiplier={1.3}>
+      <Text
+        variant="overline"
+        color="textSecondary"
+        maxFontSizeMultiplier={1.3}
+        style={styles.counter}
+      >
         {count > maxCount ? formatCount(count, 'photo') : `${count} of ${maxCount}`}
       </Text>
     </View>
@@ -84,6 +89,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderWidth: RING_WIDTH,
     borderColor: 'transparent',
   },
+  counter: { flexShrink: 0 },
   selectedItem: { borderColor: colors.accent },
   thumbnail: { flex: 1, borderRadius: radii.control - 2 * RING_WIDTH },
 }));

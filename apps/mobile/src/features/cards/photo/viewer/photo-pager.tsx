@@ -25,6 +25,7 @@ const TIMING = { duration: durations.medium, easing: Easing.out(Easing.cubic) };
 /** A released drag counts as if it had continued at its velocity for this long. */
 const PROJECTION_SECONDS = 0.2;
 const DISMISS_DISTANCE = 160;
+const AXIS_LOCK_DISTANCE = 4;
 
 interface PageProps extends PropsWithChildren {
   left: number;
@@ -62,7 +63,7 @@ export function PhotoPager({
     viewport: size,
     touchArea: size,
   });
-  const dragMode = useSharedValue<'pan' | 'page' | 'dismiss'>('pan');
+  const dragMode = useSharedValue<'pan' | 'page' | 'dismiss' | null>(null);
   const pagePosition = useSharedValue(index);
   const dismissOffset = useSharedValue(0);
   const pageWidth = size.width;
@@ -75,16 +76,23 @@ export function PhotoPager({
 
   const dragGesture = usePanGesture({
     averageTouches: true,
-    onActivate: ({ velocityX, velocityY }) => {
+    onActivate: () => {
       'worklet';
-      dragMode.set(Math.abs(velocityY) > Math.abs(velocityX) ? 'dismiss' : 'page');
+      dragMode.set(null);
     },
     onUpdate: (event) => {
       'worklet';
-      if (transform.get().scale > 1 || event.numberOfPointers > 1) dragMode.set('pan');
+      const { translationX, translationY, numberOfPointers } = event;
+      if (transform.get().scale > 1 || numberOfPointers > 1) dragMode.set('pan');
+      else if (
+        dragMode.get() === null &&
+        Math.hypot(translationX, translationY) > AXIS_LOCK_DISTANCE
+      )
+        dragMode.set(Math.abs(translationY) > Math.abs(translationX) ? 'dismiss' : 'page');
+
       if (dragMode.get() === 'pan') panContent(event);
-      else if (dragMode.get() === 'page') pagePosition.set(index - event.translationX / pageWidth);
-      else dismissOffset.set(event.translationY);
+      if (dragMode.get() === 'page') pagePosition.set(index - translationX / pageWidth);
+      if (dragMode.get() === 'dismiss') dismissOffset.set(translationY);
     },
     onDeactivate: ({ translationX, translationY, velocityX, velocityY }) => {
       'worklet';

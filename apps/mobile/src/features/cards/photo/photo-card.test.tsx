@@ -6,6 +6,7 @@ import { fakeCamera } from '../../../../test/fakes/fake-photo-services';
 import { pressButton, renderApp } from '../../../../test/render-app';
 import { createTestServices } from '../../../../test/test-services';
 import { addTestCard, createTestStore } from '../../../../test/test-store';
+import { storePhoto } from '../../media/photo-storage';
 
 const DATE = '2020-05-01';
 
@@ -77,5 +78,23 @@ describe('photo editor', () => {
     await pressButton('Camera');
 
     expect(await screen.findByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
+  });
+});
+
+describe('photo card', () => {
+  it('displays from the new location after the document directory has moved', async () => {
+    let directory = 'old-container';
+    const files = createBlobFileStorage({ createUri: (path) => `file:///${directory}/${path}` });
+    const services = createTestServices({ files });
+    const store = await createTestStore({ driver: await services.openSqlDriver() });
+    const mediaId = await storePhoto({ ...services, store }, 'picked.jpg');
+    await addTestCard(store, 'photo', { date: DATE, payload: { mediaIds: [mediaId] } });
+    directory = 'new-container';
+
+    await renderApp({ services, initialUrl: `/day/${DATE}` });
+
+    expect(
+      (await screen.findByTestId('photo', { includeHiddenElements: true })).props.source,
+    ).toMatchObject([{ uri: `file:///new-container/photos/${mediaId}-thumbnail.jpg` }]);
   });
 });

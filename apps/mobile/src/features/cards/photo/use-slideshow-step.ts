@@ -10,15 +10,12 @@ function intersectsWindow(left: number, top: number, width: number, height: numb
   return left + width > 0 && left < bounds.width && top + height > 0 && top < bounds.height;
 }
 
-/** Returns the current slide's index, which advances while the view at `viewRef` is on screen. */
-export function useSlideshow(
-  viewRef: RefObject<ComponentRef<typeof View> | null>,
-  slideCount: number,
-): number {
+/** Counts the slides shown so far. It advances only while the view at `viewRef` is on screen. */
+export function useSlideshowStep(viewRef: RefObject<ComponentRef<typeof View> | null>): number {
   const [stepCount, setStepCount] = useState(0);
   const isFocused = useIsFocused();
   const isMotionReduced = useReducedMotion();
-  const isPlaying = slideCount > 1 && isFocused && !isMotionReduced;
+  const isPlaying = isFocused && !isMotionReduced;
 
   useEffect(() => {
     if (!isPlaying) return;
@@ -32,5 +29,5 @@ export function useSlideshow(
     return () => clearInterval(interval);
   }, [isPlaying, viewRef]);
 
-  return slideCount > 0 ? stepCount % slideCount : 0;
+  return stepCount;
 }
