@@ -13,8 +13,8 @@ from dayleaf.errors import RetryableError
 
 POOL_SIZE = 10
 CONNECTION_TIMEOUT_SECONDS = 10
-# Connection failure, insufficient resources (such as a full disk) and operator intervention.
-TRANSIENT_SQLSTATE_CLASSES = ("08", "53", "57")
+# Connection failure, deadlock, insufficient resources (a full disk) and operator intervention.
+TRANSIENT_SQLSTATE_CLASSES = ("08", "40", "53", "57")
 
 logger = logging.getLogger(__name__)
 

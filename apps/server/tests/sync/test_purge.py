@@ -6,6 +6,7 @@ from sqlmodel import update
 
 from dayleaf.sync.models import Card
 from dayleaf.sync.purge import purge_deleted_cards
+from dev.processes import wait_until
 from dev.sync_rows import EPOCH_TIMESTAMP, build_card, build_change, build_item, edit_row
 from tests.media.photos import upload_photo
 from tests.sync.api import pull_page, pull_rows, push_changes
@@ -15,11 +16,15 @@ DELETED_NOTE = edit_row(NOTE, 1, deletedAt=EPOCH_TIMESTAMP)
 PURGED_NOTE = DELETED_NOTE | {"payload": {"appliedRoutineIds": []}, "conflictTexts": []}
 
 
+async def advance_purge_time(session, day_count):
+    await session.exec(update(Card).values(purge_at=Card.purge_at - timedelta(days=day_count)))
+    await session.commit()
+
+
 @pytest.fixture
 def purge_after_days(app, session):
     async def advance_time_and_purge(day_count):
-        await session.exec(update(Card).values(purge_at=Card.purge_at - timedelta(days=day_count)))
-        await session.commit()
+        await advance_purge_time(session, day_count)
         await purge_deleted_cards(app.state.engine, app.state.media_storage)
 
     return advance_time_and_purge
@@ -130,3 +135,19 @@ async def test_purge_keeps_a_photo_that_another_card_lists(
     await purge_after_days(30)
 
     assert (await signed_in_client.get(f"/media/{profile.id}_{media_id}")).status_code == 200
+
+
+async def test_running_server_purges_periodically(
+    app, session, signed_in_client, push_card, monkeypatch
+):
+    await push_card(DELETED_NOTE)
+    await advance_purge_time(session, 30)
+    monkeypatch.setattr("dayleaf.app.PURGE_INTERVAL", timedelta(milliseconds=10))
+
+    async def is_card_modified():
+        return await pull_rows(signed_in_client) != [DELETED_NOTE]
+
+    async with app.router.lifespan_context(app):
+        await wait_until(is_card_modified)
+
+    assert await pull_rows(signed_in_client) == [PURGED_NOTE]
