@@ -3,7 +3,7 @@ import type { CardContent } from '@dayleaf/types';
 import { addCalendarDays } from '../../src/shared/dates/local-date';
 import { signIn } from '../support/account';
 import { launchApp, seedCards, TODAY } from '../support/app';
-import { buildChecklist, buildWeather, seedEverySize } from '../support/cards';
+import { buildChecklist, buildWeather } from '../support/cards';
 import { captureScreen, test } from '../support/screenshots';
 
 const SIZES = ['square', 'wide', 'small', 'full'] as const;
