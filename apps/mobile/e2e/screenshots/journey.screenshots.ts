@@ -1,4 +1,4 @@
-import { launchApp, openTab, seedCards } from '../support/app';
+import { getButton, launchApp, openTab, seedCards } from '../support/app';
 import { getRadio } from '../support/history';
 import { loadSampleJournal } from '../support/sample-journal';
 import { captureScreen, test } from '../support/screenshots';
@@ -18,8 +18,12 @@ test('journey', async ({ page }) => {
   await page.getByRole('img', { name: /^Mood chart/ }).tap();
   await captureScreen(page, 'journey-day-selected');
 
+  await getButton(page, 'Show all days').click();
   await getRadio(page, '365 days').click();
   await captureScreen(page, 'journey-year');
+
+  await page.getByText(/Touch a chart/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'journey-currencies');
 
   await page.getByText(/^Your average mood/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'journey-year-in-moods');

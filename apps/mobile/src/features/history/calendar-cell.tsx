@@ -9,7 +9,6 @@ import { useToday } from '../../shared/dates/today-store';
 import { getDayOfMonth } from '../../shared/dates/year-month';
 import { useDeviceLocale } from '../../shared/locale/device-locale';
 import { openDay } from '../../shared/navigation/open-day';
-import { formatCount } from '../../shared/text/format-count';
 import { ColorSchemeContext, createStyleHook, useTheme } from '../../shared/theme/theme';
 import { resolveBackground } from '../cards/backgrounds/resolve-background';
 import { BoardMiniature, MINIATURE_ASPECT_RATIO } from './board-miniature';
@@ -40,7 +39,7 @@ export function CalendarCell({ date, day, width }: CalendarCellProps) {
   return (
     <Touchable
       aria-label={formatDate(date, 'full', locale)}
-      accessibilityHint={formatCount(day?.cards.length ?? 0, 'card')}
+      accessibilityHint={day ? 'Has cards' : 'No cards'}
       disabled={date > today && !day}
       onPress={() => openDay(date)}
       style={styles.touchArea}

@@ -34,8 +34,8 @@ export default function HistoryScreen() {
   const month = useSelectedMonth();
   const monthIndex = toMonthIndex(month);
   const maxIndex = toMonthIndex(useJournalMonths().lastMonth);
-  const activeDayCount = useHistoryDays(month).data?.length ?? 0;
-  const summary = activeDayCount > 0 ? ` · ${formatCount(activeDayCount, 'day')} kept` : '';
+  const { data: days } = useHistoryDays(month);
+  const summary = days?.length ? ` · ${formatCount(days.length, 'day')} kept` : '';
 
   return (
     <Screen>
@@ -56,6 +56,7 @@ export default function HistoryScreen() {
       <Pager
         index={monthIndex}
         maxIndex={Math.max(maxIndex, monthIndex)}
+        shouldPreload={days !== undefined}
         onIndexChange={selectMonthIndex}
         renderPage={(index) => <MonthPage month={fromMonthIndex(index)} />}
       />
