@@ -1,0 +1,1 @@
+export { default } from '../../src/features/cards/detail/card-detail-screen';
