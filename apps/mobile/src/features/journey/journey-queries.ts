@@ -7,13 +7,14 @@ import { useToday } from '../../shared/dates/today-store';
 import { getJourney, type Journey } from './journey-repository';
 
 /** The last `dayCount` days, today included. */
-export function useJourney(dayCount: number) {
+export function useJourney(dayCount: number, { isEnabled = true }: { isEnabled?: boolean } = {}) {
   const endDate = useToday();
   const range = { startDate: addCalendarDays(endDate, 1 - dayCount), endDate };
   return useJournalQuery<Journey>({
     queryKey: ['journey', range],
     read: (connection) => getJourney(connection, range),
     placeholderData: keepPreviousData,
+    enabled: isEnabled,
     subscribed: useIsFocused(),
   });
 }

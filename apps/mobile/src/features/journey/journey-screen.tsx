@@ -21,8 +21,9 @@ import { SpendingChart } from './spending-chart';
 import { TasksChart } from './tasks-chart';
 
 const DEFAULT_DAY_COUNT = 30;
+const QUARTER_DAY_COUNT = 90;
 const YEAR_DAY_COUNT = 365;
-const RANGE_OPTIONS = [DEFAULT_DAY_COUNT, 90, YEAR_DAY_COUNT].map((value) => ({
+const RANGE_OPTIONS = [DEFAULT_DAY_COUNT, QUARTER_DAY_COUNT, YEAR_DAY_COUNT].map((value) => ({
   value,
   label: `${value} days`,
 }));
@@ -32,8 +33,11 @@ export default function JourneyScreen() {
   const isFocused = useIsFocused();
   const { data: journey } = useJourney(dayCount);
   const { data: streak = 0 } = useStreak();
-  // Reads share one connection, so the charts are read first.
-  const { data: bestStreak = 0 } = useBestStreak({ isEnabled: isFocused && journey !== undefined });
+  // Reads share one connection, so the other ranges are preloaded only after the visible one.
+  const isEnabled = isFocused && journey !== undefined;
+  useJourney(QUARTER_DAY_COUNT, { isEnabled });
+  useJourney(YEAR_DAY_COUNT, { isEnabled });
+  const { data: bestStreak = 0 } = useBestStreak({ isEnabled });
 
   return (
     <Screen>
