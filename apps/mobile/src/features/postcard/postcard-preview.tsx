@@ -103,5 +103,5 @@ export function PostcardPreview({
 const useStyles = createStyleHook(({ colors }) => ({
   pager: { flex: 1 },
   page: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
-  shadow: { boxShadow: `0 0 0 1px ${colors.cardBorder}, 0 4px 14px ${colors.shadow}` },
+  shadow: { boxShadow: `0 0 0 1px ${colors.border}, 0 4px 14px ${colors.shadow}` },
 }));

@@ -5,6 +5,7 @@ import {
   invalidateJournalQueries,
   useJournalStore,
 } from '../../infrastructure/journal/journal-hooks';
+import { updatePreferences } from '../../infrastructure/preferences/preferences-store';
 import { useServices } from '../../infrastructure/services';
 import { showToast } from '../../shared/feedback/feedback';
 
@@ -15,6 +16,7 @@ export function useEraseJournal() {
   return useMutation({
     mutationFn: () => eraseJournal(store, files),
     networkMode: 'always',
+    onSuccess: () => updatePreferences({ hiddenMemoryDates: [] }),
     onError: () =>
       showToast({ severity: 'danger', message: 'Couldn’t erase everything. Try again.' }),
     onSettled: () => invalidateJournalQueries(queryClient),
