@@ -49,7 +49,7 @@ const convergenceProperty = fc.asyncProperty(fc.noBias(scenarioArbitrary), async
     await simulation.runScenario(scenario);
     await expectConvergence(simulation);
   } finally {
-    simulation.devices.forEach((device) => device.shutDown());
+    simulation.shutDown();
   }
 });
 

@@ -30,6 +30,10 @@ export class SimulatedDevice {
     return new SimulatedDevice(app, transport, loginName);
   }
 
+  get isSignedIn(): boolean {
+    return this.app.session.state.getState().status === 'signedIn';
+  }
+
   /** Resolves when the engine is idle or waits for the transport. */
   async waitUntilBlocked(): Promise<void> {
     do await setImmediate();
@@ -37,7 +41,7 @@ export class SimulatedDevice {
   }
 
   async signIn(): Promise<void> {
-    if (this.app.session.state.getState().status === 'signedIn') return;
+    if (this.isSignedIn) return;
     const response = await createApiClient({ baseUrl: API_URL, fetch }).request((http) =>
       http.POST('/auth/google', { body: { idToken: `dev:${this.loginName}` } }),
     );

@@ -123,6 +123,10 @@ export class Simulation {
     }
   }
 
+  shutDown(): void {
+    this.devices.forEach((device) => device.shutDown());
+  }
+
   private async runStep({ action, deviceIndex, ...indexes }: Step): Promise<void> {
     const { devices, tracker } = this;
     const device = devices[deviceIndex];

@@ -125,7 +125,10 @@ export const USER_EDITS = {
   editCard: defineCardEdit(editContent),
   deleteCard: defineCardEdit(removeCard),
   resolveConflict: defineCardEdit(resolveVersions, (card) => card.conflictTexts.length > 0),
-  openEditor: defineCardEdit(({ device }, card) => (device.cardInEditor ??= card)),
+  openEditor: defineCardEdit(({ device }, card) => {
+    // An editor covers the board, so only a sync can change the text of its card meanwhile.
+    if (device.isSignedIn) device.cardInEditor ??= card;
+  }),
   async closeEditor(context) {
     const card = context.device.cardInEditor;
     context.device.cardInEditor = undefined;

@@ -55,7 +55,7 @@ const useStyles = createStyleHook(({ scheme, colors }) => ({
   noteCard: {
     right: 2,
     bottom: 6,
-    width: 168,
+    width: 178,
     height: 74,
     backgroundColor: colors.cardNote,
     transform: [{ rotate: '4deg' }],

@@ -1,5 +1,5 @@
 import type { Card, Routine } from '@dayleaf/types';
-import { asc, gt, ne } from 'drizzle-orm';
+import { desc, inArray, ne } from 'drizzle-orm';
 
 import type { Connection } from '../../infrastructure/database/database';
 import {
@@ -22,6 +22,7 @@ import { ROWS_PER_STATEMENT } from '../../infrastructure/journal/row-storage';
 import { findAccountLink } from '../../infrastructure/sync/account-link';
 import { removeCardsOfOtherBoxes, SYNCED_TABLES } from '../../infrastructure/sync/record-storage';
 import { rejectChanges } from '../../infrastructure/sync/rejected-rows';
+import { splitIntoChunks } from '../../shared/collections/chunk';
 import { buildDefaultBoard } from '../cards/storage/board-repository';
 import { resetUploadState } from '../media/media-repository';
 import { DEFAULT_PROFILE_SETTINGS } from '../profile-settings/profile-settings-repository';
@@ -60,19 +61,16 @@ function buildCardChanges(card: Card, routineRows: Routine[]): RowChange[] {
   ];
 }
 
-/** Reads one page at a time, which bounds memory and lets the UI run between pages. */
+/** The newest days go first, so that a restore on another device also shows them first. */
 async function enqueueCards({ connection, createUuid }: JournalWriter): Promise<void> {
   const routineRows = await connection.select(routineColumns).from(routines);
-  let lastId: string | undefined = '';
-  while (lastId !== undefined) {
-    const page: Card[] = await selectCards(connection, {
-      where: gt(cards.id, lastId),
-      orderBy: [asc(cards.id)],
-      limit: ROWS_PER_STATEMENT,
-    });
-    const changes = page.flatMap((card) => buildCardChanges(card, routineRows));
+  const idRows = await connection.select({ id: cards.id }).from(cards).orderBy(desc(cards.date));
+  // Chunks bound the memory in use, and let the UI run between them.
+  for (const chunk of splitIntoChunks(idRows, ROWS_PER_STATEMENT)) {
+    const ids = chunk.map(({ id }) => id);
+    const cardRows = await selectCards(connection, { where: inArray(cards.id, ids) });
+    const changes = cardRows.flatMap((card) => buildCardChanges(card, routineRows));
     await appendToOutbox(connection, changes, createUuid);
-    lastId = page.at(-1)?.id;
   }
 }
 

@@ -6,6 +6,7 @@ import { describeApiError } from '../../infrastructure/api/api-error';
 import { Banner } from '../../shared/components/banner';
 import { Button } from '../../shared/components/button';
 import { Icon } from '../../shared/components/icon';
+import { Logo } from '../../shared/components/logo';
 import { NavigationHeader } from '../../shared/components/navigation-header';
 import { Screen } from '../../shared/components/screen';
 import { ScreenScrollView } from '../../shared/components/screen-scroll-view';
@@ -39,7 +40,7 @@ export default function SignInScreen() {
       <NavigationHeader exitButton="close" />
       <ScreenScrollView>
         <View style={styles.introduction}>
-          {isTall && <JournalCollage />}
+          {isTall ? <JournalCollage /> : <Logo size={48} />}
           <Text role="heading" variant={isTall ? 'screenTitle' : 'title'} align="center">
             {'Keep your days safe.\nShare a few.'}
           </Text>

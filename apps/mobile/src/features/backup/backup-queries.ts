@@ -4,6 +4,7 @@ import { useSessionState } from '../../infrastructure/session/session-hooks';
 import { discardRejectedRow, listRejectedRows } from '../../infrastructure/sync/rejected-rows';
 import { useSyncStatus } from '../../infrastructure/sync/sync-hooks';
 import { showToast } from '../../shared/feedback/feedback';
+import { PENDING_UPLOAD_COUNT_KEY } from '../media/media-queries';
 import { useTransferProgress } from '../media/transfer-progress';
 import {
   describePhotoProgress,
@@ -19,8 +20,9 @@ import {
 import { readPendingCounts } from './pending-counts';
 import { reuseRejectedRow } from './rejected-row-reuse';
 
-export function usePendingCounts() {
-  return useJournalQuery({ queryKey: ['pending-counts'], read: readPendingCounts });
+function usePendingCounts() {
+  // With this key the query is also read again after each photo upload.
+  return useJournalQuery({ queryKey: [PENDING_UPLOAD_COUNT_KEY, 'all'], read: readPendingCounts });
 }
 
 /** Null while signed out. */

@@ -1,4 +1,5 @@
 import { spacing } from '@dayleaf/tokens';
+import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import type { RowChange } from '../../infrastructure/journal/row-change';
@@ -14,7 +15,6 @@ import { Text } from '../../shared/components/text';
 import { formatDate } from '../../shared/dates/date-format';
 import { confirmDestructiveAction } from '../../shared/feedback/feedback';
 import { useDeviceLocale, type DeviceLocale } from '../../shared/locale/device-locale';
-import { navigateBack } from '../../shared/navigation/navigate-back';
 import { CARD_APPEARANCES } from '../cards/card-appearance';
 import { describeCard } from '../cards/card-definitions';
 import { useDiscardRejectedRow, useRejectedRows, useReuseRejectedRow } from './backup-queries';
@@ -89,7 +89,7 @@ export default function RejectedRowsScreen() {
             artwork={<IconBadge icon="cloudDone" size={72} />}
             title="Nothing left to review"
           >
-            <Button label="Done" variant="secondary" onPress={navigateBack} />
+            <Button label="Go to today" variant="secondary" onPress={() => router.dismissTo('/')} />
           </EmptyState>
         )}
       </ScreenScrollView>

@@ -7,7 +7,7 @@ import { useActiveBackup } from './backup/backup-lifecycle';
 import { getPhotoPath, getPhotoPathForUser, type MediaVariant } from './media-paths';
 import { countPendingUploads, readPhotoCardVersion } from './media-repository';
 
-const PENDING_UPLOAD_COUNT_KEY = 'pending-upload-count';
+export const PENDING_UPLOAD_COUNT_KEY = 'pending-upload-count';
 const MIN_POLL_INTERVAL_MS = 1000;
 const MAX_POLL_INTERVAL_MS = 60_000;
 

@@ -6,6 +6,7 @@ import { createApiClient, type ApiClient, type Fetch } from '../api/api-client';
 import { ApiError } from '../api/api-error';
 import type { Database } from '../database/database';
 import { accountLink } from '../database/schema/sync';
+import { findAccountLink } from '../sync/account-link';
 import type { TokenStorage } from './token-storage';
 
 export type SessionState =
@@ -68,7 +69,7 @@ export async function loadSession({
     return tokenStorage.deleteToken().catch(() => undefined);
   }
 
-  const [link] = await database.read((connection) => connection.select().from(accountLink));
+  const link = await database.read(findAccountLink);
   if (link?.profile) {
     // An unreadable keychain must not keep the journal from opening.
     const token = await tokenStorage.readToken().catch(() => null);

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { and, lt, notInArray } from 'drizzle-orm';
 
 import type { Connection } from '../database/database';
@@ -5,14 +6,15 @@ import { cards } from '../database/schema/journal';
 import { outbox } from '../database/schema/sync';
 
 export const DELETED_CARD_RETENTION_DAYS = 30;
-const DAY_MS = 86_400_000;
 
 /**
  * Removes the cards that were deleted more than 30 days before `now`, except those whose deletion
  * has not reached the server yet. Returns their number.
  */
 export async function purgeDeletedCards(connection: Connection, now: Date): Promise<number> {
-  const cutoff = new Date(now.getTime() - DELETED_CARD_RETENTION_DAYS * DAY_MS).toISOString();
+  const cutoff = new Date(
+    now.getTime() - DELETED_CARD_RETENTION_DAYS * millisecondsInDay,
+  ).toISOString();
   const pendingIds = connection.select({ id: outbox.entityId }).from(outbox);
   const purgedCards = await connection
     .delete(cards)

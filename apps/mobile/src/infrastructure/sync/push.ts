@@ -9,7 +9,7 @@ import { storeRecords } from './record-storage';
 import { rejectChanges } from './rejected-rows';
 import { SYNC_TIMEOUT_MS, type SyncContext } from './sync-context';
 
-export const MAX_BATCH_SIZE = 500;
+const MAX_BATCH_SIZE = 500;
 /** 500 edits of a full checklist would otherwise exceed the server's limit on the body size. */
 const MAX_BATCH_CHARACTERS = 512_000;
 

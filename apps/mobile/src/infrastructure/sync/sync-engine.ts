@@ -127,10 +127,16 @@ export class SyncEngine {
     const countEntries = () => context.database.read((connection) => connection.$count(outbox));
     const totalCount = await countEntries();
     this.status.setState({ progress: { phase: 'push', sentCount: 0, totalCount } });
-    while (await pushBatch(context)) {
-      this.options.onRowsChanged();
-      const sentCount = Math.max(0, totalCount - (await countEntries()));
-      this.status.setState({ progress: { phase: 'push', sentCount, totalCount } });
+    let hasChangedRows = false;
+    try {
+      while (await pushBatch(context)) {
+        hasChangedRows = true;
+        const sentCount = Math.max(0, totalCount - (await countEntries()));
+        this.status.setState({ progress: { phase: 'push', sentCount, totalCount } });
+      }
+    } finally {
+      // Once, not per batch: the screens already show the rows that this device sent.
+      if (hasChangedRows) this.options.onRowsChanged();
     }
   }
 

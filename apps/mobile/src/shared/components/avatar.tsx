@@ -1,4 +1,4 @@
-import { avatarColors, radii, staticColors } from '@dayleaf/tokens';
+import { avatarColors, radii, staticColors, type TextVariant } from '@dayleaf/tokens';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from './text';
@@ -10,16 +10,17 @@ interface AvatarProps {
   size?: number;
 }
 
+function getInitialVariant(size: number): TextVariant {
+  if (size >= 48) return 'keypad';
+  return size >= 32 ? 'bodyStrong' : 'captionStrong';
+}
+
 export function Avatar({ userId, displayName, size = 40 }: AvatarProps) {
   const backgroundColor = avatarColors[parseInt(userId.slice(-4), 16) % avatarColors.length];
   const [initial = ''] = displayName.trim();
   return (
     <View aria-hidden style={[styles.avatar, { width: size, height: size, backgroundColor }]}>
-      <Text
-        variant={size < 32 ? 'captionStrong' : 'bodyStrong'}
-        allowFontScaling={false}
-        style={styles.initial}
-      >
+      <Text variant={getInitialVariant(size)} allowFontScaling={false} style={styles.initial}>
         {initial.toUpperCase()}
       </Text>
     </View>
