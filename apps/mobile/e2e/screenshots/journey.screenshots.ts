@@ -12,6 +12,7 @@ test('journey', async ({ page }) => {
   await captureScreen(page, 'journey-first-day');
 
   await loadSampleJournal(page);
+  await page.getByText(/^12 day streak · Best/).waitFor();
   await captureScreen(page, 'journey');
 
   await getRadio(page, '90 days').click();

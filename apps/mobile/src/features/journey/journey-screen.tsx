@@ -67,7 +67,10 @@ export default function JourneyScreen() {
 
 function describeStreaks(streak: number, bestStreak: number): string | null {
   if (streak === 0) return bestStreak > 0 ? `Best streak ${bestStreak}` : null;
-  return bestStreak > 0 ? `${streak} day streak · Best ${bestStreak}` : `${streak} day streak`;
+  // `bestStreak` is read last, so it is lower than `streak` until that read completes.
+  return bestStreak >= streak
+    ? `${streak} day streak · Best ${bestStreak}`
+    : `${streak} day streak`;
 }
 
 function JourneyCharts({ journey }: { journey: Journey }) {
