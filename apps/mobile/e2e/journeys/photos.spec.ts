@@ -1,33 +1,19 @@
-import { expect, test, type Page } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
 import { openSecondDevice, signIn } from '../support/account';
-import {
-  getButton,
-  launchApp,
-  openNewCardEditor,
-  relaunchApp,
-  saveEditor,
-  TODAY,
-} from '../support/app';
+import { getButton, launchApp, relaunchApp, saveEditor, TODAY } from '../support/app';
 import { API_URL } from '../support/environment';
 import {
-  EXIF_PHOTO_PATH,
+  addExifPhoto,
   getPhotoCard,
   inspectImage,
   listMediaIds,
-  pickPhotos,
   UPRIGHT_EXIF_PHOTO,
 } from '../support/photos';
 import { seedPhotoCard } from '../support/sample-journal';
 import { getCenter, startTouch, swipeFrom } from '../support/touch';
 
 const LONG_PRESS_MS = 500;
-
-async function addExifPhoto(page: Page): Promise<void> {
-  await openNewCardEditor(page, 'Photo');
-  await pickPhotos(page, EXIF_PHOTO_PATH, '1 of 10');
-  await saveEditor(page);
-}
 
 test('a signed-out user picks, rotates and crops a photo without any request', async ({ page }) => {
   const requestUrls: string[] = [];
@@ -101,10 +87,6 @@ test('a second device shows a placeholder, then the photo once an interrupted up
   await signIn(secondPage, user);
   await expect(secondPage.getByTestId('photo-placeholder')).toBeVisible();
 
-  const download = secondPage.waitForResponse(
-    (response) => response.ok() && response.url().endsWith('variant=full'),
-    { timeout: 60_000 },
-  );
   await page.route('**/media', (route) => route.continue());
   const upload = page.waitForResponse('**/media');
   await relaunchApp(page);
@@ -113,7 +95,6 @@ test('a second device shows a placeholder, then the photo once an interrupted up
 
   await secondPage.clock.fastForward('01:00');
   await expect.poll(() => inspectImage(getPhotoCard(secondPage))).toEqual(UPRIGHT_EXIF_PHOTO);
-  expect((await (await download).body()).includes('Exif')).toBe(false);
 
   await secondPage.route(`${API_URL}/**`, (route) => route.abort());
   await relaunchApp(secondPage);

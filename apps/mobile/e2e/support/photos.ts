@@ -2,7 +2,7 @@ import { expect, type FileChooser, type Locator, type Page } from '@playwright/t
 import path from 'node:path';
 
 import type { SamplePictureName } from '../../dev/sample-journal/sample-commands';
-import { getButton } from './app';
+import { getButton, openNewCardEditor, saveEditor } from './app';
 
 /** 400×300 with EXIF orientation 6 and GPS tags. Upright, it is 300×400, red above blue. */
 export const EXIF_PHOTO_PATH = path.join(__dirname, '../fixtures/orientation-6-with-gps.jpg');
@@ -29,6 +29,12 @@ export async function pickPhotos(
   await (await fileChooser).setFiles(files);
   await expect(page.getByText(expectedCounter, { exact: true })).toBeVisible({ timeout: 60_000 });
   await expect(page.locator('[aria-busy=true]')).toHaveCount(0);
+}
+
+export async function addExifPhoto(page: Page, expectedLimit = 10): Promise<void> {
+  await openNewCardEditor(page, 'Photo');
+  await pickPhotos(page, EXIF_PHOTO_PATH, `1 of ${expectedLimit}`);
+  await saveEditor(page);
 }
 
 export function getPhotoCard(page: Page): Locator {

@@ -1,5 +1,5 @@
 import { radii, spacing } from '@dayleaf/tokens';
-import { useEffect, useRef, type ComponentRef } from 'react';
+import { useEffect, useRef, useState, type ComponentRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
@@ -12,6 +12,8 @@ import { MediaImage } from '../../media/media-image';
 
 const ITEM_SIZE = 68;
 const RING_WIDTH = 2;
+/** How many thumbnails stay visible before the selected one. */
+const LEADING_ITEM_COUNT = 1.5;
 
 interface PhotoStripProps {
   mediaIds: readonly string[];
@@ -31,10 +33,14 @@ export function PhotoStrip({
   const styles = useStyles();
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const count = mediaIds.length;
+  const [contentWidth, setContentWidth] = useState(0);
 
+  // `scrollTo` is clamped to the content, which grows only after a new photo's layout.
   useEffect(() => {
-    scrollViewRef.current?.scrollTo({ x: Math.max(selectedIndex - 1.5, 0) * ITEM_SIZE });
-  }, [selectedIndex]);
+    scrollViewRef.current?.scrollTo({
+      x: Math.max(selectedIndex - LEADING_ITEM_COUNT, 0) * ITEM_SIZE,
+    });
+  }, [selectedIndex, contentWidth]);
 
   return (
     <View style={styles.strip}>
@@ -42,6 +48,7 @@ export function PhotoStrip({
         ref={scrollViewRef}
         horizontal
         showsHorizontalScrollIndicator={false}
+        onContentSizeChange={(width) => setContentWidth(width)}
         role="radiogroup"
         aria-label="Photos on this card"
       >
