@@ -20,7 +20,12 @@ async function shareTodayWithFriend(owner: TestUser, friend: TestUser): Promise<
   const { code } = await owner.api.request((http) => http.POST('/circle/invites'));
   await friend.api.request((http) => http.POST('/circle/invites/accept', { body: { code } }));
   const before = buildDefaultBoard(TODAY);
-  const after = { ...before, sharedWithCircle: true, sharingChangeId: randomUUID() };
+  const after = {
+    ...before,
+    sharedWithCircle: true,
+    sharedWith: [friend.id],
+    sharingChangeId: randomUUID(),
+  };
   await owner.api.request((http) =>
     http.POST('/sync/push', {
       body: {

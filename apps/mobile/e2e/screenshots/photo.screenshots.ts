@@ -22,6 +22,13 @@ test('photo cards', async ({ page }) => {
   await signIn(page);
   await expect(page.getByText('3 waiting')).toBeVisible();
   await captureScreen(page, 'photo-sizes-waiting');
+
+  await page.evaluate(
+    (path) => devCommands.openRoute(path),
+    `/photo-viewer?mediaIds=${randomUUID()}&initialIndex=0`,
+  );
+  await expect(page.getByText('Not here yet')).toBeVisible();
+  await captureScreen(page, 'photo-viewer-unavailable');
 });
 
 test('photo editor, crop and viewer', async ({ page }) => {

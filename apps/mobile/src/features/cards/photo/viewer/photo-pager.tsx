@@ -17,9 +17,9 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 
 import type { ImageSize } from '../../../../infrastructure/photos/image-processor';
-import { MediaImage } from '../../../media/media-image';
 import { useZoom, useZoomStyle } from '../zoom/use-zoom';
 import { getContainedSize, IDENTITY_TRANSFORM, type ZoomTransform } from '../zoom/zoom-transform';
+import { ViewerPhoto } from './viewer-photo';
 
 const TIMING = { duration: durations.medium, easing: Easing.out(Easing.cubic) };
 /** A released drag counts as if it had continued at its velocity for this long. */
@@ -132,15 +132,12 @@ export function PhotoPager({
                   isCurrent={pageIndex === index}
                   transform={transform}
                 >
-                  <MediaImage
+                  <ViewerPhoto
                     mediaId={mediaId}
                     ownerId={ownerId}
-                    variant="full"
-                    contentFit="contain"
                     onLoadAspectRatio={(ratio) =>
                       setAspectRatios((ratios) => ({ ...ratios, [pageIndex]: ratio }))
                     }
-                    style={styles.oversampledImage}
                   />
                 </Page>
               ),
@@ -154,7 +151,4 @@ export function PhotoPager({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   page: { position: 'absolute', width: '100%', height: '100%' },
-  // expo-image decodes at the view's size. Twice the size keeps detail for zooming, with a bound
-  // on memory that allowDownscaling={false} would not have.
-  oversampledImage: { position: 'absolute', inset: '-50%', transform: [{ scale: 0.5 }] },
 });
