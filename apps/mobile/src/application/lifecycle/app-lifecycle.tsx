@@ -1,4 +1,5 @@
 import { useTemporaryFileCleanup } from '../../features/archive/use-temporary-file-cleanup';
+import { useBoxLifecycle } from '../../features/boxes/use-box-lifecycle';
 import { useDraftRecovery } from '../../features/cards/editor/use-draft-recovery';
 import { useLinkPreviewJob } from '../../features/cards/link/use-link-preview-job';
 import { useMediaLifecycle } from '../../features/media/use-media-lifecycle';
@@ -15,6 +16,7 @@ export function AppLifecycle(): null {
   useQueryEnvironment();
   useSyncLifecycle();
   useMediaLifecycle();
+  useBoxLifecycle();
   useTemporaryFileCleanup();
   useDayRollover();
   useDeletedCardPurge();

@@ -8,9 +8,11 @@ import { linkDefinition } from './link/link-definition';
 import { moodDefinition } from './mood/mood-definition';
 import { noteDefinition } from './note/note-definition';
 import { photoDefinition } from './photo/photo-definition';
+import { spendingDefinition } from './spending/spending-definition';
+import { createTimeDefinition } from './time-of-day/time-definition';
 import { weatherDefinition } from './weather/weather-definition';
 
-const CARD_DEFINITIONS: { [Type in CardType]?: CardDefinition<Type> } = {
+const CARD_DEFINITIONS: { [Type in CardType]: CardDefinition<Type> } = {
   photo: photoDefinition,
   note: noteDefinition,
   mood: moodDefinition,
@@ -18,12 +20,13 @@ const CARD_DEFINITIONS: { [Type in CardType]?: CardDefinition<Type> } = {
   expense: expenseDefinition,
   link: linkDefinition,
   weather: weatherDefinition,
+  spending: spendingDefinition,
+  wakeup: createTimeDefinition(),
+  bedtime: createTimeDefinition(),
 };
 
 export function getCardDefinition<Type extends CardType>(type: Type): CardDefinition<Type> {
-  const definition = CARD_DEFINITIONS[type];
-  if (!definition) throw new Error(`no card definition for type=${type}`);
-  return definition;
+  return CARD_DEFINITIONS[type];
 }
 
 export function describeCard<Type extends CardType>(

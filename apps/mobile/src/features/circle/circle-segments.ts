@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import { BoxesSegment } from '../boxes/list/boxes-segment';
 import { FeedSegment } from './feed/feed-segment';
 import { FriendsSegment } from './friends/friends-segment';
 
@@ -13,5 +14,6 @@ interface CircleSegment {
 
 export const CIRCLE_SEGMENTS: readonly [CircleSegment, ...CircleSegment[]] = [
   { value: 'days', label: 'Days', Content: FeedSegment },
+  { value: 'boxes', label: 'Boxes', Content: BoxesSegment },
   { value: 'friends', label: 'Friends', Content: FriendsSegment },
 ];

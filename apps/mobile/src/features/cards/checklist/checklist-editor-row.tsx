@@ -51,6 +51,7 @@ function RepeatSwitch({ label, isOn, onPress }: RepeatSwitchProps) {
 
 interface ChecklistEditorRowProps {
   item: ChecklistItem;
+  canRepeat: boolean;
   isRepeating: boolean;
   autoFocus: boolean;
   actions: ItemActions;
@@ -59,6 +60,7 @@ interface ChecklistEditorRowProps {
 
 export function ChecklistEditorRow({
   item,
+  canRepeat,
   isRepeating,
   autoFocus,
   actions,
@@ -95,11 +97,13 @@ export function ChecklistEditorRow({
           onSubmitEditing={({ nativeEvent }) => actions.changeText(item, `${nativeEvent.text}\n`)}
           style={[styles.input, item.done && styles.doneInput]}
         />
-        <RepeatSwitch
-          label={`Repeat ${name} daily`}
-          isOn={isRepeating}
-          onPress={() => actions.toggleRepeat(item)}
-        />
+        {canRepeat && (
+          <RepeatSwitch
+            label={`Repeat ${name} daily`}
+            isOn={isRepeating}
+            onPress={() => actions.toggleRepeat(item)}
+          />
+        )}
         <IconButton
           icon="close"
           iconSize={18}

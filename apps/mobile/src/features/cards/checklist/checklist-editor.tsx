@@ -30,6 +30,8 @@ export function ChecklistEditor({ session }: CardEditorProps<'checklist'>) {
           renderItem={(item, reorderControls) => (
             <ChecklistEditorRow
               item={item}
+              // Routines belong to the journal.
+              canRepeat={session.target.boxId === null}
               isRepeating={isItemRepeating(item)}
               autoFocus={item.id === newItemId}
               actions={itemActions}

@@ -1,12 +1,15 @@
-import type { CardType } from '@dayleaf/types';
+import type { Card } from '@dayleaf/types';
 
 import { confirmDestructiveAction, showDialog } from '../../../shared/feedback/feedback';
 import { CARD_APPEARANCES } from '../card-appearance';
 
-export function confirmCardDeletion(type: CardType): Promise<boolean> {
+export function confirmCardDeletion({ type, boxId }: Card): Promise<boolean> {
   return confirmDestructiveAction({
     title: `Delete this ${CARD_APPEARANCES[type].label.toLowerCase()} card?`,
-    message: 'You can restore it for 30 days.',
+    message:
+      boxId === null
+        ? 'You can restore it for 30 days.'
+        : 'It will disappear for everyone in the box.',
   });
 }
 

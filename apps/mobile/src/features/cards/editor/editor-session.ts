@@ -1,7 +1,11 @@
 import type { Card, CardType } from '@dayleaf/types';
 
 import type { Connection } from '../../../infrastructure/database/database';
+import { derivePersonalCardId } from '../../../infrastructure/journal/derived-ids';
+import { findAccountLink } from '../../../infrastructure/sync/account-link';
 import type { LocalDate } from '../../../shared/dates/local-date';
+import { findBox } from '../../boxes/box-repository';
+import { isPersonalCardType, JOURNAL_CARD_TYPES, SHARED_CARD_TYPES } from '../card-types';
 import { findBoard } from '../storage/board-repository';
 import { findCard } from '../storage/card-repository';
 import { findDraft } from './draft-repository';
@@ -16,7 +20,47 @@ export interface EditorSession<Type extends CardType = CardType> {
   storedDraft: unknown;
 }
 
-/** Returns null if `target` has another type than its card, or is a future day without a board. */
+async function isValidJournalTarget(
+  connection: Connection,
+  { type, date }: EditorTarget,
+  today: LocalDate,
+): Promise<boolean> {
+  if (!JOURNAL_CARD_TYPES.includes(type)) return false;
+  return date <= today || (await findBoard(connection, date)) !== null;
+}
+
+async function isValidBoxTarget(
+  connection: Connection,
+  { cardId, type, date }: EditorTarget,
+  boxId: string,
+): Promise<boolean> {
+  const box = await findBox(connection, boxId);
+  if (!box?.isMember) return false;
+  if (!isPersonalCardType(type)) return SHARED_CARD_TYPES.includes(type);
+  return cardId === derivePersonalCardId({ boxId, authorId: box.accountId, date, type });
+}
+
+function canCreateCard(
+  connection: Connection,
+  target: EditorTarget,
+  today: LocalDate,
+): Promise<boolean> {
+  return target.boxId === null
+    ? isValidJournalTarget(connection, target, today)
+    : isValidBoxTarget(connection, target, target.boxId);
+}
+
+async function canEditCard(
+  connection: Connection,
+  target: EditorTarget,
+  card: Card,
+): Promise<boolean> {
+  if (card.type !== target.type || card.boxId !== target.boxId) return false;
+  if (card.boxId === null) return true;
+  return card.date === target.date && card.authorId === (await findAccountLink(connection))?.userId;
+}
+
+/** Returns null if the user cannot edit or create the card of `target`, which a link can supply. */
 export async function loadEditorSession(
   connection: Connection,
   target: EditorTarget,
@@ -27,7 +71,9 @@ export async function loadEditorSession(
   if (draft?.type === target.type) return { target, card: draft.card, storedDraft: draft.value };
 
   const card = await findCard(connection, target.cardId);
-  if (card && card.type !== target.type) return null;
-  if (!card && target.date > today && !(await findBoard(connection, target.date))) return null;
+  const isAllowed = card
+    ? await canEditCard(connection, target, card)
+    : await canCreateCard(connection, target, today);
+  if (!isAllowed) return null;
   return { target, card: card?.deletedAt === null ? card : null, storedDraft: undefined };
 }

@@ -13,6 +13,7 @@ import {
   type SheetController,
 } from '../../../shared/sheet/use-sheet-controller';
 import type { CardSize } from '../grid/card-size';
+import { saveBoxCard } from '../storage/box-card-repository';
 import { useRestoreCard } from '../storage/card-queries';
 import { addCard, deleteCard, updateCard } from '../storage/card-repository';
 import { deleteDraft } from './draft-repository';
@@ -75,14 +76,11 @@ export function useCardEditor<Type extends CardType, Draft extends object>(
   async function writeCard(writer: JournalWriter, payload: CardPayload<Type>): Promise<void> {
     // TypeScript cannot narrow the generic `Type` to one member of the union.
     const content = { type: target.type, payload } as CardContent;
-    if (card) await updateCard<Type>(writer, card, { payload });
-    else
-      await addCard(writer, {
-        id: target.cardId,
-        date: target.date,
-        content,
-        size: getInitialSize(payload),
-      });
+    const { cardId: id, date, boxId } = target;
+    const input = { id, date, content, size: getInitialSize(payload) };
+    if (boxId !== null) await saveBoxCard(writer, { ...input, boxId, before: card });
+    else if (card) await updateCard<Type>(writer, card, { payload });
+    else await addCard(writer, input);
     await saveRelatedRows?.(writer, draft);
     await deleteDraft(writer.connection, target.cardId);
   }
@@ -113,7 +111,7 @@ export function useCardEditor<Type extends CardType, Draft extends object>(
   }
 
   async function requestDeletion(savedCard: Card): Promise<void> {
-    if (await confirmCardDeletion(savedCard.type)) deleteMutation.mutate(savedCard);
+    if (await confirmCardDeletion(savedCard)) deleteMutation.mutate(savedCard);
   }
 
   async function requestClose(): Promise<void> {

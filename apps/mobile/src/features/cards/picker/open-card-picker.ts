@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 
 import type { LocalDate } from '../../../shared/dates/local-date';
 
-export function openCardPicker(date: LocalDate): void {
-  router.navigate({ pathname: '/card-picker', params: { date } });
+/** With `boxId`, the new card is one of that box's shared cards. */
+export function openCardPicker(date: LocalDate, boxId?: string): void {
+  router.navigate({ pathname: '/card-picker', params: { date, ...(boxId && { boxId }) } });
 }

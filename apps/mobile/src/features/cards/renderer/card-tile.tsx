@@ -24,6 +24,8 @@ export interface CardTileProps
   width: number;
   height: number;
   mode: CardDisplayMode;
+  /** Precedes the accessible name, where cards of several people appear together. */
+  authorName?: string;
   /** Sends every touch to `onPress`, without changing how the content is drawn. */
   areControlsDisabled?: boolean;
   onPress?: (card: Card) => void;
@@ -41,6 +43,7 @@ export function CardTile({
   width,
   height,
   mode,
+  authorName,
   areControlsDisabled,
   onPress,
   ...accessibilityProps
@@ -52,7 +55,7 @@ export function CardTile({
   const hasConflict = mode === 'interactive' && card.conflictTexts.length > 0;
   const badgeInset = hasConflict && card.w > 1 ? CONFLICT_BADGE_INSET : 0;
   const description = `${CARD_APPEARANCES[card.type].label}: ${describeCard(card, locale)}`;
-  const label = hasConflict ? `${description}, two versions` : description;
+  const label = [authorName, description, hasConflict && 'two versions'].filter(Boolean).join(', ');
   const hasControls =
     mode === 'interactive' &&
     !areControlsDisabled &&

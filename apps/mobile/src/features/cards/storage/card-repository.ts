@@ -104,6 +104,7 @@ export async function saveLayout(
 
 export async function deleteCard(writer: JournalWriter, card: Card): Promise<void> {
   await writer.applyChanges([buildCardChange(writer, card, { deletedAt: writer.timestamp })]);
+  if (card.boxId !== null) return;
   const remainingCards = await listBoardCards(writer.connection, card.date);
   await saveLayout(writer, card.date, compactLayout(remainingCards));
 }
@@ -112,8 +113,10 @@ export async function deleteCard(writer: JournalWriter, card: Card): Promise<voi
 export async function restoreCard(writer: JournalWriter, cardId: string): Promise<void> {
   const card = await findCard(writer.connection, cardId);
   if (!card?.deletedAt) return;
+  const changes = [buildCardChange(writer, card, { deletedAt: null })];
+  if (card.boxId !== null) return writer.applyChanges(changes);
   const boardCards = await listBoardCards(writer.connection, card.date);
   assertBoardHasCapacity(card.date, boardCards.length);
-  await writer.applyChanges([buildCardChange(writer, card, { deletedAt: null })]);
+  await writer.applyChanges(changes);
   await saveLayout(writer, card.date, placeItem(boardCards, card));
 }

@@ -6,6 +6,7 @@ export const drafts = sqliteTable('drafts', {
   cardId: text().primaryKey(),
   type: text().$type<CardType>().notNull(),
   date: text().notNull(),
+  boxId: text(),
   /** The card as it was when the editor opened, or null for a new card. */
   card: text({ mode: 'json' }).$type<Card>(),
   value: text({ mode: 'json' }).notNull(),
