@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 
 import { deviceServices } from '../src/infrastructure/device-services';
 import type { Services } from '../src/infrastructure/services';
+import { createFakeBilling } from '../test/fakes/fake-billing';
 import { createBrowserServices } from './browser/browser-services';
 import { getDevApiUrl } from './dev-api-url';
 import { useDevSettings } from './dev-settings';
@@ -13,6 +14,7 @@ export async function createDevServices(): Promise<Services> {
     ...deviceServices,
     apiUrl: getDevApiUrl(),
     requestIdToken: requestTestIdToken,
+    billing: createFakeBilling({ getStoreResponse: () => useDevSettings.getState().storeResponse }),
     ...(Platform.OS === 'web' && (await createBrowserServices())),
   };
 }

@@ -5,6 +5,7 @@ import type { Services } from '../src/infrastructure/services';
 import { createBlobDocuments } from './fakes/blob-documents';
 import { createBlobFileStorage } from './fakes/blob-file-storage';
 import { createFakeApiServer, FAKE_API_URL } from './fakes/fake-api-server';
+import { createFakeBilling } from './fakes/fake-billing';
 import { createFakeLocation } from './fakes/fake-location';
 import { createFakeNetworkMonitor } from './fakes/fake-network-monitor';
 import { createFakeNotifications } from './fakes/fake-notifications';
@@ -36,6 +37,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     network: createFakeNetworkMonitor(),
     tokenStorage: createFakeTokenStorage(),
     requestIdToken: async () => 'Alex',
+    billing: createFakeBilling(),
     RefreshControl,
     viewCapture: {
       getRasterDensity: () => 3,

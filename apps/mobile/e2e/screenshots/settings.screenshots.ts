@@ -13,7 +13,7 @@ test('settings', async ({ page }) => {
   for (const title of ['Privacy', 'Terms', 'About']) {
     await getButton(page, title).click();
     await captureScreen(page, `settings-${title.toLowerCase()}`);
-    await getButton(page, 'Back').click();
+    await getButton(page, title === 'About' ? 'Back' : 'Close').click();
   }
 
   await getButton(page, 'Erase journal').click();

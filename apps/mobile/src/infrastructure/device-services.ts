@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { RefreshControl } from 'react-native';
 
+import { serverBilling } from './billing/server-billing';
 import { openExpoSqlDriver } from './database/expo-sql-driver';
 import { expoDeviceSecurity } from './device-security/expo-device-security';
 import { expoDocuments } from './documents/expo-documents';
@@ -43,5 +44,6 @@ export const deviceServices: Omit<Services, 'apiUrl'> = {
   network: netInfoMonitor,
   tokenStorage: secureTokenStorage,
   requestIdToken: withSystemUi(requestGoogleIdToken),
+  billing: serverBilling,
   RefreshControl,
 };

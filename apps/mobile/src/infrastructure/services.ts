@@ -3,6 +3,7 @@ import type { RefreshControlProps } from 'react-native';
 
 import { createRequiredContext } from '../shared/react/required-context';
 import type { Fetch } from './api/api-client';
+import type { Billing } from './billing/billing';
 import type { SqlDriver } from './database/sql-driver';
 import type { DeviceSecurity } from './device-security/device-security';
 import type { Documents } from './documents/documents';
@@ -45,6 +46,7 @@ export interface Services {
   tokenStorage: TokenStorage;
   /** Asks the user to choose a Google account. Resolves with null if they cancel. */
   requestIdToken: () => Promise<string | null>;
+  billing: Billing;
   RefreshControl: ComponentType<RefreshControlProps>;
 }
 

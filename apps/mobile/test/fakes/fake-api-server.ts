@@ -2,6 +2,7 @@ import type { ApiSchemas, Profile, SyncRecord } from '@dayleaf/types';
 import { v5 as createUuidV5 } from 'uuid';
 
 import type { Fetch } from '../../src/infrastructure/api/api-client';
+import { FAKE_BILLING_ROUTES } from './fake-billing-routes';
 
 export const FAKE_API_URL = 'https://api.dayleaf.test';
 
@@ -73,6 +74,7 @@ export function createFakeApiServer(): FakeApiServer {
     boxIds: [],
     pageSize: 1000,
     routes: {
+      ...FAKE_BILLING_ROUTES,
       'POST /sync/push': (request) => handlePush(server, request),
       'GET /sync/pull': (request, profile) => handlePull(server, request, profile),
       'GET /profile': (_request, profile) => Response.json(profile),

@@ -3,6 +3,7 @@ import { useBoxLifecycle } from '../../features/boxes/use-box-lifecycle';
 import { useDraftRecovery } from '../../features/cards/editor/use-draft-recovery';
 import { useLinkPreviewJob } from '../../features/cards/link/use-link-preview-job';
 import { useMediaLifecycle } from '../../features/media/use-media-lifecycle';
+import { useSubscriptionLifecycle } from '../../features/pro/use-subscription-lifecycle';
 import { useReminderReconciliation } from '../../features/reminders/use-reminder-reconciliation';
 import { useRoutineGeneration } from '../../features/routines/use-routine-generation';
 import { useNativeAppearance } from '../../features/settings/use-native-appearance';
@@ -15,6 +16,7 @@ import { useSyncLifecycle } from './use-sync-lifecycle';
 export function AppLifecycle(): null {
   useQueryEnvironment();
   useSyncLifecycle();
+  useSubscriptionLifecycle();
   useMediaLifecycle();
   useBoxLifecycle();
   useTemporaryFileCleanup();

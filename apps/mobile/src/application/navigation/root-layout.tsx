@@ -26,6 +26,20 @@ const SHEET_OPTIONS: NativeStackNavigationOptions = {
   contentStyle: { backgroundColor: 'transparent' },
 };
 
+/** These can open above a sheet or each other, where iOS would put a pushed screen behind it. */
+const MODAL_ROUTE_NAMES = ['pro', 'sign-in', 'settings/terms', 'settings/privacy'];
+
+const MODAL_OPTIONS: NativeStackNavigationOptions = {
+  headerShown: false,
+  presentation: 'fullScreenModal',
+  animation: 'slide_from_bottom',
+};
+
+function getScreenOptions(routeName: string): NativeStackNavigationOptions {
+  if (routeName.startsWith('(sheets)/')) return SHEET_OPTIONS;
+  return MODAL_ROUTE_NAMES.includes(routeName) ? MODAL_OPTIONS : SCREEN_OPTIONS;
+}
+
 export default function RootLayout() {
   const { scheme, colors } = useTheme();
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
@@ -43,9 +57,7 @@ export default function RootLayout() {
         <AppLockProvider>
           <Stack
             screenLayout={({ children }) => <LockRouteGuard>{children}</LockRouteGuard>}
-            screenOptions={({ route }) =>
-              route.name.startsWith('(sheets)/') ? SHEET_OPTIONS : SCREEN_OPTIONS
-            }
+            screenOptions={({ route }) => getScreenOptions(route.name)}
           />
           <LockOverlayGuard>
             <FeedbackHost />

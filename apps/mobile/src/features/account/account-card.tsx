@@ -55,18 +55,14 @@ function SignInSummary() {
 export function AccountCard() {
   const styles = useStyles();
   const account = useAccount();
-  const isPro = useIsPro();
+  const proLabel = useIsPro() ? 'Manage Pro' : 'Get Pro';
   return (
     <Panel style={styles.card}>
       {account ? <AccountSummary account={account} /> : <SignInSummary />}
-      <Touchable
-        aria-label={isPro ? 'Manage Pro' : 'Get Pro'}
-        onPress={() => router.push('/pro')}
-        style={styles.proButton}
-      >
+      <Touchable aria-label={proLabel} onPress={() => router.push('/pro')} style={styles.proButton}>
         <View style={styles.proBadge}>
           <Text variant="labelStrong" color="highlightText" maxFontSizeMultiplier={1.3}>
-            {isPro ? 'Pro' : 'Get Pro'}
+            {proLabel}
           </Text>
         </View>
       </Touchable>

@@ -14,14 +14,14 @@ export const PROFILE_QUERY_KEY = [SERVER_QUERY_KEY, 'profile'];
 export function useProfileRefresh(): void {
   const api = useApiClient();
   const session = useSession();
-  async function refreshProfile(client: ApiClient) {
-    const profile = await client.request((http) => http.GET('/profile'));
+  async function refreshProfile(client: ApiClient, signal: AbortSignal) {
+    const profile = await client.request((http) => http.GET('/profile'), { signal });
     await session.updateProfile(profile);
     return profile;
   }
   useQuery({
     queryKey: PROFILE_QUERY_KEY,
-    queryFn: api ? () => refreshProfile(api) : skipToken,
+    queryFn: api ? ({ signal }) => refreshProfile(api, signal) : skipToken,
     retry: false,
   });
 }

@@ -4,8 +4,8 @@ import { useSessionState } from '../../infrastructure/session/session-hooks';
 import { PLAN_LIMITS, type PlanLimits } from './plan-limits';
 
 /** Reads `proUntil`, because the `isPro` of a cached profile can be out of date. */
-export function hasActivePro(profile: Profile | null): boolean {
-  return Boolean(profile?.proUntil && Date.parse(profile.proUntil) > Date.now());
+export function hasActivePro(access: Pick<Profile, 'proUntil'> | null): boolean {
+  return Boolean(access?.proUntil && Date.parse(access.proUntil) > Date.now());
 }
 
 export function useIsPro(): boolean {

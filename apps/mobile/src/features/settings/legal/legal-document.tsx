@@ -22,7 +22,7 @@ export function LegalDocument({ title, summary, sections }: LegalDocumentProps) 
   const styles = useStyles();
   return (
     <Screen>
-      <NavigationHeader title={title} />
+      <NavigationHeader title={title} exitButton="close" />
       <ScreenScrollView>
         <View style={styles.summary}>
           <Text variant="overline" color="accent">
