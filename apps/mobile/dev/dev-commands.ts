@@ -6,6 +6,7 @@ import { addCard, type NewCard } from '../src/features/cards/storage/card-reposi
 import type { MediaDependencies } from '../src/features/media/photo-storage';
 import { useMediaDependencies } from '../src/features/media/use-media-dependencies';
 import { isLiveJournalCard, selectCards } from '../src/infrastructure/journal/row-selection';
+import { useAccountCommands, type AccountCommands } from './account-commands';
 import { useDevSettings, type DevSettings } from './dev-settings';
 import { createSampleCommands } from './sample-journal/sample-commands';
 import { createSyncCommands } from './sync-commands';
@@ -33,14 +34,15 @@ function createDevCommands(dependencies: MediaDependencies) {
 }
 
 declare global {
-  var devCommands: ReturnType<typeof createDevCommands>;
+  var devCommands: ReturnType<typeof createDevCommands> & AccountCommands;
 }
 
 /** Exposes `devCommands` to the JavaScript console and to browser tests. */
 export function DevCommandBridge(): null {
   const dependencies = useMediaDependencies();
+  const accountCommands = useAccountCommands();
   useEffect(() => {
-    globalThis.devCommands = createDevCommands(dependencies);
-  }, [dependencies]);
+    globalThis.devCommands = { ...createDevCommands(dependencies), ...accountCommands };
+  }, [dependencies, accountCommands]);
   return null;
 }

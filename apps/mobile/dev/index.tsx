@@ -3,9 +3,12 @@ import './browser/preview.css';
 
 import { registerRootComponent } from 'expo';
 import { useEffect, useState } from 'react';
+import { Platform } from 'react-native';
 
 import { AppRoot } from '../src/application/app-root';
 import type { Services } from '../src/infrastructure/services';
+import { registerDevMenuItems } from './controls/dev-menu';
+import { isWideBrowserWindow, PreviewShell } from './controls/preview-shell';
 import { DevCommandBridge } from './dev-commands';
 import { createDevServices } from './dev-services';
 import { TestLoginChooser } from './test-logins';
@@ -24,4 +27,6 @@ function DevRoot() {
   );
 }
 
-registerRootComponent(DevRoot);
+const isBrowser = Platform.OS === 'web';
+if (!isBrowser) registerDevMenuItems();
+registerRootComponent(isBrowser && isWideBrowserWindow() ? PreviewShell : DevRoot);
