@@ -6,8 +6,8 @@ import { applyMigrations } from './migrator';
 import type { SqlDriver, SqlValue } from './sql-driver';
 import { runInTransaction } from './transaction';
 
-/** The default of 2 MiB is smaller than ten years' search index, which each keystroke scans. */
-const PAGE_CACHE_KIB = 8192;
+/** Holds ten years of cards and their search index. SQLite allocates it only as it is needed. */
+const PAGE_CACHE_KIB = 32_768;
 
 /** The query builder. Its `.get()` is not supported: take the first element of the result. */
 export type Connection = SqliteRemoteDatabase;
