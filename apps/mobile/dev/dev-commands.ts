@@ -8,6 +8,7 @@ import { useMediaDependencies } from '../src/features/media/use-media-dependenci
 import { isLiveJournalCard, selectCards } from '../src/infrastructure/journal/row-selection';
 import { useAccountCommands, type AccountCommands } from './account-commands';
 import { useDevSettings, type DevSettings } from './dev-settings';
+import { deliverPushMessage } from './fake-push-gateway';
 import { createSampleCommands } from './sample-journal/sample-commands';
 import { createSyncCommands } from './sync-commands';
 
@@ -16,6 +17,7 @@ function createDevCommands(dependencies: MediaDependencies) {
   return {
     ...createSampleCommands(dependencies),
     ...createSyncCommands(store),
+    deliverPushMessage,
     openRoute(path: string): void {
       router.push(path);
     },

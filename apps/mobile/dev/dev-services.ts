@@ -6,6 +6,7 @@ import { createFakeBilling } from '../test/fakes/fake-billing';
 import { createBrowserServices } from './browser/browser-services';
 import { getDevApiUrl } from './dev-api-url';
 import { useDevSettings } from './dev-settings';
+import { createFakePushGateway } from './fake-push-gateway';
 import { requestTestIdToken } from './test-logins';
 
 export async function createDevServices(): Promise<Services> {
@@ -15,6 +16,7 @@ export async function createDevServices(): Promise<Services> {
     apiUrl: getDevApiUrl(),
     requestIdToken: requestTestIdToken,
     billing: createFakeBilling({ getStoreResponse: () => useDevSettings.getState().storeResponse }),
+    pushGateway: createFakePushGateway(deviceServices.pushGateway),
     ...(Platform.OS === 'web' && (await createBrowserServices())),
   };
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { RefreshControl } from 'react-native';
 
+import { attachPushGateway } from '../src/infrastructure/push/socket-push-gateway';
 import type { Services } from '../src/infrastructure/services';
 import { createBlobDocuments } from './fakes/blob-documents';
 import { createBlobFileStorage } from './fakes/blob-file-storage';
@@ -33,7 +34,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     },
     apiUrl: FAKE_API_URL,
     fetch: createFakeApiServer().fetch,
-    openSocket: createFakeSocket().openSocket,
+    ...attachPushGateway(createFakeSocket().openSocket),
     network: createFakeNetworkMonitor(),
     tokenStorage: createFakeTokenStorage(),
     requestIdToken: async () => 'Alex',

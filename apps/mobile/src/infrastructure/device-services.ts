@@ -13,6 +13,7 @@ import { expoPhotoLibrary } from './photo-library/expo-photo-library';
 import { expoCamera } from './photos/expo-camera';
 import { expoImageProcessor } from './photos/expo-image-processor';
 import { expoPhotoPicker } from './photos/expo-photo-picker';
+import { attachPushGateway } from './push/socket-push-gateway';
 import { openSocketIoSocket } from './realtime/socket-io-socket';
 import type { Services } from './services';
 import { requestGoogleIdToken } from './session/google-sign-in';
@@ -40,7 +41,7 @@ export const deviceServices: Omit<Services, 'apiUrl'> = {
   setNativeAppearance,
   TimePicker: NativeTimePicker,
   fetch: (request) => fetch(request),
-  openSocket: openSocketIoSocket,
+  ...attachPushGateway(openSocketIoSocket),
   network: netInfoMonitor,
   tokenStorage: secureTokenStorage,
   requestIdToken: withSystemUi(requestGoogleIdToken),

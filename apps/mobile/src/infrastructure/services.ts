@@ -16,6 +16,7 @@ import type { Camera } from './photos/camera';
 import type { ImageProcessor } from './photos/image-processor';
 import type { PhotoPicker } from './photos/photo-picker';
 import type { Preferences } from './preferences/preferences-store';
+import type { PushGateway } from './push/push-gateway';
 import type { OpenSocket } from './realtime/realtime-socket';
 import type { TokenStorage } from './session/token-storage';
 import type { Sharing } from './sharing/sharing';
@@ -42,6 +43,7 @@ export interface Services {
   apiUrl: string;
   fetch: Fetch;
   openSocket: OpenSocket;
+  pushGateway: PushGateway;
   network: NetworkMonitor;
   tokenStorage: TokenStorage;
   /** Asks the user to choose a Google account. Resolves with null if they cancel. */

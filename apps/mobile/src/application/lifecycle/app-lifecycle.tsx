@@ -2,6 +2,7 @@ import { useTemporaryFileCleanup } from '../../features/archive/use-temporary-fi
 import { useBoxLifecycle } from '../../features/boxes/use-box-lifecycle';
 import { useDraftRecovery } from '../../features/cards/editor/use-draft-recovery';
 import { useLinkPreviewJob } from '../../features/cards/link/use-link-preview-job';
+import { useCircleLifecycle } from '../../features/circle/use-circle-lifecycle';
 import { useMediaLifecycle } from '../../features/media/use-media-lifecycle';
 import { useSubscriptionLifecycle } from '../../features/pro/use-subscription-lifecycle';
 import { useReminderReconciliation } from '../../features/reminders/use-reminder-reconciliation';
@@ -19,6 +20,7 @@ export function AppLifecycle(): null {
   useSubscriptionLifecycle();
   useMediaLifecycle();
   useBoxLifecycle();
+  useCircleLifecycle();
   useTemporaryFileCleanup();
   useDayRollover();
   useDeletedCardPurge();

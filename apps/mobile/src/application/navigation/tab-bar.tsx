@@ -4,6 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTodayController } from '../../features/board/today-controller-provider';
 import { ADD_BUTTON_SIZE, AddCardButton } from '../../features/cards/picker/add-card-button';
+import { ActivityMark } from '../../features/circle/activity/activity-mark';
+import { useUnseenActivities } from '../../features/circle/activity/activity-queries';
 import { Icon } from '../../shared/components/icon';
 import { Text } from '../../shared/components/text';
 import { Touchable } from '../../shared/components/touchable';
@@ -12,6 +14,7 @@ import { TabBarBackground } from './tab-bar-background';
 import { TABS, type TabDefinition } from './tabs';
 
 const TODAY_ROUTE_NAME = 'index';
+const CIRCLE_ROUTE_NAME = 'circle';
 const TAB_HEIGHT = 58;
 /** How far the add button rises above the bar. */
 const BUTTON_OVERHANG = 16;
@@ -20,23 +23,28 @@ function Tab({
   tab,
   isActive,
   hasLeadingGap,
+  hasActivity,
   onPress,
 }: {
   tab: TabDefinition;
   isActive: boolean;
   hasLeadingGap: boolean;
+  hasActivity: boolean;
   onPress: () => void;
 }) {
   const color = isActive ? 'accent' : 'textSecondary';
   return (
     <Touchable
       role="tab"
-      aria-label={tab.label}
+      aria-label={hasActivity ? `${tab.label}, new activity` : tab.label}
       aria-selected={isActive}
       onPress={onPress}
       style={[styles.tab, hasLeadingGap && styles.tabAfterButton]}
     >
-      <Icon name={tab.icon} size={24} color={color} isFilled={isActive} />
+      <View>
+        <Icon name={tab.icon} size={24} color={color} isFilled={isActive} />
+        {hasActivity && <ActivityMark />}
+      </View>
       <Text
         variant={isActive ? 'captionStrong' : 'caption'}
         color={color}
@@ -51,6 +59,7 @@ function Tab({
 export function TabBar({ activeRouteName }: { activeRouteName: string | undefined }) {
   const insets = useSafeAreaInsets();
   const today = useToday();
+  const hasCircleActivity = useUnseenActivities().length > 0;
   const { date: visibleDate, selectDate, isArranging } = useTodayController();
   const isTodayTabActive = activeRouteName === TODAY_ROUTE_NAME;
   if (isTodayTabActive && isArranging) return null;
@@ -70,6 +79,7 @@ export function TabBar({ activeRouteName }: { activeRouteName: string | undefine
             tab={tab}
             isActive={tab.routeName === activeRouteName}
             hasLeadingGap={index === TABS.length / 2}
+            hasActivity={tab.routeName === CIRCLE_ROUTE_NAME && hasCircleActivity}
             onPress={() => openTab(tab)}
           />
         ))}

@@ -2,6 +2,7 @@ import type { Card } from '@dayleaf/types';
 
 import type { LocalDate } from '../../shared/dates/local-date';
 import { useToday } from '../../shared/dates/today-store';
+import { SharingPanel } from '../circle/sharing/sharing-panel';
 import { OnThisDay } from '../on-this-day/on-this-day';
 import { QuickMoodRow } from './quick-mood-row';
 
@@ -12,6 +13,7 @@ export function BoardFooter({ date, cards }: { date: LocalDate; cards: readonly 
   return (
     <>
       {!hasMood && <QuickMoodRow date={date} />}
+      <SharingPanel date={date} />
       {isToday && <OnThisDay />}
     </>
   );

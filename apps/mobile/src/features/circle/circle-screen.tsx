@@ -8,6 +8,7 @@ import { Screen } from '../../shared/components/screen';
 import { ScreenScrollView } from '../../shared/components/screen-scroll-view';
 import { SegmentedControl } from '../../shared/components/segmented-control';
 import { SignInPrompt } from '../account/sign-in-prompt';
+import { CircleHeader } from './circle-header';
 import { CIRCLE_SEGMENTS } from './circle-segments';
 
 function SignedInCircle() {
@@ -16,7 +17,7 @@ function SignedInCircle() {
     CIRCLE_SEGMENTS.find((option) => option.value === segment) ?? CIRCLE_SEGMENTS[0];
   return (
     <>
-      <LargeHeader overline="Private by default" title="Circle" />
+      <CircleHeader />
       <View style={styles.segments}>
         <SegmentedControl
           label="Circle sections"

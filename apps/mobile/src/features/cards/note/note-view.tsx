@@ -1,6 +1,7 @@
 import { spacing, type TextVariant } from '@dayleaf/tokens';
 import { StyleSheet, View } from 'react-native';
 
+import { DEFAULT_ROW_TIMESTAMP } from '../../../infrastructure/journal/row-change';
 import { Text } from '../../../shared/components/text';
 import { formatTime } from '../../../shared/dates/date-format';
 import { useDeviceLocale } from '../../../shared/locale/device-locale';
@@ -31,7 +32,8 @@ export function NoteView({ card, size, height }: CardViewProps<'note'>) {
       <ClampedText variant={variant} maxHeight={maxHeight}>
         {text}
       </ClampedText>
-      {hasTime && (
+      {/* A friend's note arrives without its creation time. */}
+      {hasTime && card.createdAt !== DEFAULT_ROW_TIMESTAMP && (
         <Text variant="overline" color="textSecondary">
           {formatTime(card.createdAt, locale)}
         </Text>

@@ -1,0 +1,4 @@
+CREATE TABLE `cached_circles` (
+	`user_id` text PRIMARY KEY NOT NULL,
+	`circle` text NOT NULL
+);

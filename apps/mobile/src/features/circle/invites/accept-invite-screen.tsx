@@ -1,0 +1,82 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useRef } from 'react';
+
+import { useApiClient } from '../../../infrastructure/session/session-hooks';
+import { Avatar } from '../../../shared/components/avatar';
+import { Button } from '../../../shared/components/button';
+import { EmptyState } from '../../../shared/components/empty-state';
+import { FieldError } from '../../../shared/components/field-error';
+import { showToast } from '../../../shared/feedback/feedback';
+import { playHaptic } from '../../../shared/feedback/haptics';
+import { navigateBack } from '../../../shared/navigation/navigate-back';
+import { Sheet } from '../../../shared/sheet/sheet';
+import { useSheetController } from '../../../shared/sheet/use-sheet-controller';
+import { SignInPrompt } from '../../account/sign-in-prompt';
+import { InviteCodeField } from '../../invite-codes/invite-code-field';
+import { useInviteForm } from './use-invite-form';
+
+function AcceptInviteSheet({ linkCode }: { linkCode: string }) {
+  const isSignedIn = useApiClient() !== null;
+  const isAcceptedRef = useRef(false);
+  const sheet = useSheetController(() => {
+    if (isAcceptedRef.current) router.dismissTo('/circle?segment=friends');
+    else navigateBack();
+  });
+  const form = useInviteForm(linkCode, ({ displayName }) => {
+    isAcceptedRef.current = true;
+    playHaptic('success');
+    showToast({ message: `You and ${displayName} are now friends.` });
+    sheet.close();
+  });
+
+  if (!isSignedIn) {
+    return (
+      <Sheet controller={sheet} title="You’re invited">
+        <SignInPrompt isCompact message="Your friend’s invite will be waiting right here." />
+      </Sheet>
+    );
+  }
+  if (form.inviter) {
+    return (
+      <Sheet
+        controller={sheet}
+        title="You’re invited"
+        footer={
+          <>
+            <FieldError message={form.error} />
+            <Button label="Accept" isBusy={form.isBusy} onPress={form.acceptInvite} />
+            <Button label="Not now" variant="neutral" onPress={sheet.close} />
+          </>
+        }
+      >
+        <EmptyState
+          artwork={
+            <Avatar userId={form.inviter.id} displayName={form.inviter.displayName} size={56} />
+          }
+          title={`Join ${form.inviter.displayName}’s circle?`}
+          message="You’ll each see only the days that the other chooses to share."
+        />
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet
+      controller={sheet}
+      title="A friend’s code"
+      footer={<Button label="Continue" isBusy={form.isBusy} onPress={form.previewInvite} />}
+    >
+      <InviteCodeField
+        value={form.input}
+        error={form.error}
+        onChange={form.changeInput}
+        onSubmit={form.previewInvite}
+      />
+    </Sheet>
+  );
+}
+
+export default function AcceptInviteScreen() {
+  const { code } = useLocalSearchParams();
+  const linkCode = typeof code === 'string' ? code : '';
+  return <AcceptInviteSheet key={linkCode} linkCode={linkCode} />;
+}

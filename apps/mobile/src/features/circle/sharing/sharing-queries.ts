@@ -1,0 +1,17 @@
+import { useJournalMutation, useJournalQuery } from '../../../infrastructure/journal/journal-hooks';
+import type { LocalDate } from '../../../shared/dates/local-date';
+import { hasPendingSharingChange, saveRecipients } from './sharing-repository';
+
+export function useSaveRecipients(date: LocalDate) {
+  return useJournalMutation((writer, recipientIds: string[]) =>
+    saveRecipients(writer, date, recipientIds),
+  );
+}
+
+export function useHasPendingSharingChange(date: LocalDate): boolean {
+  const { data: isPending = false } = useJournalQuery({
+    queryKey: ['pending-sharing-change', date],
+    read: (connection) => hasPendingSharingChange(connection, date),
+  });
+  return isPending;
+}
