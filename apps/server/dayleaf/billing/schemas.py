@@ -1,10 +1,10 @@
-from datetime import datetime
 from typing import Annotated
 
 from pydantic import ConfigDict, Field, StringConstraints
 
 from dayleaf.billing.verifier import Store, SubscriptionStatus
 from dayleaf.schemas import ApiModel
+from dayleaf.timestamps import Timestamp
 
 PrintableAscii = Annotated[str, StringConstraints(pattern=r"^[ -~]+$")]
 
@@ -27,8 +27,8 @@ class SubscriptionSummary(ApiModel):
 
     store: Store
     status: SubscriptionStatus
-    current_period_end: datetime
-    pro_until: datetime | None = Field(description="End of Pro access; null if there is none")
+    current_period_end: Timestamp
+    pro_until: Timestamp | None = Field(description="End of Pro access; null if there is none")
 
 
 class SubscriptionResponse(ApiModel):
