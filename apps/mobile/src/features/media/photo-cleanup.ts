@@ -1,4 +1,4 @@
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import { and, eq, lt, sql } from 'drizzle-orm';
 
 import { media } from '../../infrastructure/database/schema/media';
