@@ -13,7 +13,7 @@ import { createTestSession, type SampleAccount } from './sample-journal/sample-a
 const DEFAULT_LOGIN_NAME = 'Alex';
 
 export interface AccountCommands {
-  loadSampleAccount: () => Promise<void>;
+  loadSampleAccount: (dayCount?: number) => Promise<void>;
   setProStatus: (state: FakeReceiptState) => Promise<void>;
 }
 
@@ -43,8 +43,8 @@ export function useAccountCommands(): AccountCommands {
   }
 
   return {
-    loadSampleAccount: () =>
-      updateAccount((account) => loadSampleAccount(dependencies, syncEngine, account)),
+    loadSampleAccount: (dayCount) =>
+      updateAccount((account) => loadSampleAccount(dependencies, syncEngine, account, dayCount)),
     setProStatus: (state) => updateAccount((account) => submitFakeReceipt(account, state)),
   };
 }

@@ -44,6 +44,7 @@ export async function loadSampleAccount(
   dependencies: MediaDependencies,
   syncEngine: SyncEngine,
   user: SampleAccount,
+  dayCount?: number,
 ): Promise<void> {
   const { store, files } = dependencies;
   const sampleCommands = createSampleCommands(dependencies);
@@ -71,7 +72,8 @@ export async function loadSampleAccount(
   }
 
   await syncEngine.requestSync();
-  if (!(await hasSampleJournal(store, endDate))) await sampleCommands.loadSampleJournal();
+  if (!(await hasSampleJournal(store, endDate)))
+    await sampleCommands.loadSampleJournal({ dayCount });
   const recipientIds = listFriendsOf(user).map(({ userId }) => userId);
   await shareDays(store, dates, recipientIds);
   await syncEngine.requestSync();
