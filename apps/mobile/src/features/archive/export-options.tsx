@@ -19,7 +19,7 @@ const OPTIONS = [
     fileType: 'json',
     icon: 'document',
     title: 'Without photos',
-    subtitle: 'A small JSON file of your cards and routines.',
+    subtitle: 'A small JSON file of everything else.',
   },
 ] as const;
 

@@ -90,7 +90,7 @@ function ExportSteps() {
     <StepLayout
       overline="Yours to keep"
       title="Every day, in one file"
-      message="Keep a copy, or take your journal to another phone."
+      message="Keep a copy, or move to a new phone."
       actions={
         <Button
           label="Export"

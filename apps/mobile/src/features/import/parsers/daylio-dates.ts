@@ -1,7 +1,7 @@
 import { localDateSchema } from '@dayleaf/types';
 
 import type { LocalDate } from '../../../shared/dates/local-date';
-import { FileRefusalError } from '../../archive/file-refusal';
+import { createDamagedFileError, FileRefusalError } from '../../archive/file-refusal';
 
 const MONTH_NAMES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 /** Three fields, and the time of day that a spreadsheet may append. */
@@ -45,6 +45,11 @@ export function parseDateColumn(
 ): (LocalDate | null)[] {
   const rows = cells.map((cell) => ({ ...cell, dates: listInterpretations(cell.text) }));
   const datedRows = rows.filter(({ dates }) => dates.some(Boolean));
+  if (rows[0] && datedRows.length === 0) {
+    throw createDamagedFileError(
+      `“${rows[0].text}” in row ${rows[0].rowNumber} isn’t a date like 2024-12-31.`,
+    );
+  }
   const isOrderPossible = FIELD_ORDERS.map((_, index) =>
     datedRows.every(({ dates }) => dates[index]),
   );

@@ -3,7 +3,6 @@ import { parseISO } from 'date-fns/parseISO';
 
 import type { LocalDate } from '../../../shared/dates/local-date';
 import { mapWithProgress, type ReportProgress } from '../../archive/progress';
-import { getCardSize } from '../../cards/grid/card-size';
 import type { ImportContent, ParsedEntries, ParseOptions, SkippedItem } from '../import-content';
 import { parseDateColumn, parseTime } from './daylio-dates';
 import type { DaylioRow } from './daylio-table';
@@ -11,6 +10,7 @@ import {
   buildEntryCard,
   buildNoteCards,
   combineEntries,
+  getAdjacentSize,
   isFutureDate,
   skipEntry,
   type SourceEntry,
@@ -62,9 +62,7 @@ function convertRow(
   const moodName = getCell('mood');
   const level = moodLevels?.get(moodName) ?? STANDARD_MOOD_LEVELS.get(moodName.toLowerCase());
   if (level) {
-    // The mood matches the height of the note beside it, so that the two fill their rows.
-    const lastNote = cards.at(-1);
-    const size = lastNote && getCardSize(lastNote) === 'square' ? 'square' : 'wide';
+    const size = getAdjacentSize(cards);
     cards.push(buildEntryCard(entry, { type: 'mood', payload: { level, tag: null } }, size));
   } else if (moodName !== '') {
     skipped.push({ reason: 'unknown_mood', date, detail: moodName });

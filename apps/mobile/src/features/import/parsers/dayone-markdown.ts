@@ -29,7 +29,7 @@ function convertInlineMarkup(markdown: string): string {
 function convertLine(line: string): string {
   if (RULE_PATTERN.test(line)) return '';
   return convertInlineMarkup(
-    line.replace(/^(#{1,6}|>+)( +|$)/, '').replace(/^(\s*)[-*+] +/, '$1• '),
+    line.replace(/^(#{1,6}|>+)(\s+|$)/, '').replace(/^(\s*)[-*+] +/, '$1• '),
   );
 }
 

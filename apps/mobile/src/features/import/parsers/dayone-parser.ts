@@ -1,4 +1,5 @@
 import { localDateSchema, TEXT_LIMITS, type Card } from '@dayleaf/types';
+import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
 
 import { splitIntoChunks } from '../../../shared/collections/chunk';
@@ -22,6 +23,7 @@ import {
   buildNoteCards,
   combineEntries,
   derivePartId,
+  getAdjacentSize,
   isFutureDate,
   skipEntry,
   type SourceEntry,
@@ -46,7 +48,12 @@ export type DayOneJournal = z.infer<typeof dayOneJournalSchema>;
 const attachmentsSchema = z.array(z.unknown()).nullish();
 const entrySchema = weatherFieldsSchema.extend({
   uuid: z.string().min(1),
-  creationDate: z.iso.datetime({ offset: true }),
+  // Without a UTC offset, the instant would depend on the device.
+  creationDate: z
+    .string()
+    .regex(/(Z|[+-]\d\d:?\d\d)$/)
+    .transform((text) => parseISO(text))
+    .pipe(z.date()),
   timeZone: z.string().nullish(),
   text: z.string().nullish(),
   tags: z.array(z.string()).nullish(),
@@ -137,7 +144,8 @@ function convertEntry(
   cards.push(...textCards);
 
   const payload = buildWeatherPayload(fields, entry.createdAt);
-  if (payload) cards.push(buildEntryCard(entry, { type: 'weather', payload }, 'wide'));
+  const weatherSize = getAdjacentSize(cards);
+  if (payload) cards.push(buildEntryCard(entry, { type: 'weather', payload }, weatherSize));
 
   for (const [field, detail] of ATTACHMENT_LABELS) {
     fields[field]?.forEach(() => skipped.push({ reason: 'unsupported_attachment', date, detail }));
@@ -154,7 +162,7 @@ function parseEntry(value: unknown, index: number, context: ConversionContext): 
 
   const { data: fields, error } = entrySchema.safeParse(value);
   if (error) return skipInvalidEntry(error.issues[0]?.path[0]);
-  const instant = new Date(fields.creationDate);
+  const instant = fields.creationDate;
   const date = getEntryDate(instant, fields.timeZone || context.timeZone);
   if (!date) return skipInvalidEntry('timeZone');
   if (isFutureDate(date, context.today)) return skipEntry({ reason: 'future_date', date });

@@ -2,7 +2,7 @@ import { TEXT_LIMITS, type Card, type CardContent } from '@dayleaf/types';
 
 import { deriveImportedId } from '../../../infrastructure/journal/derived-ids';
 import { addCalendarDays, type LocalDate } from '../../../shared/dates/local-date';
-import { CARD_SPANS, type CardSize } from '../../cards/grid/card-size';
+import { CARD_SPANS, getCardSize, type CardSize } from '../../cards/grid/card-size';
 import { getNoteSize } from '../../cards/note/note-draft';
 import type {
   ImportContent,
@@ -56,6 +56,12 @@ export function buildNoteCards(entry: SourceEntry, paragraphs: readonly string[]
   return splitText(fullText, TEXT_LIMITS.note).map((text, index) =>
     buildEntryCard(entry, { type: 'note', payload: { text } }, getNoteSize({ text }), index),
   );
+}
+
+/** The size at which one more card fills the rows beside the last of `cards`. */
+export function getAdjacentSize(cards: readonly Card[]): CardSize {
+  const lastCard = cards.at(-1);
+  return lastCard && getCardSize(lastCard) === 'square' ? 'square' : 'wide';
 }
 
 /** Tomorrow is allowed, because an entry can come from a time zone that is ahead. */

@@ -42,7 +42,9 @@ function indexPhotosByMd5(archive: ZipArchive): Map<string, ImportPhoto> {
   const photosByMd5 = new Map<string, ImportPhoto>();
   for (const entry of archive.entriesByName.values()) {
     const md5 = DAY_ONE_PHOTO_PATTERN.exec(entry.name)?.[1]?.toLowerCase();
-    if (md5) photosByMd5.set(md5, { readBytes: (report) => readEntry(archive, entry, report) });
+    if (!md5) continue;
+    assertWithinLimit('bufferBytes', entry.size);
+    photosByMd5.set(md5, { readBytes: (report) => readEntry(archive, entry, report) });
   }
   return photosByMd5;
 }

@@ -16,7 +16,7 @@ export function FileStep({ onPickFile }: { onPickFile: () => void }) {
         <ListRow
           leading={<IconBadge icon="archive" />}
           title="Dayleaf"
-          subtitle="The file from Export everything, with or without photos."
+          subtitle="An export from this phone or another."
         />
         <ListRow
           leading={<IconBadge icon="mood" />}

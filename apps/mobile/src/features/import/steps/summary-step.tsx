@@ -13,7 +13,7 @@ export function SummaryStep({ plan }: { plan: ImportPlan }) {
     <StepLayout
       overline="All done"
       title="Your days are here"
-      message="Find them in History, or search for a word you remember."
+      message="You’ll find them in History."
       actions={
         <>
           {latestDay && (
