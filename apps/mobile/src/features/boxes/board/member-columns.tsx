@@ -37,7 +37,7 @@ export function MemberColumns({ box, day }: { box: Box; day: BoxDay }) {
       <ScrollView
         ref={scrollViewRef}
         horizontal
-        scrollEnabled={isScrollable}
+        alwaysBounceHorizontal={false}
         showsHorizontalScrollIndicator={false}
         snapToInterval={columnPitch}
         decelerationRate="fast"

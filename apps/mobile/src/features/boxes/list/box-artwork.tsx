@@ -31,6 +31,6 @@ export function BoxArtwork() {
 }
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', gap: spacing.lg },
+  columns: { flexDirection: 'row', gap: spacing.lg, paddingBottom: spacing.sm },
   card: { ...leafCorners, width: 88, alignItems: 'center', paddingVertical: spacing.sm },
 });

@@ -61,7 +61,7 @@ function BoxList({ boxes }: { boxes: Box[] }) {
     <EmptyState
       artwork={<BoxArtwork />}
       title="Your days, side by side"
-      message="A box is a board for a couple or a household. Your own journal stays private."
+      message="One board for a couple or a household. Your journal stays private."
     >
       <AddBoxButtons boxCount={0} />
     </EmptyState>

@@ -31,7 +31,14 @@ export function MoodView({ card, size, height }: CardViewProps<'mood'>) {
   const isHorizontal = size === 'wide' || size === 'full';
 
   return (
-    <View style={[styles.card, isHorizontal && styles.horizontalCard, { gap }]}>
+    <View
+      style={[
+        styles.card,
+        isHorizontal && styles.horizontalCard,
+        size === 'wide' && styles.wideCard,
+        { gap },
+      ]}
+    >
       <MoodFace level={level} size={Math.round(height * faceRatio)} />
       <View style={styles.texts}>
         {isHorizontal && (
@@ -51,5 +58,7 @@ export function MoodView({ card, size, height }: CardViewProps<'mood'>) {
 const styles = StyleSheet.create({
   card: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   horizontalCard: { flexDirection: 'row', paddingHorizontal: spacing.xxs },
+  // Aligns the face with the icons of the wide cards above and below it.
+  wideCard: { justifyContent: 'flex-start', paddingLeft: spacing.xs },
   texts: { flexShrink: 1, maxWidth: '100%' },
 });

@@ -61,7 +61,7 @@ export async function listBoxDates(
 }
 
 /** Adds or edits a card of the linked account. A box has no manual resizing, so an edit also sets `size`. */
-export async function saveBoxCard(writer: JournalWriter, input: BoxCardInput): Promise<void> {
+export async function saveBoxCard(writer: JournalWriter, input: BoxCardInput): Promise<Card> {
   const { connection, timestamp } = writer;
   const { id, boxId, date, content, size } = input;
   const link = await findAccountLink(connection);
@@ -89,4 +89,5 @@ export async function saveBoxCard(writer: JournalWriter, input: BoxCardInput): P
     deletedAt: null,
   };
   await writer.applyChanges([{ entityType: 'card', before, after }]);
+  return after;
 }
