@@ -19,7 +19,7 @@ export function useBoxMenu(box: Box): () => void {
 
   async function requestLeave(): Promise<void> {
     const isConfirmed = await confirmDestructiveAction({
-      title: `Leave ${box.name}?`,
+      title: `Leave “${box.name}”?`,
       message: describeLeaveEffect(box),
       confirmLabel: 'Leave',
       icon: 'signOut',
@@ -29,7 +29,7 @@ export function useBoxMenu(box: Box): () => void {
 
   async function requestDeletion(): Promise<void> {
     const isConfirmed = await confirmDestructiveAction({
-      title: `Delete ${box.name}?`,
+      title: `Delete “${box.name}”?`,
       message: 'Every card and photo in it will be deleted for all members. This can’t be undone.',
     });
     if (isConfirmed) deleteBox();
