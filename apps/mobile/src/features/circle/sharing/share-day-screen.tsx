@@ -29,7 +29,7 @@ function ShareDaySheet({ board }: { board: Board }) {
   const { date } = board;
   const dayName = formatDayName(date, useToday(), useDeviceLocale());
   const isSignedIn = useApiClient() !== null;
-  const isPending = useHasPendingSharingChange(date);
+  const { data: isPending } = useHasPendingSharingChange(date);
   const { circle, query } = useCircle();
   const friends = circle?.friends ?? [];
   const editor = useSharingEditor(board, friends);

@@ -75,10 +75,10 @@ function ThreadPreview({ day, reactions, comments }: ThreadPreviewProps) {
 function SharingSummary({ board }: { board: Board }) {
   const { date } = board;
   const ownerId = useAccount()?.id;
-  const isPending = useHasPendingSharingChange(date);
+  const { data: isPending } = useHasPendingSharingChange(date);
   const { reactions = [], comments = [] } = useOwnDay(date).data ?? {};
   const hasThread = getRecipientIds(board).length > 0 || comments.length > 0;
-  if (!hasThread && !isPending) return null;
+  if (isPending === undefined || (!hasThread && !isPending)) return null;
   return (
     <ListGroup>
       <AudienceRow board={board} isPending={isPending} />

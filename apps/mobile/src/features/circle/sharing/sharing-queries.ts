@@ -8,10 +8,9 @@ export function useSaveRecipients(date: LocalDate) {
   );
 }
 
-export function useHasPendingSharingChange(date: LocalDate): boolean {
-  const { data: isPending = false } = useJournalQuery({
+export function useHasPendingSharingChange(date: LocalDate) {
+  return useJournalQuery({
     queryKey: ['pending-sharing-change', date],
     read: (connection) => hasPendingSharingChange(connection, date),
   });
-  return isPending;
 }
