@@ -1,6 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 
+import { listDates } from '../../src/shared/dates/local-date';
 import { createUser, openSecondDevice, signIn, submitSignIn } from '../support/account';
 import { getButton, launchApp, openTab, relaunchApp, seedCards } from '../support/app';
 import { buildNote, getHeading, getNote } from '../support/board';
@@ -9,6 +10,7 @@ import {
   getRadio,
   openCircleSegment,
   sendComment,
+  shareDays,
   toggleSharing,
 } from '../support/circle';
 import { API_PORT } from '../support/environment';
@@ -110,4 +112,21 @@ test('a day is shared after a launch without a connection, and arrives later', a
   await expect(getButton(page, 'Shared with 1, Mara')).toBeVisible();
   const feed = await friend.api.request((http) => http.GET('/circle/feed'));
   expect(feed.days).toMatchObject([{ owner: { id: owner.id } }]);
+});
+
+test('the feed loads older pages as it scrolls', async ({ page }) => {
+  const user = await createUser();
+  const dates = listDates({ startDate: '2026-12-01', endDate: '2026-12-25' });
+  await shareDays(await createFriend(user, 'Mara'), user, { dates });
+  await launchApp(page);
+  await signIn(page, user);
+  await openTab(page, 'Circle');
+  await getButton(page, /^Mara, 25 Dec 2026/).hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(getButton(page, /^Mara, 1 Dec 2026/)).toBeInViewport({ timeout: 300 });
+  }).toPass();
+
+  await expect(getMarkedTab(page)).toBeHidden();
 });

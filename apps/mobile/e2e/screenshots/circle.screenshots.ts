@@ -1,12 +1,11 @@
 import { expect, type Page } from '@playwright/test';
 
-import { buildDefaultBoard } from '../../src/features/cards/storage/board-repository';
 import {
   createUser,
+  expectSyncStates,
   openSecondDevice,
   pullToRefresh,
   signIn,
-  type TestUser,
 } from '../support/account';
 import { getButton, launchApp, openRoute, openTab, seedCards, TODAY } from '../support/app';
 import { buildNote, getHeading } from '../support/board';
@@ -18,6 +17,7 @@ import {
   openCircleSegment,
   respondToDay,
   sendComment,
+  shareDays,
   toggleSharing,
 } from '../support/circle';
 import { seedPhotoCard } from '../support/sample-journal';
@@ -40,29 +40,6 @@ async function seedDay(page: Page): Promise<void> {
     { content: buildWeather({ place: 'Porto', tempC: 9, code: 2 }) },
     { content: { type: 'link', payload: LINK } },
   ]);
-}
-
-/** Shares `date` without the sheet. */
-async function storeSharedBoard(
-  page: Page,
-  date: string,
-  recipient: TestUser,
-  background = 'paper',
-): Promise<void> {
-  const before = buildDefaultBoard(date);
-  const after = {
-    ...before,
-    background,
-    sharedWithCircle: true,
-    sharedWith: [recipient.id],
-    sharingChangeId: crypto.randomUUID(),
-    updatedAt: new Date().toISOString(),
-  };
-  await page.evaluate((change) => devCommands.applyChanges([change]), {
-    entityType: 'board' as const,
-    before,
-    after,
-  });
 }
 
 async function captureAfterPress(
@@ -185,7 +162,7 @@ test('the feed and a friend’s day', async ({ page }) => {
   const friendPage = await openSecondDevice(page);
   await seedDay(friendPage);
   await signIn(friendPage, mara);
-  await storeSharedBoard(friendPage, YESTERDAY, user);
+  await shareDays(mara, user, { dates: [YESTERDAY] });
   await toggleSharing(friendPage);
   await launchApp(page);
   await signIn(page, user);
@@ -221,7 +198,8 @@ test('the feed and a friend’s day', async ({ page }) => {
 test('a decorated day with the longest name and content', async ({ page, context }) => {
   const user = await createUser();
   const friendPage = await openSecondDevice(page);
-  await signIn(friendPage, await createFriend(user, LONGEST_NAME));
+  const friend = await createFriend(user, LONGEST_NAME);
+  await signIn(friendPage, friend);
   await seedCards(friendPage, [
     buildNote(LONG_TEXT, { size: 'square' }),
     {
@@ -229,7 +207,8 @@ test('a decorated day with the longest name and content', async ({ page, context
       size: 'square',
     },
   ]);
-  await storeSharedBoard(friendPage, TODAY, user, 'midnight');
+  await expectSyncStates(friendPage, ['synced', 'synced']);
+  await shareDays(friend, user, { dates: [TODAY], background: 'midnight' });
   await launchApp(page);
   await signIn(page, user);
   await openTab(page, 'Circle');

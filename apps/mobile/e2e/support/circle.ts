@@ -2,6 +2,7 @@ import type { ApiSchemas } from '@dayleaf/types';
 import { expect, type Locator, type Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
+import { buildDefaultBoard } from '../../src/features/cards/storage/board-repository';
 import { createUser, type TestUser } from './account';
 import { getButton, openTab, TODAY } from './app';
 
@@ -15,6 +16,30 @@ export async function createFriend(user: TestUser, displayName: string): Promise
   const code = await createInviteCode(friend);
   await user.api.request((http) => http.POST('/circle/invites/accept', { body: { code } }));
   return friend;
+}
+
+/** Shares `dates` through the API, as another device of `owner` would. */
+export async function shareDays(
+  owner: TestUser,
+  recipient: TestUser,
+  { dates, background = 'paper' }: { dates: string[]; background?: string },
+): Promise<void> {
+  const changes = dates.map(buildDefaultBoard).map((before) => ({
+    changeId: randomUUID(),
+    scopeId: owner.id,
+    entityType: 'board' as const,
+    entityId: before.id,
+    before,
+    after: {
+      ...before,
+      background,
+      sharedWithCircle: true,
+      sharedWith: [recipient.id],
+      sharingChangeId: randomUUID(),
+      updatedAt: new Date().toISOString(),
+    },
+  }));
+  await owner.api.request((http) => http.POST('/sync/push', { body: { changes } }));
 }
 
 /** Reacts to today's board of `owner` and comments on it. */

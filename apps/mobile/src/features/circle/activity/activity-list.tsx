@@ -15,6 +15,9 @@ import { openSharedDay } from '../day-key';
 import { useMarkActivitiesSeen } from './activity-queries';
 import { summarizeActivities } from './activity-summary';
 
+/** Further rows appear as these are opened, so the feed is never far below. */
+const MAX_ROW_COUNT = 3;
+
 function openActivity({ ownerId, date }: Activity): void {
   if (ownerId !== null && date !== null) openSharedDay({ ownerId, date });
   else router.setParams({ segment: 'friends' });
@@ -27,6 +30,7 @@ export function ActivityList({ activities }: { activities: readonly Activity[] }
   const locale = useDeviceLocale();
   const { mutate: markSeen } = useMarkActivitiesSeen();
   if (activities.length === 0) return null;
+  const summaries = summarizeActivities(activities, { userId, today, locale });
 
   return (
     <View>
@@ -40,7 +44,7 @@ export function ActivityList({ activities }: { activities: readonly Activity[] }
         />
       </View>
       <ListGroup>
-        {summarizeActivities(activities, { userId, today, locale }).map(({ text, latest }) => (
+        {summaries.slice(0, MAX_ROW_COUNT).map(({ text, latest }) => (
           <ListRow
             key={latest.id}
             title={text}

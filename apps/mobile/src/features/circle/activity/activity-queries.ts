@@ -6,6 +6,9 @@ import { useServerMutation, useServerQuery } from '../../../infrastructure/api/s
 import { circleKeys, useInvalidation } from '../circle-cache';
 import type { Activity } from '../circle-types';
 
+/** The server lists, and marks as seen, at most this many activities per request. */
+const MAX_ACTIVITY_COUNT = 200;
+
 /** Newest first. Empty while signed out. */
 export function useUnseenActivities(): Activity[] {
   const { data: activities = [] } = useServerQuery({
@@ -20,7 +23,7 @@ export function useUnseenActivities(): Activity[] {
 export function addUnseenActivity(queryClient: QueryClient, activity: Activity): void {
   queryClient.setQueryData<Activity[]>(circleKeys.activity, (activities = []) => [
     activity,
-    ...activities.filter(({ id }) => id !== activity.id),
+    ...activities.filter(({ id }) => id !== activity.id).slice(0, MAX_ACTIVITY_COUNT - 1),
   ]);
   // A response that is already in transit lacks `activity`.
   void queryClient.invalidateQueries({ queryKey: circleKeys.activity, fetchStatus: 'fetching' });

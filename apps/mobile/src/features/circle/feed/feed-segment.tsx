@@ -59,9 +59,11 @@ export function FeedSegment() {
     return !hasNextPage || days.some((day) => day.date <= date);
   }
 
-  function loadNextPage(): void {
-    if (hasNextPage && !isFetchNextPageError)
-      void fetchNextPage({ cancelRefetch: !feed.isFetchingNextPage });
+  async function loadNextPage(): Promise<void> {
+    if (!hasNextPage || isFetchNextPageError) return;
+    // Canceling a running reload would keep days that are no longer shared.
+    if (feed.isRefetching) await feed.refetch({ cancelRefetch: false });
+    await fetchNextPage({ cancelRefetch: false });
   }
 
   useSeenActivityTracking(isInFeed);
@@ -74,7 +76,7 @@ export function FeedSegment() {
           <>
             <StaleDataBanner query={feed} />
             <ActivityList activities={activities} />
-            <EmptyFeed />
+            {activities.length === 0 && <EmptyFeed />}
           </>
         ) : (
           <QueryFallback query={feed} skeletonHeights={SKELETON_HEIGHTS} />
@@ -101,7 +103,7 @@ export function FeedSegment() {
         ) : null
       }
       refreshControl={<SyncRefreshControl />}
-      onEndReached={loadNextPage}
+      onEndReached={() => void loadNextPage()}
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}

@@ -28,7 +28,9 @@ import { useFriendDay } from './shared-day-queries';
 const SKELETON_HEIGHTS = [174, 82, 46];
 
 function FriendDayHeader({ day, owner }: { day: DayKey; owner: UserSummary }) {
-  const title = `${owner.displayName}’s ${formatDayName(day.date, useToday(), useDeviceLocale())}`;
+  // A full name could push the day out of the one-line title.
+  const [firstName] = owner.displayName.split(' ');
+  const title = `${firstName}’s ${formatDayName(day.date, useToday(), useDeviceLocale())}`;
   const items = [useReportMenuItem(day, null), useBlockMenuItem(owner)];
   return (
     <NavigationHeader
