@@ -23,7 +23,10 @@ export function useMediaLifecycle(): void {
     () => startPhotoBackup({ store, files, imageProcessor }, session),
     [store, files, imageProcessor, session],
   );
-  useEffect(processBackupQueues, [photoCardVersion]);
+  useEffect(() => {
+    // The queues read every photo card. Waiting for the version puts them behind the first screen.
+    if (photoCardVersion !== undefined) processBackupQueues();
+  }, [photoCardVersion]);
   // Retry timers do not advance while the app is suspended.
   useOnForeground(processBackupQueues);
 

@@ -48,13 +48,14 @@ export function startPhotoBackup(dependencies: MediaDependencies, session: Sessi
     useActiveBackup.setState({
       backup: createSessionBackup(dependencies, session, controller.signal),
     });
-    processBackupQueues();
   }
 
   const unsubscribeFunctions = [
     session.state.subscribe((current, previous) => {
-      if (current.api !== previous.api) restartBackup();
-      else if (current.profile?.proUntil !== previous.profile?.proUntil) processBackupQueues();
+      const isNewSession = current.api !== previous.api;
+      if (isNewSession) restartBackup();
+      if (isNewSession || current.profile?.proUntil !== previous.profile?.proUntil)
+        processBackupQueues();
     }),
     onlineManager.subscribe((isOnline) => {
       if (isOnline) void useActiveBackup.getState().backup?.retryTransfers();
