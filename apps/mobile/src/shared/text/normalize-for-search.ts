@@ -30,12 +30,15 @@ const REPLACEMENTS: Record<string, string> = {
 };
 
 const REPLACED_CHARACTERS = new RegExp(`[${Object.keys(REPLACEMENTS).join('')}]`, 'g');
+const PRINTABLE_ASCII_TEXT = /^[ -~]*$/;
 
 /**
  * Folds case, accents and character width. The result is stored in `cards.search_text`, so a
  * change to it requires recomputing that column.
  */
 export function normalizeForSearch(text: string): string {
+  // `normalize` is slow, and highlighting a search result calls this function for each character.
+  if (PRINTABLE_ASCII_TEXT.test(text)) return text.toLowerCase();
   return (
     text
       .normalize('NFKD')
