@@ -95,6 +95,10 @@ module.exports = defineConfig([
           message: 'Browser code belongs in dev/.',
         },
         { selector: "ImportSpecifier[imported.name='Alert']", message: 'Use showDialog.' },
+        {
+          selector: "ImportDeclaration[source.value='date-fns']",
+          message: 'Import date-fns/<function>: Metro bundles every module of the index.',
+        },
       ],
     },
   },
