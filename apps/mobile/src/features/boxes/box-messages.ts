@@ -38,7 +38,7 @@ export function describeMembers(box: Box): string {
 export function describeLeaveEffect(box: Box): string {
   const [nextOwner] = listOtherMembers(box);
   if (!nextOwner) return 'You’re its only member, so the box and its cards will be deleted.';
-  const message = 'Your cards stay in the box, and you’ll need its code to come back.';
+  const message = 'Your shared cards stay in the box, and you’ll need its code to come back.';
   return box.ownerId === box.accountId
     ? `${nextOwner.displayName} becomes the owner. ${message}`
     : message;

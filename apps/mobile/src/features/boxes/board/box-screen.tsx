@@ -76,5 +76,5 @@ export default function BoxScreen() {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.xxs },
+  content: { gap: spacing.xxs, paddingTop: spacing.xs },
 });
