@@ -1,6 +1,7 @@
 import type { ColorName } from '@dayleaf/tokens';
 import { MaterialSymbols_400Regular_Filled } from '@expo-google-fonts/material-symbols/400Regular_Filled';
 import { SymbolView } from 'expo-symbols';
+import { PixelRatio, Platform } from 'react-native';
 
 import { useTheme } from '../theme/theme';
 import { ICON_SYMBOLS, type IconName, type IconSymbols } from './icon-symbols';
@@ -22,13 +23,16 @@ interface IconProps {
 export function Icon({ name, size = 22, color = 'textPrimary', tintColor, isFilled }: IconProps) {
   const { colors } = useTheme();
   const { ios, iosFilled = ios, material }: IconSymbols = ICON_SYMBOLS[name];
+  // On Android the symbol is text, which the font scale would enlarge until its frame clips it.
+  const symbolSize = Platform.OS === 'android' ? size / PixelRatio.getFontScale() : size;
   return (
     <SymbolView
       aria-hidden
       name={{ ios: isFilled ? iosFilled : ios, android: material, web: material }}
-      size={size}
+      size={symbolSize}
       tintColor={tintColor ?? colors[color]}
       weight={isFilled ? FILLED_WEIGHT : undefined}
+      style={{ width: size, height: size, alignItems: 'center', justifyContent: 'center' }}
     />
   );
 }

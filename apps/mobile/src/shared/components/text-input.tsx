@@ -1,6 +1,6 @@
 import { textVariants, type TextVariant } from '@dayleaf/tokens';
 import { use, type ComponentProps } from 'react';
-import { TextInput as NativeTextInput } from 'react-native';
+import { Platform, TextInput as NativeTextInput } from 'react-native';
 
 import { useTheme } from '../theme/theme';
 import { MaxFontScaleContext } from './text';
@@ -22,6 +22,9 @@ export function TextInput({ label, variant = 'body', style, ...props }: TextInpu
       maxFontSizeMultiplier={use(MaxFontScaleContext)}
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.accent}
+      selectionHandleColor={colors.accent}
+      // iOS takes the cursor's color from this prop. Android would draw an opaque highlight with it.
+      selectionColor={Platform.select({ ios: colors.accent })}
       // On iOS, `lineHeight` shifts the text of a single-line input off center.
       style={[font, props.multiline && { lineHeight }, { color: colors.textPrimary }, style]}
       {...props}

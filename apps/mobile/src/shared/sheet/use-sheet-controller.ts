@@ -19,16 +19,26 @@ export interface SheetController {
 export function useSheetController(onClosed: () => void = navigateBack): SheetController {
   const progress = useSharedValue(0);
   const isClosingRef = useRef(false);
+  const isMountedRef = useRef(false);
 
   useEffect(() => {
+    isMountedRef.current = true;
     progress.set(withTiming(1, SHEET_OPEN_TIMING));
+    return () => {
+      isMountedRef.current = false;
+    };
   }, [progress]);
+
+  // Unmounting also ends the animation. If the back button did that, `onClosed` would pop again.
+  function finishClosing(): void {
+    if (isMountedRef.current) onClosed();
+  }
 
   function close(): void {
     if (isClosingRef.current) return;
     isClosingRef.current = true;
     Keyboard.dismiss();
-    progress.set(withTiming(0, { duration: durations.short }, () => scheduleOnRN(onClosed)));
+    progress.set(withTiming(0, { duration: durations.short }, () => scheduleOnRN(finishClosing)));
   }
 
   return { progress, close };
