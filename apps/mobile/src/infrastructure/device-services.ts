@@ -32,7 +32,7 @@ export const deviceServices: Omit<Services, 'apiUrl'> = {
   imageProcessor: expoImageProcessor,
   photoPicker: { pickPhotos: withSystemUi((limit) => expoPhotoPicker.pickPhotos(limit)) },
   camera: { ...expoCamera, requestPermission: withSystemUi(() => expoCamera.requestPermission()) },
-  location: { ...expoLocation, requestPermission: withSystemUi(expoLocation.requestPermission) },
+  location: expoLocation,
   sharing: expoSharing,
   viewCapture: nativeViewCapture,
   photoLibrary: expoPhotoLibrary,

@@ -1,5 +1,6 @@
 import * as Location from 'expo-location';
 
+import { withSystemUi } from '../system-ui/system-ui-tracker';
 import type { LocationService } from './location';
 
 const MAX_POSITION_AGE_MS = 10 * 60_000;
@@ -30,11 +31,14 @@ export const expoLocation: LocationService = {
     return (await Location.getForegroundPermissionsAsync()).status;
   },
 
-  async requestPermission() {
-    return (await Location.requestForegroundPermissionsAsync()).granted;
-  },
+  requestPermission: withSystemUi(async () => {
+    // On Android a request includes the blocked fine location, so it always pauses the activity.
+    const { granted } = await Location.getForegroundPermissionsAsync();
+    return granted || (await Location.requestForegroundPermissionsAsync()).granted;
+  }),
 
-  async getCoordinates() {
+  // While location services are off, Android opens a dialog that offers to turn them on.
+  getCoordinates: withSystemUi(async () => {
     const { coords } =
       (await Location.getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS })) ??
       (await rejectAfterTimeout(
@@ -42,7 +46,7 @@ export const expoLocation: LocationService = {
         POSITION_TIMEOUT_MS,
       ));
     return { latitude: roundDegrees(coords.latitude), longitude: roundDegrees(coords.longitude) };
-  },
+  }),
 
   async findPlaceName(coordinates) {
     // The geocoder rejects offline, and on Android devices that have none.
