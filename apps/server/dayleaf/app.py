@@ -9,6 +9,7 @@ from dayleaf.accounts.router import router as accounts_router
 from dayleaf.billing.router import router as billing_router
 from dayleaf.billing.tasks import run_reverification_task
 from dayleaf.boxes.router import router as boxes_router
+from dayleaf.cache_control import NoStoreMiddleware
 from dayleaf.circle.days.push_hook import SHARING_PUSH_HOOK
 from dayleaf.circle.router import router as circle_router
 from dayleaf.config import Settings
@@ -81,6 +82,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     app.state.rate_limiter = RateLimiter(settings.redis_url)
     app.state.media_storage = media_storage
     app.state.realtime = realtime
+    app.add_middleware(NoStoreMiddleware)
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

@@ -55,5 +55,5 @@ async def download_media(
     return StreamingResponse(
         (memoryview(chunk) async for chunk in photo.stream(min_chunk_size=256 * 1024)),
         media_type="image/jpeg",
-        headers={"Content-Length": str(photo.meta["size"]), "Cache-Control": "private, no-cache"},
+        headers={"Content-Length": str(photo.meta["size"])},
     )
