@@ -1,11 +1,9 @@
-import Constants from 'expo-constants';
-import { Platform } from 'react-native';
-
 import { useDevSettings } from './dev-settings';
 
-/** The dev server runs on the computer that serves the bundle. */
+/**
+ * The dev server runs on the computer that serves the bundle. On a phone, `@expo/metro-runtime`
+ * sets `location` to that computer's address.
+ */
 export function getDevApiUrl(): string {
-  const bundleHost = Platform.OS === 'web' ? location.host : Constants.expoConfig?.hostUri;
-  const { hostname } = new URL(`http://${bundleHost ?? 'localhost'}`);
-  return `http://${hostname}:${useDevSettings.getState().apiPort}`;
+  return `http://${location.hostname}:${useDevSettings.getState().apiPort}`;
 }

@@ -1,12 +1,13 @@
 import { spacing } from '@dayleaf/tokens';
 import { useState } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 
 import { Button } from '../src/shared/components/button';
 import { Panel } from '../src/shared/components/panel';
 import { Text } from '../src/shared/components/text';
 import { TextField } from '../src/shared/components/text-field';
+import { ModalOverlay } from '../src/shared/feedback/modal-overlay';
 import { useTheme } from '../src/shared/theme/theme';
 
 const TEST_USER_NAMES = ['Alex', 'Mara', 'Jon', 'Ines'];
@@ -31,7 +32,7 @@ export function TestLoginChooser() {
   const { colors } = useTheme();
   if (!isOpen) return null;
   return (
-    <Modal transparent onRequestClose={() => selectUser(null)}>
+    <ModalOverlay label="Test logins" onRequestClose={() => selectUser(null)}>
       <View style={[styles.scrim, { backgroundColor: colors.scrim }]}>
         <Panel style={styles.panel}>
           <Text role="heading" variant="heading">
@@ -62,7 +63,7 @@ export function TestLoginChooser() {
           <Button label="Cancel" variant="neutral" onPress={() => selectUser(null)} />
         </Panel>
       </View>
-    </Modal>
+    </ModalOverlay>
   );
 }
 
