@@ -1,3 +1,4 @@
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { NavigationHeader } from '../../shared/components/navigation-header';
@@ -22,13 +23,15 @@ export default function CurrencyScreen() {
   return (
     <Screen>
       <NavigationHeader title="Default currency" />
-      {selectedCode !== undefined && (
-        <CurrencyList
-          selectedCode={selectedCode}
-          onSelect={selectCurrency}
-          bottomInset={insets.bottom}
-        />
-      )}
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        {selectedCode !== undefined && (
+          <CurrencyList
+            selectedCode={selectedCode}
+            onSelect={selectCurrency}
+            bottomInset={insets.bottom}
+          />
+        )}
+      </KeyboardAvoidingView>
     </Screen>
   );
 }
