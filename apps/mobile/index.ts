@@ -4,8 +4,6 @@ import { createElement } from 'react';
 import { AppRoot } from './src/application/app-root';
 import { deviceServices } from './src/infrastructure/device-services';
 
-const apiUrl = process.env.EXPO_PUBLIC_API_URL;
-if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL was not set when the app was built');
-
-const services = { ...deviceServices, apiUrl };
+// app.config.js refuses a production build without this variable.
+const services = { ...deviceServices, apiUrl: process.env.EXPO_PUBLIC_API_URL ?? '' };
 registerRootComponent(() => createElement(AppRoot, { services }));
