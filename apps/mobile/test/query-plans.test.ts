@@ -6,22 +6,12 @@ import { getJourney } from '../src/features/journey/journey-repository';
 import { listMemoryDates } from '../src/features/on-this-day/memory-repository';
 import { searchCards } from '../src/features/search/search-repository';
 import { getBestStreak } from '../src/features/streak/streak-repository';
-import { createNodeSqlDriver } from './node-sql-driver';
-import { addTestCard, createTestStore, TEST_DATE } from './test-store';
+import { listPlanSteps } from './query-plan';
+import { TEST_DATE } from './test-store';
 
 /** Returns each distinct way in which the statements of `read` access the cards table. */
 async function listCardAccesses(read) {
-  const driver = createNodeSqlDriver();
-  const store = await createTestStore({ driver });
-  await addTestCard(store, 'note', { date: '2020-01-01' });
-  const runStatement = jest.spyOn(driver, 'runStatement');
-  await store.read(read);
-  const plans = await Promise.all(
-    runStatement.mock.calls.map(([statement, parameters]) =>
-      driver.runStatement(`EXPLAIN QUERY PLAN ${statement}`, parameters),
-    ),
-  );
-  const steps = plans.flat().map((row) => row.at(-1));
+  const steps = await listPlanSteps(({ connection }) => read(connection));
   return [...new Set(steps.filter((step) => /^(SCAN|SEARCH) cards\b/.test(step)))];
 }
 

@@ -1,9 +1,9 @@
 import type { Card } from '@dayleaf/types';
-import { and, asc, count, countDistinct, gt, inArray, isNull, sql } from 'drizzle-orm';
+import { and, asc, count, countDistinct, eq, gt, inArray, isNull, sql } from 'drizzle-orm';
 
 import type { Connection } from '../../infrastructure/database/database';
 import { boards, cards } from '../../infrastructure/database/schema/journal';
-import { media } from '../../infrastructure/database/schema/media';
+import { cardPhotos, media } from '../../infrastructure/database/schema/media';
 import { accountLink } from '../../infrastructure/database/schema/sync';
 import { selectCards } from '../../infrastructure/journal/row-selection';
 import type { ExportedBoard, ExportedPhoto } from './export-format';
@@ -52,16 +52,16 @@ export function listExportedBoards(connection: Connection): Promise<ExportedBoar
 }
 
 export async function listReferencedPhotos(connection: Connection): Promise<ReferencedPhoto[]> {
-  const rows = await connection.values<[string, number | null, number | null, string | null]>(sql`
-    SELECT DISTINCT item.value, ${media.width}, ${media.height}, ${media.storedVariant}
-    FROM ${cards}, json_each(${cards.payload}, '$.mediaIds') AS item
-    LEFT JOIN ${media} ON ${media.id} = item.value
-    WHERE ${cards.type} = 'photo' AND ${isExportedCard}
-    ORDER BY item.value`);
-  return rows.map(([id, width, height, storedVariant]) => ({
-    id,
-    width,
-    height,
+  const { width, height, storedVariant } = media;
+  const rows = await connection
+    .selectDistinct({ id: cardPhotos.mediaId, width, height, storedVariant })
+    .from(cardPhotos)
+    .innerJoin(cards, eq(cards.id, cardPhotos.cardId))
+    .leftJoin(media, eq(media.id, cardPhotos.mediaId))
+    .where(isExportedCard)
+    .orderBy(asc(cardPhotos.mediaId));
+  return rows.map(({ storedVariant, ...photo }) => ({
+    ...photo,
     isStored: storedVariant === 'full',
   }));
 }

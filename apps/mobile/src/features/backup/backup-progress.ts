@@ -17,7 +17,7 @@ export function describeSyncProgress({
   progress,
   lastSyncedAt,
   error,
-}: Omit<SyncStatus, 'boxIds'>): BackupProgress | null {
+}: Pick<SyncStatus, 'progress' | 'lastSyncedAt' | 'error'>): BackupProgress | null {
   if (!progress) return null;
   const transferredCount =
     progress.phase === 'push' ? progress.sentCount : progress.receivedCardCount;

@@ -17,6 +17,7 @@ describe('describeBackup', () => {
     ['Backed up', {}],
     ['Checking…', { hasSynced: false }],
     ['2 changes and 1 photo waiting', { changeCount: 2, photoCount: 1 }],
+    ['1,000+ changes waiting', { changeCount: 1001 }],
     ['Offline · 1 change waiting', { isOnline: false, changeCount: 1 }],
     ['Can’t connect', { error: new ApiError('unreachable', 'timeout') }],
     ['Backup paused', { error: new Error('database or disk is full') }],

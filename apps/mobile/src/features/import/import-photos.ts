@@ -1,34 +1,9 @@
 import type { Bytes } from '../../infrastructure/documents/documents';
 import { UnreadableImageError } from '../../infrastructure/photos/image-processor';
-import type { ExportedPhoto } from '../archive/export-format';
 import type { ArchiveDependencies } from '../archive/export-journal';
 import type { ReportProgress } from '../archive/progress';
-import { getPhotoPath } from '../media/media-paths';
-import { findMedia, upsertMedia } from '../media/media-repository';
-import { storePhoto, writeJpeg } from '../media/photo-storage';
+import { isPhotoStored, storeEncodedPhoto, storePhoto } from '../media/photo-storage';
 import type { ImportPhoto } from './import-content';
-
-const THUMBNAIL_ENCODING = { maxEdgePixels: 640, quality: 0.8 };
-
-/** Stores `bytes` unchanged, so that a photo loses no quality however often it is restored. */
-async function storeEncodedPhoto(
-  dependencies: ArchiveDependencies,
-  bytes: Bytes,
-  photo: ExportedPhoto,
-): Promise<void> {
-  const { store, files } = dependencies;
-  // The row precedes the files, so that cleanup finds the files of an interrupted call.
-  await store.write(({ connection, timestamp }) =>
-    upsertMedia(connection, { ...photo, createdAt: timestamp, storedVariant: null }),
-  );
-  const fullPath = getPhotoPath(photo.id, 'full');
-  await files.writeFile(fullPath, bytes);
-  const thumbnailPath = getPhotoPath(photo.id, 'thumbnail');
-  await writeJpeg(dependencies, files.getUri(fullPath), thumbnailPath, THUMBNAIL_ENCODING);
-  await store.write(({ connection, timestamp }) =>
-    upsertMedia(connection, { id: photo.id, createdAt: timestamp, storedVariant: 'full' }),
-  );
-}
 
 async function encodeAndStorePhoto(
   dependencies: ArchiveDependencies,
@@ -53,9 +28,7 @@ export async function importPhoto(
   reportProgress: ReportProgress,
 ): Promise<boolean> {
   // An earlier, interrupted run of the same plan can have stored it.
-  const { store, files } = dependencies;
-  const row = await store.read((connection) => findMedia(connection, mediaId));
-  if (row?.storedVariant === 'full' && files.hasFile(getPhotoPath(mediaId, 'full'))) return true;
+  if (await isPhotoStored(dependencies, mediaId)) return true;
 
   const bytes = await readBytes(reportProgress);
   if (!bytes) return false;

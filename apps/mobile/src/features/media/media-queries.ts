@@ -5,7 +5,7 @@ import { useServices } from '../../infrastructure/services';
 import { useSessionState } from '../../infrastructure/session/session-hooks';
 import { useActiveBackup } from './backup/backup-lifecycle';
 import { getPhotoPath, getPhotoPathForUser, type MediaVariant } from './media-paths';
-import { countPendingUploads, readPhotoCardVersion } from './media-repository';
+import { countPendingUploads } from './media-repository';
 
 export const PENDING_UPLOAD_COUNT_KEY = 'pending-upload-count';
 const MIN_POLL_INTERVAL_MS = 1000;
@@ -60,13 +60,6 @@ export function useMediaUri(source: MediaSource): { uri: string | null; isDownlo
     uri: requestedVariant.data ?? thumbnail.data ?? null,
     isDownloading: requestedVariant.isPending,
   };
-}
-
-/** Not read while signed out, when nothing depends on it. */
-export function usePhotoCardVersion(): string | undefined {
-  const enabled = useActiveBackup(({ backup }) => backup !== null);
-  return useJournalQuery({ queryKey: ['photo-card-version'], read: readPhotoCardVersion, enabled })
-    .data;
 }
 
 export function usePendingUploadCount(mediaIds: string[]): number {

@@ -5,16 +5,17 @@ import { media } from '../../infrastructure/database/schema/media';
 
 export type MediaRow = typeof media.$inferSelect;
 
-/** A FROM clause with one row for each photo of a card that is not deleted. `item.value` is its id. */
-const liveCardPhotos = sql`cards JOIN json_each(cards.payload, '$.mediaIds') AS item
-  ON cards.type = 'photo' AND cards.deleted_at IS NULL`;
+/** A FROM clause with a row for each photo of a live card. CROSS JOIN fixes the order of the loops. */
+const liveCardPhotos = sql`card_photos CROSS JOIN cards
+  ON cards.id = card_photos.card_id AND cards.deleted_at IS NULL`;
 
 /** Photos of drafts and deleted cards stay on the device. */
 const isUploadable = and(
   eq(media.storedVariant, 'full'),
-  sql`${media.id} IN (SELECT item.value FROM ${liveCardPhotos})`,
+  sql`EXISTS (SELECT 1 FROM ${liveCardPhotos} WHERE card_photos.media_id = media.id)`,
 );
-const isNotUploaded = ne(media.uploadState, 'uploaded');
+const isNotUploaded = inArray(media.uploadState, ['pending', 'failed']);
+const hasReducedBackup = and(eq(media.uploadState, 'uploaded'), eq(media.isBackupReduced, true));
 
 export async function findMedia(connection: Connection, mediaId: string): Promise<MediaRow | null> {
   const [row] = await connection.select().from(media).where(eq(media.id, mediaId));
@@ -37,19 +38,26 @@ export async function updateMedia(
   await connection.update(media).set(changes).where(eq(media.id, mediaId));
 }
 
-/** Counts the photos on cards that exist only on this device. */
-export async function countPhotosAwaitingBackup(connection: Connection): Promise<number> {
-  return connection.$count(media, and(isNotUploaded, isUploadable));
+/** Counts up to `limit` photos on cards that exist only on this device. */
+export function countPhotosAwaitingBackup(connection: Connection, limit: number): Promise<number> {
+  const photos = connection
+    .select({ id: media.id })
+    .from(media)
+    .where(and(isNotUploaded, isUploadable))
+    .limit(limit);
+  return connection.$count(photos.as('photos'));
 }
 
 /** Counts those of `mediaIds` that exist only on this device. */
-export async function countPendingUploads(
-  connection: Connection,
-  mediaIds: string[],
-): Promise<number> {
+export function countPendingUploads(connection: Connection, mediaIds: string[]): Promise<number> {
   return connection.$count(
     media,
-    and(inArray(media.id, mediaIds), eq(media.storedVariant, 'full'), isNotUploaded),
+    // Unlike `isNotUploaded`, the last condition cannot draw SQLite off the primary key.
+    and(
+      inArray(media.id, mediaIds),
+      eq(media.storedVariant, 'full'),
+      ne(media.uploadState, 'uploaded'),
+    ),
   );
 }
 
@@ -58,11 +66,11 @@ export async function listQueuedUploads(
   connection: Connection,
   includesReducedBackups: boolean,
 ): Promise<MediaRow[]> {
-  const isReduced = includesReducedBackups ? eq(media.isBackupReduced, true) : undefined;
+  const isQueued = includesReducedBackups ? or(isNotUploaded, hasReducedBackup) : isNotUploaded;
   return connection
     .select()
     .from(media)
-    .where(and(or(isNotUploaded, isReduced), isUploadable))
+    .where(and(isQueued, isUploadable))
     .orderBy(media.isBackupReduced, media.failureCount, media.createdAt);
 }
 
@@ -72,20 +80,12 @@ export async function listMissingMediaIds(
   userId: string,
 ): Promise<string[]> {
   const rows = await connection.values<[string]>(sql`
-    SELECT item.value FROM ${liveCardPhotos}
+    SELECT media_id FROM ${liveCardPhotos}
     WHERE coalesce(cards.author_id, ${userId}) = ${userId}
-      AND item.value NOT IN (SELECT id FROM media WHERE stored_variant = 'full')
-    GROUP BY item.value
-    ORDER BY max(cards.date) DESC, min(item.key)`);
+      AND media_id NOT IN (SELECT id FROM media WHERE stored_variant = 'full')
+    GROUP BY media_id
+    ORDER BY max(cards.date) DESC`);
   return rows.map(([mediaId]) => mediaId);
-}
-
-/** A value that changes whenever a photo card is written, on this device or by a sync. */
-export async function readPhotoCardVersion(connection: Connection): Promise<string> {
-  const rows = await connection.values(sql`
-    SELECT count(*), total(revision), max(updated_at)
-    FROM cards WHERE type = 'photo' AND deleted_at IS NULL`);
-  return JSON.stringify(rows);
 }
 
 /** Queues every photo for upload, when the journal is linked to a different account. */

@@ -3,7 +3,8 @@ import { createMediaDependencies, TEST_USER_ID } from '../../../test/test-media'
 import { addTestCard } from '../../../test/test-store';
 import { drafts } from '../../infrastructure/database/schema/drafts';
 import { accountLink, outbox, rejectedRows } from '../../infrastructure/database/schema/sync';
-import { deleteCard } from '../cards/storage/card-repository';
+import { deleteCard, updateCard } from '../cards/storage/card-repository';
+import { updateMedia } from './media-repository';
 import { deleteUnreferencedPhotos } from './photo-cleanup';
 import { storePhoto } from './photo-storage';
 
@@ -85,11 +86,23 @@ describe('deleteUnreferencedPhotos', () => {
     expect(await countFilesAfterCleanup()).toBe(2);
   });
 
-  it('keeps a photo without a backup until the server’s cards are pulled', async () => {
-    const { store, countFilesAfterCleanup } = await createStoredPhoto();
-    await store.write(({ connection }) =>
-      connection.insert(accountLink).values({ userId: TEST_USER_ID }),
-    );
+  it('deletes a photo that was removed from its card', async () => {
+    const { store, payload, countFilesAfterCleanup } = await createStoredPhoto();
+    const card = await addTestCard(store, 'photo', { payload });
+    await store.write((writer) => updateCard(writer, card, { payload: { mediaIds: [] } }));
+
+    expect(await countFilesAfterCleanup()).toBe(0);
+  });
+
+  it.each([
+    ['no backup', { uploadState: 'pending' }],
+    ['a reduced backup', { uploadState: 'uploaded', isBackupReduced: true }],
+  ])('keeps a photo with %s until the server’s cards are pulled', async (_description, state) => {
+    const { store, payload, countFilesAfterCleanup } = await createStoredPhoto();
+    await store.write(async ({ connection }) => {
+      await connection.insert(accountLink).values({ userId: TEST_USER_ID });
+      await updateMedia(connection, payload.mediaIds[0], state);
+    });
 
     expect(await countFilesAfterCleanup()).toBe(2);
   });

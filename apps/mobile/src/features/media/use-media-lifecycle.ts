@@ -2,14 +2,16 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useSession } from '../../infrastructure/session/session-hooks';
+import { useSyncStatus } from '../../infrastructure/sync/sync-hooks';
 import { useOnForeground } from '../../shared/react/use-on-foreground';
 import { processBackupQueues, startPhotoBackup } from './backup/backup-lifecycle';
-import { invalidatePendingUploadCounts, usePhotoCardVersion } from './media-queries';
+import { invalidatePendingUploadCounts } from './media-queries';
 import { deleteUnreferencedPhotos } from './photo-cleanup';
 import { useTransferProgress } from './transfer-progress';
 import { useMediaDependencies } from './use-media-dependencies';
 
-/** Keeps the cleanup's queries behind those of the first screen. */
+// Both tasks read every photo's row, so they wait for the queries of the visible screen.
+const BACKUP_DELAY_MS = 1000;
 const CLEANUP_DELAY_MS = 5000;
 
 /** Backs up photos while the user is signed in, and deletes unreferenced ones after launch. */
@@ -17,15 +19,15 @@ export function useMediaLifecycle(): void {
   const { store, files, imageProcessor } = useMediaDependencies();
   const session = useSession();
   const queryClient = useQueryClient();
-  const photoCardVersion = usePhotoCardVersion();
+  const photoCardVersion = useSyncStatus((status) => status.photoCardVersion);
 
   useEffect(
     () => startPhotoBackup({ store, files, imageProcessor }, session),
     [store, files, imageProcessor, session],
   );
   useEffect(() => {
-    // The queues read every photo card. Waiting for the version puts them behind the first screen.
-    if (photoCardVersion !== undefined) processBackupQueues();
+    const timeout = setTimeout(processBackupQueues, BACKUP_DELAY_MS);
+    return () => clearTimeout(timeout);
   }, [photoCardVersion]);
   // Retry timers do not advance while the app is suspended.
   useOnForeground(processBackupQueues);

@@ -1,17 +1,17 @@
 import type { Card } from '@dayleaf/types';
 import { millisecondsInDay } from 'date-fns/constants';
-import { and, desc, eq, gt, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, sql, type SQL } from 'drizzle-orm';
 
 import type { Connection } from '../../infrastructure/database/database';
 import { cards } from '../../infrastructure/database/schema/journal';
-import { media } from '../../infrastructure/database/schema/media';
 import type { FileStorage } from '../../infrastructure/files/file-storage';
 import type { JournalWriter } from '../../infrastructure/journal/journal-store';
 import type { RowChange } from '../../infrastructure/journal/row-change';
-import { selectCards } from '../../infrastructure/journal/row-selection';
+import { isOneOf, selectCards } from '../../infrastructure/journal/row-selection';
+import { deleteCardRows } from '../../infrastructure/journal/row-storage';
 import { DELETED_CARD_RETENTION_DAYS } from '../../infrastructure/sync/purge';
 import type { LocalDate } from '../../shared/dates/local-date';
-import { getPhotoPath, MEDIA_VARIANTS } from '../media/media-paths';
+import { deleteUnusedPhotos } from '../media/photo-cleanup';
 import { isRoutineCard } from '../routines/routine-card';
 import { ERASURE_TIMESTAMP } from './card-erasure';
 
@@ -61,23 +61,6 @@ function buildErasure(before: Card, today: LocalDate, updatedAt: string): RowCha
   return { entityType: 'card', before, after: { ...after, updatedAt } };
 }
 
-async function deleteUnusedPhotos(
-  connection: Connection,
-  files: FileStorage,
-  mediaIds: string[],
-): Promise<void> {
-  const isOnNoCard = sql`${media.id} NOT IN (
-    SELECT item.value FROM cards, json_each(cards.payload, '$.mediaIds') AS item
-    WHERE cards.type = 'photo')`;
-  const rows = await connection
-    .delete(media)
-    .where(and(inArray(media.id, mediaIds), isOnNoCard))
-    .returning({ id: media.id });
-  for (const { id } of rows) {
-    for (const variant of MEDIA_VARIANTS) await files.deleteFile(getPhotoPath(id, variant));
-  }
-}
-
 /** Permanently deletes those of `cardIds` that are still deleted, and their photos. */
 export async function eraseCards(
   { connection, timestamp, applyChanges }: JournalWriter,
@@ -85,11 +68,11 @@ export async function eraseCards(
   { cardIds, today }: { cardIds: string[]; today: LocalDate },
 ): Promise<void> {
   const deletedCards = await selectCards(connection, {
-    where: and(inArray(cards.id, cardIds), buildRestorableCondition(new Date(timestamp))),
+    where: and(isOneOf(cards.id, cardIds), buildRestorableCondition(new Date(timestamp))),
   });
   await applyChanges(deletedCards.map((card) => buildErasure(card, today, timestamp)));
   // The outbox holds the changes, so the rows need not wait for a sync.
-  await connection.delete(cards).where(eq(cards.deletedAt, ERASURE_TIMESTAMP));
+  await deleteCardRows(connection, eq(cards.deletedAt, ERASURE_TIMESTAMP));
   const mediaIds = deletedCards.flatMap((card) =>
     card.type === 'photo' ? card.payload.mediaIds : [],
   );

@@ -1,5 +1,5 @@
 import type { Card, CardType } from '@dayleaf/types';
-import { and, getTableColumns, isNull, type SQL } from 'drizzle-orm';
+import { and, getTableColumns, isNull, sql, type Column, type SQL } from 'drizzle-orm';
 
 import type { Connection } from '../database/database';
 import { boards, cards, profileSettings, routines } from '../database/schema/journal';
@@ -21,6 +21,11 @@ export const profileSettingsColumns = omitRevision(getTableColumns(profileSettin
 
 /** Matches the cards of the user's own journal that are not deleted. */
 export const isLiveJournalCard = and(isNull(cards.boxId), isNull(cards.deletedAt));
+
+/** Binds `ids` as one parameter, where `inArray` would build and bind one for each. */
+export function isOneOf(column: Column, ids: readonly string[]): SQL {
+  return sql`${column} IN (SELECT value FROM json_each(${JSON.stringify(ids)}))`;
+}
 
 interface CardQuery {
   where: SQL | undefined;

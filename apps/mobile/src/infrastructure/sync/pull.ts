@@ -1,3 +1,5 @@
+import type { SyncRecord } from '@dayleaf/types';
+
 import { accountLink } from '../database/schema/sync';
 import { findAccountLink } from './account-link';
 import { removeCardsOfOtherBoxes, storeRecords } from './record-storage';
@@ -6,7 +8,8 @@ import { SYNC_TIMEOUT_MS, type SyncContext } from './sync-context';
 interface PulledPage {
   hasMore: boolean;
   hasChangedRows: boolean;
-  receivedCardCount: number;
+  /** The records that raised a revision on this device. */
+  newRecords: SyncRecord[];
   boxIds: string[];
 }
 
@@ -23,11 +26,6 @@ export async function pullPage({ api, database }: SyncContext): Promise<PulledPa
     const removedCount = await removeCardsOfOtherBoxes(connection, boxIds);
     const lastSyncedAt = hasMore ? undefined : new Date().toISOString();
     await connection.update(accountLink).set({ cursor, lastSyncedAt });
-    return {
-      hasMore,
-      hasChangedRows: newRecords.length + removedCount > 0,
-      receivedCardCount: newRecords.filter(({ entityType }) => entityType === 'card').length,
-      boxIds,
-    };
+    return { hasMore, hasChangedRows: newRecords.length + removedCount > 0, newRecords, boxIds };
   });
 }

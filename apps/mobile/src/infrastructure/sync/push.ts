@@ -56,11 +56,11 @@ function findRejection(
   return batch.some(({ changeId }) => data?.changeIds.includes(changeId)) ? data : undefined;
 }
 
-/** Sends the oldest changes of the outbox. Resolves with false if it was empty. */
-export async function pushBatch({ api, database }: SyncContext): Promise<boolean> {
+/** Sends the oldest changes of the outbox. Resolves with their number. */
+export async function pushBatch({ api, database }: SyncContext): Promise<number> {
   const batch = await database.read(readBatch);
   const lastEntry = batch.at(-1);
-  if (!lastEntry) return false;
+  if (!lastEntry) return 0;
   try {
     const { records } = await api.request(
       (http) => http.POST('/sync/push', { body: buildPushRequest(batch) }),
@@ -76,5 +76,5 @@ export async function pushBatch({ api, database }: SyncContext): Promise<boolean
     const isRejected = inArray(outbox.changeId, rejection.changeIds);
     await database.write((connection) => rejectChanges(connection, isRejected, rejection.code));
   }
-  return true;
+  return batch.length;
 }

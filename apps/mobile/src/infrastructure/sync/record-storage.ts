@@ -1,17 +1,13 @@
 import type { SyncRecord } from '@dayleaf/types';
-import { and, eq, gt, notInArray, sql, type Column, type SQL } from 'drizzle-orm';
+import { and, eq, gt, notInArray, sql } from 'drizzle-orm';
 
 import type { Connection } from '../database/database';
 import { boards, cards, profileSettings, routines } from '../database/schema/journal';
 import { cardTombstones, outbox } from '../database/schema/sync';
-import { upsertRows } from '../journal/row-storage';
+import { isOneOf } from '../journal/row-selection';
+import { deleteCardRows, upsertRows } from '../journal/row-storage';
 
 export const SYNCED_TABLES = [boards, cards, routines, profileSettings];
-
-/** Binds `ids` as one parameter, where `inArray` would build and bind one for each. */
-function isOneOf(column: Column, ids: string[]): SQL {
-  return sql`${column} IN (SELECT value FROM json_each(${JSON.stringify(ids)}))`;
-}
 
 async function readRevisions(connection: Connection, ids: string[]): Promise<Map<string, number>> {
   const revisionsById = new Map<string, number>();
@@ -53,12 +49,8 @@ async function removePurgedCards(
   records: readonly SyncRecord[],
 ): Promise<void> {
   const purgedRecords = records.filter((record) => record.entityType === 'purgedCard');
-  await connection.delete(cards).where(
-    isOneOf(
-      cards.id,
-      purgedRecords.map(({ row }) => row.id),
-    ),
-  );
+  const purgedIds = purgedRecords.map(({ row }) => row.id);
+  await deleteCardRows(connection, isOneOf(cards.id, purgedIds));
   const tombstones = purgedRecords.flatMap(({ row: { id, boxId }, revision }) =>
     boxId === null ? [] : { id, boxId, revision },
   );
@@ -96,10 +88,6 @@ export async function removeCardsOfOtherBoxes(
   boxIds: string[],
 ): Promise<number> {
   await connection.delete(cardTombstones).where(notInArray(cardTombstones.boxId, boxIds));
-  const removedCards = await connection
-    .delete(cards)
-    // Unlike IS NOT NULL, this comparison uses the index and skips the journal's cards.
-    .where(and(gt(cards.boxId, ''), notInArray(cards.boxId, boxIds)))
-    .returning({ id: cards.id });
-  return removedCards.length;
+  // Unlike IS NOT NULL, this comparison uses the index and skips the journal's cards.
+  return deleteCardRows(connection, and(gt(cards.boxId, ''), notInArray(cards.boxId, boxIds)));
 }

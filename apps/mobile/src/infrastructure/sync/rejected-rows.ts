@@ -1,9 +1,10 @@
 import { desc, eq, type SQL } from 'drizzle-orm';
 
 import type { Connection } from '../database/database';
+import { boards, cards, profileSettings, routines } from '../database/schema/journal';
 import { outbox, rejectedRows } from '../database/schema/sync';
+import { deleteCardRows } from '../journal/row-storage';
 import { clearCursor } from './account-link';
-import { SYNCED_TABLES } from './record-storage';
 
 export type RejectedRow = typeof rejectedRows.$inferSelect;
 
@@ -27,7 +28,9 @@ export async function rejectChanges(
     if (lastEntry)
       await connection.insert(rejectedRows).values({ reason, change: lastEntry.change });
     await connection.delete(outbox).where(eq(outbox.entityId, id));
-    for (const table of SYNCED_TABLES) await connection.delete(table).where(eq(table.id, id));
+    await deleteCardRows(connection, eq(cards.id, id));
+    for (const table of [boards, routines, profileSettings])
+      await connection.delete(table).where(eq(table.id, id));
   }
   // A full pull brings back the server's version of each row, if it has one.
   await clearCursor(connection);

@@ -26,6 +26,8 @@ export interface SyncStatus {
   boxIds: readonly string[];
   /** Null until the first sync after a sign-in has finished. */
   lastSyncedAt: string | null;
+  /** Increases after each pull that stored a new or changed photo card. */
+  photoCardVersion: number;
 }
 
 interface SyncEngineOptions {
@@ -35,7 +37,13 @@ interface SyncEngineOptions {
   onRowsChanged: () => void;
 }
 
-const INITIAL_STATUS: SyncStatus = { progress: null, error: null, boxIds: [], lastSyncedAt: null };
+const INITIAL_STATUS: SyncStatus = {
+  progress: null,
+  error: null,
+  boxIds: [],
+  lastSyncedAt: null,
+  photoCardVersion: 0,
+};
 
 /** Runs one sync at a time: it pushes until the outbox is empty, then pulls to the end. */
 export class SyncEngine {
@@ -124,32 +132,42 @@ export class SyncEngine {
   }
 
   private async pushOutbox(context: SyncContext): Promise<void> {
-    const countEntries = () => context.database.read((connection) => connection.$count(outbox));
-    const totalCount = await countEntries();
-    this.status.setState({ progress: { phase: 'push', sentCount: 0, totalCount } });
-    let hasChangedRows = false;
+    const totalCount = await context.database.read((connection) => connection.$count(outbox));
+    let sentCount = 0;
+    let batchSize: number;
     try {
-      while (await pushBatch(context)) {
-        hasChangedRows = true;
-        const sentCount = Math.max(0, totalCount - (await countEntries()));
-        this.status.setState({ progress: { phase: 'push', sentCount, totalCount } });
-      }
+      do {
+        this.status.setState({
+          progress: { phase: 'push', sentCount: Math.min(sentCount, totalCount), totalCount },
+        });
+        batchSize = await pushBatch(context);
+        sentCount += batchSize;
+      } while (batchSize > 0);
     } finally {
       // Once, not per batch: the screens already show the rows that this device sent.
-      if (hasChangedRows) this.options.onRowsChanged();
+      if (sentCount > 0) this.options.onRowsChanged();
     }
   }
 
   private async pullChanges(context: SyncContext): Promise<void> {
     let receivedCardCount = 0;
+    let hasPhotoCards = false;
     let hasMore = true;
-    while (hasMore) {
-      this.status.setState({ progress: { phase: 'pull', receivedCardCount } });
-      const page = await pullPage(context);
-      if (page.hasChangedRows) this.options.onRowsChanged();
-      this.status.setState({ boxIds: page.boxIds });
-      receivedCardCount += page.receivedCardCount;
-      hasMore = page.hasMore;
+    try {
+      while (hasMore) {
+        this.status.setState({ progress: { phase: 'pull', receivedCardCount } });
+        const page = await pullPage(context);
+        if (page.hasChangedRows) this.options.onRowsChanged();
+        this.status.setState({ boxIds: page.boxIds });
+        const cardRecords = page.newRecords.filter((record) => record.entityType === 'card');
+        receivedCardCount += cardRecords.length;
+        hasPhotoCards ||= cardRecords.some(({ row }) => row.type === 'photo');
+        hasMore = page.hasMore;
+      }
+    } finally {
+      // Once, not per page: each increase makes the photo queues list what they have to transfer.
+      if (hasPhotoCards)
+        this.status.setState((status) => ({ photoCardVersion: status.photoCardVersion + 1 }));
     }
   }
 

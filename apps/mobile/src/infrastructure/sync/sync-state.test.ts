@@ -51,6 +51,8 @@ describe('countPendingRows', () => {
     const card = await addTestCard(fixture.device.store, 'note');
     await fixture.saveCards({ ...card, x: 1 });
 
-    expect(await fixture.device.store.read(countPendingRows)).toBe(1);
+    expect(await fixture.device.store.read((connection) => countPendingRows(connection, 10))).toBe(
+      1,
+    );
   });
 });

@@ -1,5 +1,5 @@
 import type { Card } from '@dayleaf/types';
-import { countDistinct, eq, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import type { Connection } from '../database/database';
 import { outbox } from '../database/schema/sync';
@@ -14,11 +14,12 @@ export async function getCardSyncState(connection: Connection, card: Card): Prom
   return card.conflictTexts.length > 0 ? 'conflict' : 'synced';
 }
 
-/** Counts the rows that the user changed and the server lacks. A default board is no such row. */
-export async function countPendingRows(connection: Connection): Promise<number> {
-  const [result] = await connection
-    .select({ rowCount: countDistinct(outbox.entityId) })
+/** Counts up to `limit` rows that the user changed and the server lacks, without default boards. */
+export function countPendingRows(connection: Connection, limit: number): Promise<number> {
+  const pendingRows = connection
+    .selectDistinct({ id: outbox.entityId })
     .from(outbox)
-    .where(sql`${outbox.change} ->> '$.after.updatedAt' != ${DEFAULT_ROW_TIMESTAMP}`);
-  return result?.rowCount ?? 0;
+    .where(sql`${outbox.change} ->> '$.after.updatedAt' != ${DEFAULT_ROW_TIMESTAMP}`)
+    .limit(limit);
+  return connection.$count(pendingRows.as('pending_rows'));
 }

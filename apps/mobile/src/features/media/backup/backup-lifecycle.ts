@@ -57,6 +57,10 @@ export function startPhotoBackup(dependencies: MediaDependencies, session: Sessi
       if (isNewSession || current.profile?.proUntil !== previous.profile?.proUntil)
         processBackupQueues();
     }),
+    dependencies.store.subscribe((changes) => {
+      if (changes.some(({ entityType, after }) => entityType === 'card' && after.type === 'photo'))
+        void useActiveBackup.getState().backup?.processUploads();
+    }),
     onlineManager.subscribe((isOnline) => {
       if (isOnline) void useActiveBackup.getState().backup?.retryTransfers();
     }),

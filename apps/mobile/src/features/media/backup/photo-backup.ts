@@ -9,6 +9,8 @@ import { processUploadQueue } from './upload-queue';
 export interface PhotoBackup {
   /** Transfers what is due and schedules the retries. Never rejects. */
   processQueues: () => Promise<void>;
+  /** Like `processQueues`, without the downloads, whose list is read from all photo cards. */
+  processUploads: () => Promise<void>;
   /** Like `processQueues`, but failed uploads do not wait for their retry time. */
   retryTransfers: () => Promise<void>;
   /** Downloads one photo ahead of the queue, for display. */
@@ -22,15 +24,15 @@ export function createPhotoBackup(context: TransferContext): PhotoBackup {
   let isRetryRequested = false;
   let incompleteRunCount = 0;
 
-  const runUploads = createQueueRunner(async () => {
+  const processUploads = createQueueRunner(async (isRerunRequested) => {
     if (isRetryRequested) {
       isRetryRequested = false;
       await store.write(({ connection }) => clearRetryDelays(connection));
     }
-    return processUploadQueue(context).finally(() => onProgress('upload', null));
+    return processUploadQueue(context, isRerunRequested).finally(() => onProgress('upload', null));
   }, signal);
 
-  const runDownloads = createQueueRunner(async () => {
+  const processDownloads = createQueueRunner(async () => {
     const isComplete = await processDownloadQueue(context, downloadPhoto).finally(() =>
       onProgress('download', null),
     );
@@ -40,7 +42,7 @@ export function createPhotoBackup(context: TransferContext): PhotoBackup {
 
   async function processQueues(): Promise<void> {
     incompleteRunCount = 0;
-    await Promise.all([runUploads(), runDownloads()]);
+    await Promise.all([processUploads(), processDownloads()]);
   }
 
   function retryTransfers(): Promise<void> {
@@ -48,5 +50,5 @@ export function createPhotoBackup(context: TransferContext): PhotoBackup {
     return processQueues();
   }
 
-  return { processQueues, retryTransfers, downloadPhoto };
+  return { processQueues, processUploads, retryTransfers, downloadPhoto };
 }

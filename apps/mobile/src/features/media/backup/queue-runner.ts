@@ -6,7 +6,7 @@ import { getRetryDelayMs } from './retry-schedule';
  * must run again, or null if the queue is empty.
  */
 export function createQueueRunner(
-  processQueue: () => Promise<number | null>,
+  processQueue: (isRerunRequested: () => boolean) => Promise<number | null>,
   signal: AbortSignal,
 ): () => Promise<void> {
   let activeRun: Promise<void> | null = null;
@@ -19,7 +19,7 @@ export function createQueueRunner(
     do {
       isRunRequested = false;
       // It rejects only if the database fails, for example on a full disk.
-      delayMs = await processQueue().catch(() => getRetryDelayMs(Infinity));
+      delayMs = await processQueue(() => isRunRequested).catch(() => getRetryDelayMs(Infinity));
     } while (isRunRequested && !signal.aborted);
     activeRun = null;
     if (delayMs !== null && !signal.aborted) timeout = setTimeout(() => void requestRun(), delayMs);

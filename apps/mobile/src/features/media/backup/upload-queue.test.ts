@@ -4,7 +4,7 @@ import {
   createMediaDependencies,
   createTestBackup,
 } from '../../../../test/test-media';
-import { countPhotosAwaitingBackup, resetUploadState } from '../media-repository';
+import { countPhotosAwaitingBackup, resetUploadState, updateMedia } from '../media-repository';
 import { storePhoto } from '../photo-storage';
 
 const MINUTE_MS = 60_000;
@@ -27,7 +27,7 @@ function readUploads({ api }) {
 }
 
 function countPendingPhotos({ store }) {
-  return store.read(countPhotosAwaitingBackup);
+  return store.read((connection) => countPhotosAwaitingBackup(connection, 100));
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -253,6 +253,37 @@ describe('resolution', () => {
     await jest.advanceTimersByTimeAsync(60 * MINUTE_MS);
 
     expect(backup.api.uploadPhoto).toHaveBeenCalledTimes(2);
+  });
+
+  it('does not repeat a Pro upload of a photo that was downloaded in reduced form', async () => {
+    const device = await createDevice(0);
+    const mediaId = await addLocalPhoto(device);
+    await device.store.write(({ connection }) =>
+      updateMedia(connection, mediaId, { width: null, height: null }),
+    );
+    const backup = createTestBackup(device, PRO_PLAN);
+    backup.api.uploadPhoto.mockResolvedValue('reduced');
+
+    await backup.processQueues();
+    await jest.advanceTimersByTimeAsync(60 * MINUTE_MS);
+
+    expect(backup.api.uploadPhoto).toHaveBeenCalledTimes(1);
+  });
+
+  it('uploads a new photo ahead of the photos that only gain resolution', async () => {
+    const device = await createDevice(3);
+    await createTestBackup(device).processQueues();
+    const backup = createTestBackup(device, PRO_PLAN);
+    let newMediaId;
+    backup.api.uploadPhoto.mockImplementationOnce(async () => {
+      newMediaId = await addLocalPhoto(device);
+      void backup.processUploads();
+      return 'full';
+    });
+
+    await backup.processQueues();
+
+    expect(backup.api.uploadPhoto.mock.calls[1][0]).toBe(newMediaId);
   });
 
   it('uploads a reduced copy of a photo that is too large for the server', async () => {

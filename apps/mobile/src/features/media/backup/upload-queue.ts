@@ -7,8 +7,6 @@ import { canTransfer, MAX_CONSECUTIVE_FAILURES, type TransferContext } from './t
 const REDUCED_ENCODING = { maxEdgePixels: 2048, quality: 0.9 };
 /** Uploads are sequential, so they share one file, and an interrupted one leaks nothing. */
 const REDUCED_COPY_PATH = `${OWN_PHOTO_DIRECTORY}/upload.jpg`;
-/** The queue is read again after this many uploads, so that a new photo overtakes a backlog. */
-const BATCH_SIZE = 10;
 
 async function uploadReducedCopy(context: TransferContext, mediaId: string): Promise<void> {
   const { api, files, signal } = context;
@@ -39,7 +37,8 @@ async function uploadPhoto(
   }
   const result = await api.uploadPhoto(id, files.getBlob(getPhotoPath(id, 'full')), signal);
   if (result === 'tooLarge') await uploadReducedCopy(context, id);
-  return result === 'reduced';
+  // A photo without a size was downloaded, so it is no larger than the server's copy.
+  return result === 'reduced' && width !== null && edgePixels > REDUCED_ENCODING.maxEdgePixels;
 }
 
 /** Uploads one photo and records the outcome. Resolves with whether it left the queue. */
@@ -63,11 +62,14 @@ async function processUpload(context: TransferContext, row: MediaRow): Promise<b
 }
 
 /** Uploads every photo that is due. Resolves with the delay until the next retry, or null. */
-export async function processUploadQueue(context: TransferContext): Promise<number | null> {
+export async function processUploadQueue(
+  context: TransferContext,
+  isRerunRequested: () => boolean,
+): Promise<number | null> {
   const { store, hasFullResolutionBackup, onProgress } = context;
   let completedCount = 0;
   let consecutiveFailureCount = 0;
-  for (;;) {
+  while (canTransfer(context)) {
     const rows = await store.read((connection) =>
       listQueuedUploads(connection, hasFullResolutionBackup()),
     );
@@ -77,13 +79,16 @@ export async function processUploadQueue(context: TransferContext): Promise<numb
     if (dueRows.length === 0) return Math.min(...delaysMs);
 
     const totalCount = completedCount + rows.length;
-    for (const row of dueRows.slice(0, BATCH_SIZE)) {
+    for (const row of dueRows) {
       if (!canTransfer(context)) return null;
       if (consecutiveFailureCount === MAX_CONSECUTIVE_FAILURES) return getRetryDelayMs(1);
       onProgress('upload', { completedCount, totalCount });
       const isComplete = await processUpload(context, row);
       if (isComplete) completedCount++;
       consecutiveFailureCount = isComplete ? 0 : consecutiveFailureCount + 1;
+      // The next run reads the queue again, so that a new photo overtakes a backlog.
+      if (isRerunRequested()) return null;
     }
   }
+  return null;
 }
