@@ -1,6 +1,6 @@
 import { inArray } from 'drizzle-orm';
 
-import { getBoard, updateBoard } from '../../src/features/cards/storage/board-repository';
+import { saveRecipients } from '../../src/features/circle/sharing/sharing-repository';
 import { getPhotoPath } from '../../src/features/media/media-paths';
 import type { MediaDependencies } from '../../src/features/media/photo-storage';
 import { routines } from '../../src/infrastructure/database/schema/journal';
@@ -29,13 +29,7 @@ async function hasSampleJournal(store: JournalStore, endDate: LocalDate): Promis
 
 function shareDays(store: JournalStore, dates: LocalDate[], recipientIds: string[]): Promise<void> {
   return store.write(async (writer) => {
-    for (const date of dates) {
-      await updateBoard(writer, await getBoard(writer.connection, date), {
-        sharedWithCircle: true,
-        sharedWith: recipientIds,
-        sharingChangeId: writer.createUuid(),
-      });
-    }
+    for (const date of dates) await saveRecipients(writer, date, recipientIds);
   });
 }
 

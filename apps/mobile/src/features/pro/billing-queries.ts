@@ -24,8 +24,8 @@ import { withSystemUi } from '../../infrastructure/system-ui/system-ui-tracker';
 import { PROFILE_QUERY_KEY } from '../account/profile-queries';
 import { hasActivePro } from './use-plan-limits';
 
-export const SUBSCRIPTION_QUERY_KEY = [SERVER_QUERY_KEY, 'subscription'];
-export const OFFER_QUERY_KEY = ['store-offer'];
+const SUBSCRIPTION_QUERY_KEY = [SERVER_QUERY_KEY, 'subscription'];
+const OFFER_QUERY_KEY = ['store-offer'];
 
 export type StoreAction = 'purchase' | 'restore';
 

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { screen } from 'expo-router/testing-library';
 import { randomUUID } from 'node:crypto';
 
+import { buildBoxResponse } from '../../../test/box-fixture';
 import { buildErrorResponse, createFakeApiServer } from '../../../test/fakes/fake-api-server';
 import { createFakeBilling } from '../../../test/fakes/fake-billing';
 import { pressButton, renderApp } from '../../../test/render-app';
@@ -39,6 +40,16 @@ async function openPhotoEditor(photoCount, options = {}) {
   await renderApp({ services, initialUrl });
 }
 
+async function openBoxList(names, options = {}) {
+  const server = createFakeApiServer();
+  const boxes = names.map((name) => ({ id: randomUUID(), name }));
+  server.boxIds = boxes.map(({ id }) => id);
+  server.routes['GET /boxes'] = (_request, profile) =>
+    Response.json(boxes.map((box) => ({ ...buildBoxResponse([profile]), ...box })));
+  await openRoute('/circle?segment=boxes', { server, ...options });
+  await expectText(names[0]);
+}
+
 async function applyBackground(name) {
   await userEvent.press(await screen.findByRole('radio', { name }));
   await pressButton('Apply');
@@ -70,6 +81,16 @@ describe('a purchase', () => {
     await expectText('11 of 30');
   });
 
+  it('raises the box limit', async () => {
+    await openBoxList(['Flat 4B']);
+    await pressButton('Start a box');
+
+    await purchaseFromPrompt();
+    await pressButton('Start a box');
+
+    await expectText('Create box');
+  });
+
   it('unlocks the background that Decorate is previewing', async () => {
     await openRoute('/decorate');
     await applyBackground('Midnight, Pro');
@@ -88,6 +109,16 @@ describe('a purchase', () => {
     await pressButton(SUBSCRIBE_LABEL);
 
     expect(await screen.findByRole('button', { name: 'Manage Pro' })).toBeOnTheScreen();
+  });
+
+  it('is offered after a retry when the price failed to load', async () => {
+    const billing = createFakeBilling();
+    jest.spyOn(billing, 'getOffer').mockRejectedValueOnce(new Error('the store is unreachable'));
+    await openRoute('/pro', { billing });
+
+    await pressButton('Try again');
+
+    await expectText(SUBSCRIBE_LABEL);
   });
 
   it.each([
@@ -127,6 +158,11 @@ describe('a lapse', () => {
     await advanceToExpiry();
   }
 
+  async function expireWithBoxes() {
+    await openBoxList(['Flat 4B', 'Book club'], { profile: buildExpiringProfile() });
+    await advanceToExpiry();
+  }
+
   async function expireWithProBackground() {
     await openRoute('/decorate', { profile: buildExpiringProfile() });
     await applyBackground('Midnight');
@@ -146,6 +182,20 @@ describe('a lapse', () => {
     await pressButton('Library');
 
     await expectText('More photos with Pro');
+  });
+
+  it('keeps the boxes above the free limit', async () => {
+    await expireWithBoxes();
+
+    expect(screen.getAllByText(/^(Flat 4B|Book club)$/)).toHaveLength(2);
+  });
+
+  it('refuses another box', async () => {
+    await expireWithBoxes();
+
+    await pressButton('Start a box');
+
+    await expectText('More boxes with Pro');
   });
 
   it('keeps the Pro background of a board', async () => {

@@ -118,7 +118,7 @@ export default function ProScreen() {
 
 const styles = StyleSheet.create({
   heading: { alignItems: 'center', gap: spacing.xs, paddingBottom: spacing.xxs },
-  logo: { paddingBottom: spacing.sm },
+  logo: { paddingVertical: spacing.sm },
   footer: { flexGrow: 1, justifyContent: 'flex-end', gap: spacing.sm },
   links: {
     flexDirection: 'row',
