@@ -56,6 +56,7 @@ async function captureSheet(page: Page, buttonName: string | RegExp, name: strin
 test('list states and a new box', async ({ page, context }) => {
   await launchApp(page);
   await openRoute(page, '/box/unknown');
+  await expect(page.getByText('Sign in to use this')).toBeVisible();
   await captureScreen(page, 'box-signed-out');
 
   const { promise: failure, resolve: failRequests } = Promise.withResolvers<void>();
