@@ -7,10 +7,9 @@ from fastapi import FastAPI
 
 from dayleaf.accounts.router import router as accounts_router
 from dayleaf.billing.router import router as billing_router
-from dayleaf.billing.tasks import run_reverification_task
+from dayleaf.billing.service import REVERIFICATION_INTERVAL, reverify_all_users
 from dayleaf.boxes.router import router as boxes_router
 from dayleaf.cache_control import NoStoreMiddleware
-from dayleaf.circle.days.push_hook import SHARING_PUSH_HOOK
 from dayleaf.circle.router import router as circle_router
 from dayleaf.config import Settings
 from dayleaf.database import create_database_engine
@@ -24,7 +23,7 @@ from dayleaf.periodic_tasks import run_periodic_task
 from dayleaf.realtime.server import SESSION_CHECK_INTERVAL, RealtimeServer
 from dayleaf.request_limits.rate_limiter import RateLimiter
 from dayleaf.services import Services
-from dayleaf.sync.purge import PURGE_INTERVAL, purge_deleted_cards
+from dayleaf.sync.purge import PURGE_INTERVAL, purge_expired_content
 from dayleaf.sync.router import router as sync_router
 from dayleaf.weather.router import router as weather_router
 
@@ -40,22 +39,34 @@ ROUTERS = [
     health_router,
     link_previews_router,
     weather_router,
+    sync_router,
 ]
+
+
+def set_request_dependencies(app: FastAPI, settings: Settings, services: Services) -> None:
+    """Store the objects that `dayleaf.dependencies` provides to routes."""
+    app.state.settings = settings
+    app.state.services = services
+    app.state.rate_limiter = RateLimiter(settings.redis_url)
+    app.state.media_storage = create_media_storage(settings)
 
 
 def create_app(settings: Settings, services: Services) -> FastAPI:
     configure_log_redaction()
     gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     engine = create_database_engine(settings.database_url)
-    media_storage = create_media_storage(settings)
     realtime = RealtimeServer(engine, settings)
 
     @asynccontextmanager
-    async def manage_lifespan(_app: FastAPI) -> AsyncIterator[None]:
+    async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
         async with (
-            run_reverification_task(engine, services.receipt_verifiers),
             run_periodic_task(
-                partial(purge_deleted_cards, engine, media_storage), interval=PURGE_INTERVAL
+                partial(reverify_all_users, engine, services.receipt_verifiers),
+                interval=REVERIFICATION_INTERVAL,
+            ),
+            run_periodic_task(
+                partial(purge_expired_content, engine, app.state.media_storage),
+                interval=PURGE_INTERVAL,
             ),
             run_periodic_task(
                 realtime.disconnect_invalid_sessions, interval=SESSION_CHECK_INTERVAL
@@ -76,17 +87,13 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
         docs_url=None,
         redoc_url=None,
     )
-    app.state.settings = settings
-    app.state.services = services
     app.state.engine = engine
-    app.state.rate_limiter = RateLimiter(settings.redis_url)
-    app.state.media_storage = media_storage
     app.state.realtime = realtime
     app.add_middleware(NoStoreMiddleware)
+    set_request_dependencies(app, settings, services)
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
-    app.include_router(sync_router, dependencies=[SHARING_PUSH_HOOK])
     app.include_router(media_router, max_body_size=settings.max_upload_bytes)
     app.mount("/socket.io", realtime.asgi_app)
     return app

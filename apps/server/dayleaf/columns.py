@@ -1,10 +1,6 @@
-from datetime import UTC, datetime
+from datetime import datetime
 
 from sqlalchemy import Column, DateTime
-
-
-def get_current_time() -> datetime:
-    return datetime.now(UTC)
 
 
 def create_timestamp_column(*, nullable: bool = False) -> Column[datetime]:

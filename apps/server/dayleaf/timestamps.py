@@ -4,6 +4,10 @@ from typing import Annotated
 from pydantic import AfterValidator, AwareDatetime, Field, PlainSerializer, WithJsonSchema
 
 
+def get_current_time() -> datetime:
+    return datetime.now(UTC)
+
+
 def format_timestamp(value: datetime) -> str:
     """Match JavaScript's toISOString(), so that a device can compare timestamps as strings."""
     return value.astimezone(UTC).isoformat(timespec="milliseconds").replace("+00:00", "Z")

@@ -17,6 +17,15 @@ DEV_RATE_LIMIT = "1000000/minute"
 DEV_MEDIA_DIRECTORY = Path(__file__).parent.parent / "data" / "media"
 
 
+def create_fake_services() -> Services:
+    return Services(
+        id_token_verifier=FakeIdTokenVerifier(),
+        weather_provider=FakeWeatherProvider(),
+        link_preview_provider=FakeLinkPreviewProvider(),
+        receipt_verifiers=create_fake_receipt_verifiers(),
+    )
+
+
 def create_dev_app(database_url: str, media_directory: Path = DEV_MEDIA_DIRECTORY) -> FastAPI:
     settings = Settings(
         database_url=database_url,
@@ -25,13 +34,7 @@ def create_dev_app(database_url: str, media_directory: Path = DEV_MEDIA_DIRECTOR
         general_rate_limit=DEV_RATE_LIMIT,
         sign_in_rate_limit=DEV_RATE_LIMIT,
     )
-    services = Services(
-        id_token_verifier=FakeIdTokenVerifier(),
-        weather_provider=FakeWeatherProvider(),
-        link_preview_provider=FakeLinkPreviewProvider(),
-        receipt_verifiers=create_fake_receipt_verifiers(),
-    )
-    app = create_app(settings, services)
+    app = create_app(settings, create_fake_services())
     # The browser preview is served from another origin. Phones need no CORS headers.
     app.add_middleware(
         CORSMiddleware,

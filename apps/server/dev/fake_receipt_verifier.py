@@ -9,7 +9,7 @@ from dayleaf.billing.verifier import (
     SubscriptionStatus,
     VerifiedSubscription,
 )
-from dayleaf.columns import get_current_time
+from dayleaf.timestamps import get_current_time
 
 # Each state's status, days until the period ends, and days until access ends.
 RECEIPT_STATES = {

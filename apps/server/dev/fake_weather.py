@@ -1,7 +1,7 @@
 from datetime import date
 from random import Random
 
-from dayleaf.columns import get_current_time
+from dayleaf.timestamps import get_current_time
 from dayleaf.weather.provider import WeatherConditions
 
 WEATHER_CODES = (0, 1, 2, 3, 45, 61, 80)

@@ -1,19 +1,16 @@
 import os
 from pathlib import Path
 
-import httpx
 import pytest
-from sqlmodel import SQLModel
+from sqlmodel import delete
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from dayleaf.app import create_app
-from dayleaf.config import Settings
-from dayleaf.services import Services
+from dayleaf.accounts.models import Profile
+from dayleaf.app import set_request_dependencies
+from dev.app import create_fake_services
 from dev.database import drop_database, get_database_url, prepare_database
-from dev.fake_id_token_verifier import FakeIdTokenVerifier
-from dev.fake_link_previews import FakeLinkPreviewProvider
-from dev.fake_receipt_verifier import create_fake_receipt_verifiers
-from dev.fake_weather import FakeWeatherProvider
+from tests.api import create_app_client
+from tests.apps import build_settings, open_app
 
 # Each domain keeps its shared fixtures in its own module under tests/fixtures.
 pytest_plugins = [
@@ -31,33 +28,28 @@ def database_url():
 
 @pytest.fixture
 def settings(database_url, tmp_path):
-    return Settings(
-        database_url=database_url,
-        session_secret="s" * 32,
-        redis_url=None,
-        media_directory=tmp_path / "media",
-        media_s3_url=None,
-    )
+    return build_settings(database_url, tmp_path / "media")
 
 
 @pytest.fixture
 def services():
-    return Services(
-        id_token_verifier=FakeIdTokenVerifier(),
-        weather_provider=FakeWeatherProvider(),
-        link_preview_provider=FakeLinkPreviewProvider(),
-        receipt_verifiers=create_fake_receipt_verifiers(),
-    )
+    return create_fake_services()
+
+
+@pytest.fixture(scope="session")
+async def base_app(database_url, tmp_path_factory):
+    """Tests reuse its routes and connections. Override it to change how the app is built."""
+    async with open_app(build_settings(database_url, tmp_path_factory.mktemp("media"))) as app:
+        yield app
 
 
 @pytest.fixture
-async def app(settings, services):
-    app = create_app(settings, services)
-    async with app.router.lifespan_context(app):
-        yield app
-        async with app.state.engine.begin() as connection:
-            for table in reversed(SQLModel.metadata.sorted_tables):
-                await connection.execute(table.delete())
+async def app(base_app, settings, services):
+    set_request_dependencies(base_app, settings, services)
+    yield base_app
+    async with base_app.state.engine.begin() as connection:
+        # Cascades to every other table.
+        await connection.execute(delete(Profile))
 
 
 @pytest.fixture
@@ -68,6 +60,5 @@ async def session(app):
 
 @pytest.fixture
 async def client(app):
-    transport = httpx.ASGITransport(app)
-    async with httpx.AsyncClient(transport=transport, base_url="http://testserver") as client:
+    async with create_app_client(app) as client:
         yield client

@@ -11,7 +11,7 @@ from dayleaf.accounts.models import Profile
 from dayleaf.app import create_app
 from dayleaf.sync.derived_ids import PROFILE_SETTINGS_ID, derive_board_id
 from dev.sync_rows import DEFAULT_DATE
-from tests.circle.api import create_shared_box
+from tests.boxes.api import create_shared_box
 
 HYPOTHESIS_SETTINGS = hypothesis.settings(
     max_examples=15,

@@ -8,7 +8,8 @@ from sqlalchemy.exc import DBAPIError
 from sqlmodel import func, literal, select
 
 from dev.sync_rows import DEFAULT_DATE, build_box_card, build_card, build_change
-from tests.circle.api import create_shared_box, post_comment, push_cards
+from tests.boxes.api import create_shared_box
+from tests.circle.api import post_comment, push_cards
 from tests.media.photos import upload_photo
 from tests.sync.api import post_changes, push_changes
 

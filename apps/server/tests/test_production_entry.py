@@ -3,6 +3,7 @@ import pytest
 from pydantic import ValidationError
 
 from dayleaf.main import create_production_app
+from tests.api import create_app_client, get_error
 
 REQUIRED_VARIABLES = {
     "DATABASE_URL": "postgresql:///unused",
@@ -40,9 +41,8 @@ def test_start_fails_with_a_short_secret_and_does_not_print_it(monkeypatch):
 async def test_dev_token_is_refused(monkeypatch):
     certificate_response = httpx.Response(200, json={})
     monkeypatch.setattr(httpx.HTTPTransport, "handle_request", lambda *_: certificate_response)
-    transport = httpx.ASGITransport(create_production_app())
 
-    async with httpx.AsyncClient(transport=transport, base_url="http://testserver") as client:
+    async with create_app_client(create_production_app()) as client:
         response = await client.post("/auth/google", json={"idToken": "dev:Mina"})
 
-    assert (response.status_code, response.json()["code"]) == (401, "invalid_id_token")
+    assert get_error(response) == (401, "invalid_id_token")

@@ -4,7 +4,8 @@ from uuid import UUID, uuid4
 from sqlalchemy import Text
 from sqlmodel import Field, SQLModel
 
-from dayleaf.columns import create_timestamp_column, get_current_time
+from dayleaf.columns import create_timestamp_column
+from dayleaf.timestamps import get_current_time
 
 
 class Profile(SQLModel, table=True):
@@ -31,3 +32,7 @@ class AuthSession(SQLModel, table=True):
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     user_id: UUID = Field(foreign_key="profile.id", ondelete="CASCADE", index=True)
     expires_at: datetime = Field(sa_column=create_timestamp_column())
+    # The device has pushed every sharing edit that it made before this time.
+    sharing_synced_at: datetime | None = Field(
+        default=None, sa_column=create_timestamp_column(nullable=True)
+    )

@@ -33,7 +33,7 @@ async def sign_in_with_google(
 async def sign_out(
     token: SessionToken, session: DatabaseSession, settings: AppSettings, publisher: AppPublisher
 ) -> None:
-    session_id = sessions.decode_session_id(token, settings)
+    session_id = sessions.decode_session_id(token, settings.session_secret)
     await sessions.revoke_session(session, session_id=session_id)
     await session.commit()
     await publisher.disconnect_session(session_id)

@@ -1,5 +1,7 @@
+from uuid import UUID
+
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import select
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from dayleaf.accounts.identity import Identity
@@ -15,3 +17,14 @@ async def get_or_create_profile(session: AsyncSession, *, identity: Identity) ->
     await session.exec(insert(Profile).values(new_profile.model_dump()).on_conflict_do_nothing())
     result = await session.exec(select(Profile).where(Profile.auth_user_id == identity.subject))
     return result.one()
+
+
+async def lock_profiles(session: AsyncSession, *, user_ids: list[UUID]) -> set[UUID]:
+    """Serialize changes to these users' friends and boxes. Returns the ids that exist."""
+    locked_ids = await session.exec(
+        select(Profile.id)
+        .where(col(Profile.id).in_(user_ids))
+        .order_by(col(Profile.id))
+        .with_for_update(key_share=True)
+    )
+    return set(locked_ids)

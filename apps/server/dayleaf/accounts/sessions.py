@@ -1,24 +1,37 @@
 """Session tokens. Expiry is stored in the database, so renewal never changes a token."""
 
 from datetime import timedelta
+from functools import lru_cache
+from typing import NamedTuple
 from uuid import UUID
 
 import jwt
+from pydantic import SecretStr
+from sqlalchemy import bindparam
 from sqlmodel import col, delete, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from dayleaf.accounts.errors import InvalidSessionError
-from dayleaf.accounts.models import AuthSession, Profile
-from dayleaf.columns import get_current_time
+from dayleaf.accounts.models import AuthSession
 from dayleaf.config import Settings
+from dayleaf.timestamps import get_current_time
 
 TOKEN_ALGORITHM = "HS256"
 SESSION_LIFETIME = timedelta(days=180)
 RENEWAL_INTERVAL = timedelta(days=1)
 
+SELECT_SESSION = select(AuthSession.user_id, AuthSession.expires_at).where(
+    AuthSession.id == bindparam("session_id")
+)
 
-def load_signing_key(settings: Settings) -> jwt.Key:
-    return jwt.Key.load(settings.session_secret.get_secret_value(), TOKEN_ALGORITHM)
+
+class Caller(NamedTuple):
+    user_id: UUID
+    session_id: UUID
+
+
+def load_signing_key(secret: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret.get_secret_value(), TOKEN_ALGORITHM)
 
 
 async def create_session_token(session: AsyncSession, *, user_id: UUID, settings: Settings) -> str:
@@ -30,43 +43,36 @@ async def create_session_token(session: AsyncSession, *, user_id: UUID, settings
     )
     auth_session = AuthSession(user_id=user_id, expires_at=now + SESSION_LIFETIME)
     session.add(auth_session)
-    return jwt.encode({"sid": str(auth_session.id)}, load_signing_key(settings), TOKEN_ALGORITHM)
+    signing_key = load_signing_key(settings.session_secret)
+    return jwt.encode({"sid": str(auth_session.id)}, signing_key, TOKEN_ALGORITHM)
 
 
-def decode_session_id(token: str, settings: Settings) -> UUID:
+# A token holds no expiry, so the result depends only on the arguments.
+@lru_cache(maxsize=4096)
+def decode_session_id(token: str, secret: SecretStr) -> UUID:
     try:
         claims = jwt.decode(
-            token, load_signing_key(settings), [TOKEN_ALGORITHM], options={"require": ["sid"]}
+            token, load_signing_key(secret), [TOKEN_ALGORITHM], options={"require": ["sid"]}
         )
     except jwt.InvalidTokenError as error:
         raise InvalidSessionError("the session token is malformed or wrongly signed") from error
     return UUID(claims["sid"])
 
 
-async def authenticate_token(session: AsyncSession, *, token: str, settings: Settings) -> Profile:
-    """Return the profile of `token` and renew its expiry. Raises InvalidSessionError.
-
-    `session` must have no open transaction, and holds no connection afterwards.
-    """
-    is_token_session = col(AuthSession.id) == decode_session_id(token, settings)
+async def authenticate_token(session: AsyncSession, *, token: str, settings: Settings) -> Caller:
+    """Return the holder of `token`, and renew its expiry. Raises InvalidSessionError."""
+    session_id = decode_session_id(token, settings.session_secret)
     now = get_current_time()
-    # AUTOCOMMIT saves the BEGIN and COMMIT round trips of every request.
-    await session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
-    result = await session.exec(
-        select(Profile, AuthSession.expires_at)
-        .join(AuthSession)
-        .where(is_token_session, AuthSession.expires_at > now)
-    )
-    row = result.first()
-    if row is None:
+    connection = await session.connection()
+    row = (await connection.execute(SELECT_SESSION, {"session_id": session_id})).first()
+    if row is None or row.expires_at <= now:
         raise InvalidSessionError("the session is expired or revoked")
-    profile, expires_at = row
-    if expires_at < now + SESSION_LIFETIME - RENEWAL_INTERVAL:
+    if row.expires_at < now + SESSION_LIFETIME - RENEWAL_INTERVAL:
         await session.exec(
-            update(AuthSession).where(is_token_session).values(expires_at=now + SESSION_LIFETIME)
+            update(AuthSession).filter_by(id=session_id).values(expires_at=now + SESSION_LIFETIME)
         )
-    await session.commit()
-    return profile
+        await session.commit()
+    return Caller(row.user_id, session_id)
 
 
 async def revoke_session(session: AsyncSession, *, session_id: UUID) -> None:

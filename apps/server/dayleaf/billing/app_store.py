@@ -31,8 +31,8 @@ from dayleaf.billing.verifier import (
     VerifiedSubscription,
     parse_purchaser_id,
 )
-from dayleaf.columns import get_current_time
 from dayleaf.config import AppStoreSettings
+from dayleaf.timestamps import get_current_time
 
 Payload = TypeVar("Payload")
 
@@ -153,7 +153,7 @@ class AppStoreVerifier:
         renewal_info = await client.decode_renewal_info(item.signedRenewalInfo)
         if transaction.productId not in self._product_ids or transaction.expiresDate is None:
             raise InvalidReceiptError(f"productId={transaction.productId} is not a Pro product")
-        expires_at = parse_timestamp(transaction.expiresDate)
+        expires_at = parse_epoch_milliseconds(transaction.expiresDate)
         status, pro_until = map_status(item.status, renewal_info, expires_at)
         return VerifiedSubscription(
             store=Store.APPLE,
@@ -200,12 +200,14 @@ def map_status(
         case Status.ACTIVE:
             return SubscriptionStatus.ACTIVE, expires_at
         case Status.BILLING_GRACE_PERIOD if renewal_info.gracePeriodExpiresDate:
-            return SubscriptionStatus.PAST_DUE, parse_timestamp(renewal_info.gracePeriodExpiresDate)
+            return SubscriptionStatus.PAST_DUE, parse_epoch_milliseconds(
+                renewal_info.gracePeriodExpiresDate
+            )
         case Status.BILLING_GRACE_PERIOD | Status.BILLING_RETRY:
             return SubscriptionStatus.PAST_DUE, None
         case _:
             return SubscriptionStatus.CANCELED, None
 
 
-def parse_timestamp(epoch_milliseconds: int) -> datetime:
+def parse_epoch_milliseconds(epoch_milliseconds: int) -> datetime:
     return datetime.fromtimestamp(epoch_milliseconds / 1000, UTC)

@@ -18,9 +18,9 @@ from dayleaf.billing.verifier import (
     VerifiedSubscription,
     parse_purchaser_id,
 )
-from dayleaf.columns import get_current_time
 from dayleaf.config import GooglePlaySettings
 from dayleaf.schemas import ApiModel
+from dayleaf.timestamps import get_current_time
 
 API_URL = "https://androidpublisher.googleapis.com/androidpublisher/v3/applications"
 API_SCOPE = "https://www.googleapis.com/auth/androidpublisher"

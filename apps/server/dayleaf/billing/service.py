@@ -4,6 +4,7 @@ import logging
 from datetime import timedelta
 from uuid import UUID
 
+from sqlalchemy.ext.asyncio import AsyncEngine
 from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -12,8 +13,10 @@ from dayleaf.billing.models import Subscription
 from dayleaf.billing.schedule import MAX_LAPSED_AGE, REGULAR_INTERVAL, RETRY_INTERVAL
 from dayleaf.billing.subscriptions import save_subscription
 from dayleaf.billing.verifier import ReceiptVerifiers, VerifiedSubscription
-from dayleaf.columns import get_current_time
 from dayleaf.errors import DomainError
+from dayleaf.timestamps import get_current_time
+
+REVERIFICATION_INTERVAL = timedelta(minutes=1)
 
 logger = logging.getLogger(__name__)
 
@@ -33,6 +36,11 @@ async def apply_subscription(
             await verifiers.google.acknowledge_purchase(verified)
         except DomainError as error:
             logger.warning("Acknowledging a Google Play purchase failed: %s", error)
+
+
+async def reverify_all_users(engine: AsyncEngine, verifiers: ReceiptVerifiers) -> None:
+    async with AsyncSession(engine, expire_on_commit=False) as session:
+        await reverify_due_subscriptions(session, verifiers=verifiers)
 
 
 async def reverify_due_subscriptions(

@@ -4,8 +4,9 @@ from uuid import UUID, uuid4
 from sqlalchemy import Text
 from sqlmodel import Field, SQLModel
 
-from dayleaf.columns import create_timestamp_column, get_current_time
+from dayleaf.columns import create_timestamp_column
 from dayleaf.invite_codes import generate_invite_code
+from dayleaf.timestamps import get_current_time
 
 
 class Box(SQLModel, table=True):

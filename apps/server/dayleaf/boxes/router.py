@@ -7,7 +7,6 @@ from dayleaf.accounts.dependencies import AuthenticatedProfile
 from dayleaf.boxes import queries, service
 from dayleaf.boxes.schemas import BoxCodeRequest, BoxNameRequest, BoxPreviewResponse, BoxResponse
 from dayleaf.database import DatabaseSession
-from dayleaf.dependencies import AppMediaStorage
 from dayleaf.realtime.dependencies import AppPublisher
 from dayleaf.request_limits.dependencies import INVITE_CODE_RATE_LIMIT
 
@@ -96,11 +95,10 @@ async def remove_box_member(
 async def leave_box(
     box_id: UUID,
     session: DatabaseSession,
-    storage: AppMediaStorage,
     profile: AuthenticatedProfile,
     publisher: AppPublisher,
 ) -> None:
-    member_ids = await service.leave_box(session, storage, box_id=box_id, user_id=profile.id)
+    member_ids = await service.leave_box(session, box_id=box_id, user_id=profile.id)
     await session.commit()
     await publisher.publish_box_changed(box_id, member_ids)
 
@@ -109,10 +107,9 @@ async def leave_box(
 async def delete_box(
     box_id: UUID,
     session: DatabaseSession,
-    storage: AppMediaStorage,
     profile: AuthenticatedProfile,
     publisher: AppPublisher,
 ) -> None:
-    member_ids = await service.delete_box(session, storage, box_id=box_id, user_id=profile.id)
+    member_ids = await service.delete_box(session, box_id=box_id, user_id=profile.id)
     await session.commit()
     await publisher.publish_box_changed(box_id, member_ids)

@@ -6,20 +6,19 @@ adds a membership first locks the user's profile, which serializes the count of 
 
 from uuid import UUID
 
-from sqlmodel import col, delete, select, update
+from sqlmodel import col, delete, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from dayleaf.accounts.models import Profile
+from dayleaf.accounts.service import lock_profiles
 from dayleaf.boxes import queries
 from dayleaf.boxes.errors import BoxFullError, BoxLimitReachedError, BoxOwnerRequiredError
-from dayleaf.boxes.members import load_member_ids
 from dayleaf.boxes.models import Box, BoxMember
 from dayleaf.boxes.schemas import BoxPreviewResponse, BoxResponse
 from dayleaf.errors import InvalidRequestError
 from dayleaf.invite_codes import generate_invite_code
-from dayleaf.media.storage import MediaStorage
+from dayleaf.media.purge import release_card_media
 from dayleaf.plan_limits import get_plan_limits
-from dayleaf.sync import purge
 from dayleaf.sync.models import Card, Scope
 from dayleaf.sync.store import lock_scopes
 
@@ -27,7 +26,7 @@ MAX_MEMBER_COUNT = 8
 
 
 async def create_box(session: AsyncSession, *, profile: Profile, name: str) -> BoxResponse:
-    await lock_profile(session, user_id=profile.id)
+    await lock_profiles(session, user_ids=[profile.id])
     await enforce_box_limit(session, profile=profile)
     box = Box(name=name, owner_id=profile.id)
     session.add(box)
@@ -50,7 +49,7 @@ async def preview_box(session: AsyncSession, *, user_id: UUID, code: str) -> Box
 
 
 async def join_box(session: AsyncSession, *, profile: Profile, code: str) -> BoxResponse:
-    await lock_profile(session, user_id=profile.id)
+    await lock_profiles(session, user_ids=[profile.id])
     unlocked_box = await queries.get_box_by_code(session, code=code)
     await lock_scopes(session, scope_ids=[unlocked_box.id])
     # The members and the code can have changed during the wait for the lock.
@@ -91,55 +90,24 @@ async def remove_member(
     return box.member_ids
 
 
-async def leave_box(
-    session: AsyncSession, storage: MediaStorage, *, box_id: UUID, user_id: UUID
-) -> list[UUID]:
+async def leave_box(session: AsyncSession, *, box_id: UUID, user_id: UUID) -> list[UUID]:
     """Leave, passing ownership on or deleting an emptied box. Returns the earlier members."""
     box = await lock_box(session, box_id=box_id, user_id=user_id)
     remaining_ids = [member_id for member_id in box.member_ids if member_id != user_id]
     if not remaining_ids:
-        return await delete_box(session, storage, box_id=box_id, user_id=user_id)
+        return await delete_box(session, box_id=box_id, user_id=user_id)
     await delete_membership(session, box_id=box_id, user_id=user_id)
     if box.owner_id == user_id:
         await update_box(session, box_id, owner_id=remaining_ids[0])
     return box.member_ids
 
 
-async def delete_box(
-    session: AsyncSession, storage: MediaStorage, *, box_id: UUID, user_id: UUID
-) -> list[UUID]:
-    """Delete the box with its cards and their photos. Returns the earlier members."""
+async def delete_box(session: AsyncSession, *, box_id: UUID, user_id: UUID) -> list[UUID]:
+    """Delete the box with its cards. Returns the earlier members."""
     box = await lock_owned_box(session, box_id=box_id, user_id=user_id)
-    media_keys = await purge.list_media_keys(session, condition=col(Card.scope_id) == box_id)
+    await release_card_media(session, card_condition=col(Card.scope_id) == box_id)
     await session.exec(delete(Box).where(col(Box.id) == box_id))
-    await purge.delete_unused_media(session, storage, keys=media_keys)
     return box.member_ids
-
-
-async def remove_user_from_boxes(
-    session: AsyncSession, storage: MediaStorage, *, user_id: UUID
-) -> dict[UUID, list[UUID]]:
-    """Purge the user's box cards and end their memberships, before their profile is deleted.
-
-    Returns the remaining members of each affected box, for `EventPublisher.publish_box_changed`.
-    """
-    await lock_profile(session, user_id=user_id)
-    box_ids = {
-        *await session.exec(select(BoxMember.box_id).where(BoxMember.user_id == user_id)),
-        *await session.exec(select(Card.scope_id).where(Card.author_id == user_id).distinct()),
-    }
-    # Deleting the profile locks the journal's scope; including it here keeps the id order.
-    scope_revisions = await lock_scopes(session, scope_ids=[user_id, *box_ids])
-    await purge.purge_authored_cards(session, author_id=user_id, scope_revisions=scope_revisions)
-    for box in await queries.list_boxes(session, user_id=user_id):
-        await leave_box(session, storage, box_id=box.id, user_id=user_id)
-    return await load_member_ids(session, box_ids=box_ids)
-
-
-async def lock_profile(session: AsyncSession, *, user_id: UUID) -> None:
-    await session.exec(
-        select(Profile.id).where(Profile.id == user_id).with_for_update(key_share=True)
-    )
 
 
 async def lock_box(session: AsyncSession, *, box_id: UUID, user_id: UUID) -> BoxResponse:

@@ -11,9 +11,8 @@ from bs4.filter import SoupStrainer
 from pydantic import BaseModel, TypeAdapter
 
 from dayleaf.link_previews.page_fetcher import HTML_MEDIA_TYPES, Page
-from dayleaf.sync.payloads import WebUrl
+from dayleaf.sync.payloads import MAX_TITLE_LENGTH, WebUrl
 
-MAX_TITLE_LENGTH = 300
 TITLE_PROPERTIES = ("og:title", "twitter:title")
 IMAGE_PROPERTIES = ("og:image:secure_url", "og:image:url", "og:image", "twitter:image")
 # Whitespace, control characters and lone surrogates.

@@ -1,6 +1,5 @@
-from fastapi import APIRouter, Depends
+from fastapi import APIRouter
 
-from dayleaf.accounts.dependencies import authenticate_request
 from dayleaf.dependencies import AppServices
 from dayleaf.link_previews.provider import parse_url
 from dayleaf.request_limits.dependencies import create_user_rate_limit
@@ -10,7 +9,7 @@ LINK_PREVIEW_RATE_LIMIT = create_user_rate_limit(
     "link-preview", lambda settings: settings.link_preview_rate_limit
 )
 
-router = APIRouter(tags=["link previews"], dependencies=[Depends(authenticate_request)])
+router = APIRouter(tags=["link previews"])
 
 
 @router.get("/link-preview", dependencies=[LINK_PREVIEW_RATE_LIMIT])

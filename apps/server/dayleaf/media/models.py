@@ -1,19 +1,23 @@
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import Index, column
 from sqlmodel import Field, SQLModel
 
-from dayleaf.columns import create_timestamp_column, get_current_time
+from dayleaf.columns import create_timestamp_column
 
 
 class Media(SQLModel, table=True):
     """A stored photo. Devices choose `id`, so it is unique only per owner."""
+
+    __table_args__ = (
+        Index("ix_media_purge", "purge_at", postgresql_where=column("purge_at").is_not(None)),
+    )
 
     owner_id: UUID = Field(foreign_key="profile.id", ondelete="CASCADE", primary_key=True)
     id: UUID = Field(primary_key=True)
     width: int
     height: int
     is_reduced: bool
-    created_at: datetime = Field(
-        default_factory=get_current_time, sa_column=create_timestamp_column()
-    )
+    # When to delete the photo if no card lists it then.
+    purge_at: datetime | None = Field(sa_column=create_timestamp_column(nullable=True))

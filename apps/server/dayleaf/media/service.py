@@ -1,10 +1,9 @@
 import asyncio
-from collections.abc import Collection
 from concurrent.futures import ThreadPoolExecutor
 from typing import BinaryIO
 
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import col, delete, tuple_
+from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from dayleaf.media.images import ProcessedPhoto, process_photo
@@ -12,9 +11,11 @@ from dayleaf.media.keys import MediaKey
 from dayleaf.media.models import Media
 from dayleaf.media.storage import MediaStorage
 from dayleaf.plan_limits import get_plan_limits
+from dayleaf.sync.retention import PURGE_DELAY
+from dayleaf.timestamps import get_current_time
 
-# A decoded photo takes 4 bytes per pixel, so max_workers bounds the memory of a process.
-image_executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="image")
+# Processing one photo at a time bounds the memory of a process.
+image_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="image")
 
 
 async def store_photo(
@@ -38,6 +39,7 @@ async def upsert_media(session: AsyncSession, *, key: MediaKey, photo: Processed
         width=photo.width,
         height=photo.height,
         is_reduced=photo.is_reduced,
+        purge_at=get_current_time() + PURGE_DELAY,
     )
     result = await session.exec(
         insert(Media)
@@ -49,14 +51,3 @@ async def upsert_media(session: AsyncSession, *, key: MediaKey, photo: Processed
         )
     )
     return result.rowcount == 1
-
-
-async def delete_media(
-    session: AsyncSession, storage: MediaStorage, *, keys: Collection[MediaKey]
-) -> None:
-    """Delete the rows and files of `keys`, ignoring unknown ones. Safe to repeat.
-
-    The caller checks that no card still lists them, and commits.
-    """
-    await session.exec(delete(Media).where(tuple_(col(Media.owner_id), col(Media.id)).in_(keys)))
-    await storage.delete_photos(keys)

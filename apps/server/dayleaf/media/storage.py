@@ -1,5 +1,5 @@
 import logging
-from collections.abc import Iterable, Iterator
+from collections.abc import Iterator
 from contextlib import contextmanager, suppress
 from datetime import timedelta
 from typing import TYPE_CHECKING, get_args
@@ -40,12 +40,11 @@ class MediaStorage:
             except FileNotFoundError as error:
                 raise MediaNotFoundError(key) from error
 
-    async def delete_photos(self, keys: Iterable[MediaKey]) -> None:
+    async def delete_photo(self, key: MediaKey) -> None:
         with translate_store_errors():
-            for key in keys:
-                for variant in get_args(MediaVariant):
-                    with suppress(FileNotFoundError):
-                        await self._store.delete_async(build_object_path(key, variant))
+            for variant in get_args(MediaVariant):
+                with suppress(FileNotFoundError):
+                    await self._store.delete_async(build_object_path(key, variant))
 
     async def delete_owner_photos(self, owner_id: UUID) -> None:
         with translate_store_errors():

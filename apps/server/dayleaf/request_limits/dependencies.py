@@ -12,7 +12,7 @@ from dayleaf.dependencies import AppRateLimiter, AppSettings
 def create_user_rate_limit(
     namespace: str, get_rate_limit: Callable[[Settings], str]
 ) -> params.Depends:
-    """Limit each user's requests. Routes with the same `namespace` share one counter."""
+    """Require a session and limit its user's requests. Each `namespace` has one counter."""
 
     async def enforce_user_rate_limit(
         profile: AuthenticatedProfile, settings: AppSettings, rate_limiter: AppRateLimiter

@@ -1,6 +1,7 @@
 import logging
 import math
 import time
+from functools import cache
 from http import HTTPStatus
 
 import limits
@@ -14,6 +15,7 @@ REDIS_TIMEOUT_SECONDS = 0.5
 REDIS_RETRY_INTERVAL_SECONDS = 5
 
 logger = logging.getLogger(__name__)
+parse_rate_limit = cache(limits.parse)
 
 
 class RateLimitExceededError(RetryableError):
@@ -54,7 +56,7 @@ def create_redis_strategy(redis_url: str) -> FixedWindowRateLimiter:
 async def count_request(
     strategy: FixedWindowRateLimiter, rate_limit: str, namespace: str, key: str
 ) -> None:
-    item = limits.parse(rate_limit)
+    item = parse_rate_limit(rate_limit)
     if await strategy.hit(item, namespace, key):
         return
     window = await strategy.get_window_stats(item, namespace, key)

@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from dayleaf.accounts.sessions import Caller
 from dayleaf.realtime.publisher import EventPublisher
 from dayleaf.sync.push import PushResult
 from dayleaf.sync.redaction import redact_for_other_members
@@ -7,9 +8,10 @@ from dayleaf.sync.schemas import CardRecord
 
 
 async def publish_push_events(
-    publisher: EventPublisher, *, result: PushResult, user_id: UUID, session_id: UUID
+    publisher: EventPublisher, *, result: PushResult, caller: Caller
 ) -> None:
-    """Announce a committed push by `user_id` from the device that holds `session_id`."""
+    """Announce a committed push to the caller's other devices and to the members of its boxes."""
+    user_id, session_id = caller
     if any(record.scope_id == user_id for record in result.modified_records):
         await publisher.publish_sync_available([user_id], origin_session_id=session_id)
     for record in result.modified_records:

@@ -8,6 +8,8 @@ from pydantic import AfterValidator, Field, StringConstraints
 from dayleaf.schemas import ApiModel, UserText
 from dayleaf.timestamps import Timestamp
 
+MAX_TITLE_LENGTH = 300
+
 
 def require_positive_amount(amount: str) -> str:
     if not amount.strip("0."):
@@ -24,6 +26,8 @@ CurrencyCode = Annotated[str, StringConstraints(pattern=r"^[A-Z]{3}$")]
 LocalTime = Annotated[str, StringConstraints(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$")]
 WebUrl = Annotated[str, StringConstraints(pattern=r"^https?://[^\x00-\x20]+$", max_length=2048)]
 NoteText = Annotated[UserText, Field(max_length=500)]
+TemperatureCelsius = Annotated[float, Field(ge=-100, le=100)]
+WeatherCode = Annotated[int, Field(ge=0, le=99)]
 ExpenseCategory = Literal[
     "food", "groceries", "transport", "home", "shopping", "fun", "health", "other"
 ]
@@ -63,7 +67,7 @@ class ExpensePayload(ApiModel):
 
 class LinkPayload(ApiModel):
     url: WebUrl
-    title: Annotated[UserText, Field(max_length=300)] | None
+    title: Annotated[UserText, Field(max_length=MAX_TITLE_LENGTH)] | None
     image_url: WebUrl | None
 
 
@@ -71,8 +75,8 @@ class WeatherPayload(ApiModel):
     place: Annotated[UserText, Field(max_length=100)]
     lat: Annotated[float, Field(ge=-90, le=90)] | None
     lon: Annotated[float, Field(ge=-180, le=180)] | None
-    temp_c: Annotated[float, Field(ge=-100, le=100)] | None
-    code: Annotated[int, Field(ge=0, le=99)] | None
+    temp_c: TemperatureCelsius | None
+    code: WeatherCode | None
     fetched_at: Timestamp | None
 
 

@@ -4,12 +4,16 @@ from uuid import UUID
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from dayleaf.accounts.sessions import Caller
 from dayleaf.boxes.members import load_member_ids
+from dayleaf.circle.activity.models import Activity
+from dayleaf.circle.days.sharing import update_shares
+from dayleaf.media.purge import release_removed_media
 from dayleaf.sync import statements, store
 from dayleaf.sync.change_rules import check_changes, get_change_key
 from dayleaf.sync.merge.entities import merge_row
 from dayleaf.sync.models import Scope
-from dayleaf.sync.rows import Row
+from dayleaf.sync.rows import Row, get_media_ids
 from dayleaf.sync.schemas import Change, Record
 from dayleaf.sync.store import RowKey
 
@@ -19,11 +23,13 @@ class PushResult:
     current_records: list[Record]
     modified_records: list[Record]
     box_member_ids: dict[UUID, list[UUID]]
+    activities: list[Activity]
 
 
 async def push_changes(
-    session: AsyncSession, *, user_id: UUID, changes: list[Change]
+    session: AsyncSession, *, caller: Caller, changes: list[Change]
 ) -> PushResult:
+    user_id = caller.user_id
     keys = {get_change_key(change) for change in changes}
     scope_ids = {key.scope_id for key in keys}
     scope_revisions = await lock_push_scopes(session, user_id=user_id, scope_ids=scope_ids)
@@ -38,13 +44,21 @@ async def push_changes(
     )
 
     new_changes = await record_applied_changes(session, user_id=user_id, changes=changes)
+    merged_rows = apply_changes(new_changes, stored_rows)
+    sharing = await update_shares(
+        session, caller=caller, stored_rows=stored_rows, merged_rows=merged_rows
+    )
     modified_records = await store.save_rows(
-        session, rows=apply_changes(new_changes, stored_rows), scope_revisions=scope_revisions
+        session, rows=merged_rows | sharing.corrected_boards, scope_revisions=scope_revisions
+    )
+    await release_removed_media(
+        session, owner_id=user_id, media_ids=find_removed_media_ids(stored_rows, merged_rows)
     )
     return PushResult(
         current_records=list((stored_records | modified_records).values()),
         modified_records=list(modified_records.values()),
         box_member_ids=box_member_ids,
+        activities=sharing.activities,
     )
 
 
@@ -81,3 +95,14 @@ def apply_changes(changes: list[Change], stored_rows: dict[RowKey, Row]) -> dict
         key = get_change_key(change)
         rows[key] = merge_row(change.before, change.after, rows.get(key))
     return {key: row for key, row in rows.items() if row != stored_rows.get(key)}
+
+
+def find_removed_media_ids(
+    stored_rows: dict[RowKey, Row], merged_rows: dict[RowKey, Row]
+) -> set[UUID]:
+    return {
+        media_id
+        for key in stored_rows.keys() & merged_rows.keys()
+        for media_id in get_media_ids(stored_rows[key])
+        if media_id not in get_media_ids(merged_rows[key])
+    }

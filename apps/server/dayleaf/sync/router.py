@@ -3,10 +3,10 @@ from http import HTTPStatus
 
 from fastapi import APIRouter, BackgroundTasks, Response
 
-from dayleaf.accounts.dependencies import AuthenticatedProfile, SessionToken
-from dayleaf.accounts.sessions import decode_session_id
+from dayleaf.accounts.dependencies import AuthenticatedCaller
+from dayleaf.circle.activity.service import commit_with_activities
+from dayleaf.circle.days.recipients import record_pull
 from dayleaf.database import DatabaseSession
-from dayleaf.dependencies import AppSettings
 from dayleaf.realtime.dependencies import AppPublisher
 from dayleaf.sync import pull, push
 from dayleaf.sync.errors import ForbiddenChangesResponse, InvalidPushResponse
@@ -28,29 +28,23 @@ router = APIRouter(prefix="/sync", tags=["sync"], route_class=PushRoute)
 async def push_changes(
     body: PushRequest,
     session: DatabaseSession,
-    profile: AuthenticatedProfile,
-    token: SessionToken,
-    settings: AppSettings,
+    caller: AuthenticatedCaller,
     publisher: AppPublisher,
     background_tasks: BackgroundTasks,
 ) -> Response:
-    result = await push.push_changes(session, user_id=profile.id, changes=body.changes)
-    await session.commit()
-    background_tasks.add_task(
-        publish_push_events,
-        publisher,
-        result=result,
-        user_id=profile.id,
-        session_id=decode_session_id(token, settings),
-    )
+    result = await push.push_changes(session, caller=caller, changes=body.changes)
+    await commit_with_activities(session, publisher, activities=result.activities)
+    background_tasks.add_task(publish_push_events, publisher, result=result, caller=caller)
     return build_records_response([record.json_text for record in result.current_records])
 
 
 @router.get("/pull", response_model=PullResponse)
 async def pull_records(
-    session: DatabaseSession, profile: AuthenticatedProfile, since: str | None = None
+    session: DatabaseSession, caller: AuthenticatedCaller, since: str | None = None
 ) -> Response:
-    record_texts, progress = await pull.pull_records(session, user_id=profile.id, cursor=since)
+    await record_pull(session, session_id=caller.session_id)
+    await session.commit()
+    record_texts, progress = await pull.pull_records(session, user_id=caller.user_id, cursor=since)
     # Releases the connection before a slow device downloads the page.
     await session.commit()
     return build_records_response(record_texts, **progress.model_dump(mode="json"))

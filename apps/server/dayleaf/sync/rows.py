@@ -138,3 +138,7 @@ class ProfileSettingsRow(ApiModel):
 
 
 Row = CardRow | PurgedCardRow | BoardRow | RoutineRow | ProfileSettingsRow
+
+
+def get_media_ids(row: Row) -> list[UUID]:
+    return row.payload.media_ids if isinstance(row, PhotoCardRow) else []

@@ -4,6 +4,9 @@ Rows cross the driver as JSON and ids as arrays, so a statement's text is indepe
 batch size and no ORM object is created.
 """
 
+from collections.abc import Sequence
+from uuid import UUID
+
 from sqlalchemy import (
     JSON,
     ColumnElement,
@@ -36,6 +39,11 @@ from dayleaf.sync.models import (
 )
 
 ENTITY_MODELS: list[type[ScopedEntity]] = [Card, Board, Routine, ProfileSettings]
+
+
+def bind_ids(name: str) -> ColumnElement[Sequence[UUID]]:
+    """Hides the array's length. With a known length, PostgreSQL plans every execution anew."""
+    return cast(select(bindparam(name, type_=ARRAY(Uuid))).scalar_subquery(), ARRAY(Uuid))
 
 
 def build_upsert(model: type[ScopedEntity]) -> Insert:
@@ -77,9 +85,7 @@ RECORDS = union_all(
 ).subquery()
 
 ROW_KEYS = (
-    func.unnest(
-        bindparam("scope_ids", type_=ARRAY(Uuid)), bindparam("entity_ids", type_=ARRAY(Uuid))
-    )
+    func.unnest(bind_ids("scope_ids"), bind_ids("entity_ids"))
     .table_valued("scope_id", "id")
     .render_derived()
 )
@@ -112,7 +118,7 @@ SELECT_USER_SCOPES = union_all(
 # Locking in id order prevents deadlocks between transactions that share several scopes.
 LOCK_SCOPES = (
     select(col(Scope.id), col(Scope.revision))
-    .where(col(Scope.id) == any_(bindparam("scope_ids", type_=ARRAY(Uuid))))
+    .where(col(Scope.id) == any_(bind_ids("scope_ids")))
     .order_by(col(Scope.id))
     .with_for_update(key_share=True)
 )
@@ -123,7 +129,7 @@ INSERT_APPLIED_CHANGES = (
         ["user_id", "change_id"],
         select(
             bindparam("user_id", type_=Uuid),
-            func.unnest(bindparam("change_ids", type_=ARRAY(Uuid))),
+            func.unnest(bind_ids("change_ids")),
         ),
     )
     .on_conflict_do_nothing()

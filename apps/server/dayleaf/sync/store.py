@@ -2,7 +2,6 @@
 
 from collections import defaultdict
 from collections.abc import Iterable, Mapping
-from datetime import UTC, datetime, timedelta
 from typing import NamedTuple
 from uuid import UUID
 
@@ -10,9 +9,9 @@ from pydantic import TypeAdapter
 from pydantic_core import to_json
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from dayleaf.columns import get_current_time
 from dayleaf.sync import statements
 from dayleaf.sync.models import Board, Card, ProfileSettings, Routine, ScopedEntity
+from dayleaf.sync.retention import calculate_purge_time
 from dayleaf.sync.rows import (
     BoardRow,
     CardRowBase,
@@ -20,12 +19,10 @@ from dayleaf.sync.rows import (
     PurgedCardRow,
     RoutineRow,
     Row,
+    get_media_ids,
 )
 from dayleaf.sync.schemas import Record
 
-PURGE_DELAY = timedelta(days=30)
-# The `deleted_at` with which a device asks for a card to be purged without delay.
-ERASURE_TIME = datetime(2000, 1, 1, tzinfo=UTC)
 RECORD_ADAPTER = TypeAdapter[Record](Record)
 
 
@@ -66,21 +63,18 @@ async def save_rows(
     session: AsyncSession, *, rows: Mapping[RowKey, Row], scope_revisions: Mapping[UUID, int]
 ) -> dict[RowKey, Record]:
     """Store each row with its scope's next revision. `scope_revisions` is from `lock_scopes`."""
-    if not rows:
-        return {}
     revisions = {key.scope_id: scope_revisions[key.scope_id] for key in rows}
     records: dict[RowKey, Record] = {}
     values_by_model = defaultdict(list)
     for key, row in rows.items():
         revisions[key.scope_id] += 1
         entity_type, model = get_entity_mapping(row)
-        position = {"scope_id": key.scope_id, "revision": revisions[key.scope_id]}
+        common_fields = {"scope_id": key.scope_id, "revision": revisions[key.scope_id]}
         records[key] = RECORD_ADAPTER.validate_python(
-            position | {"entity_type": entity_type, "row": row}
+            common_fields | {"entity_type": entity_type, "row": row}
         )
-        values_by_model[model].append(
-            position | build_column_values(row) | {"record_json": records[key].json_text}
-        )
+        base_values = common_fields | {"id": row.id, "record_json": records[key].json_text}
+        values_by_model[model].append(base_values | build_column_values(row))
 
     connection = await session.connection()
     for model, values in values_by_model.items():
@@ -108,10 +102,17 @@ def get_entity_mapping(row: Row) -> tuple[str, type[ScopedEntity]]:
 
 
 def build_column_values(row: Row) -> dict[str, object]:
-    if not isinstance(row, CardRowBase):
-        return vars(row)
-    is_purged = isinstance(row, PurgedCardRow)
-    purge_delay = timedelta() if row.deleted_at == ERASURE_TIME else PURGE_DELAY
-    # The server's clock, because `deleted_at` comes from a device that may be weeks behind.
-    purge_at = get_current_time() + purge_delay if row.deleted_at and not is_purged else None
-    return vars(row) | {"is_purged": is_purged, "purge_at": purge_at}
+    """Return the values of the columns that the row's table adds to ScopedEntity."""
+    if isinstance(row, CardRowBase):
+        return {
+            "author_id": row.author_id,
+            "date": row.date,
+            "type": row.type,
+            "media_ids": get_media_ids(row) or None,
+            "is_deleted": row.deleted_at is not None,
+            "purge_at": calculate_purge_time(row),
+        }
+    if isinstance(row, BoardRow):
+        column_names = {"date", "background", "card_style", "shared_with"}
+        return row.model_dump(include=column_names, by_alias=False)
+    return {}

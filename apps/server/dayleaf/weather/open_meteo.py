@@ -3,10 +3,11 @@ from datetime import date, timedelta
 import httpx
 from pydantic import BaseModel, ValidationError
 
-from dayleaf.columns import get_current_time
 from dayleaf.config import WeatherSettings
+from dayleaf.sync.payloads import TemperatureCelsius, WeatherCode
+from dayleaf.timestamps import get_current_time
 from dayleaf.weather.errors import WeatherNotFoundError, WeatherUnavailableError
-from dayleaf.weather.provider import TemperatureCelsius, WeatherCode, WeatherConditions
+from dayleaf.weather.provider import WeatherConditions
 
 # Two decimals are about 1 km: as fine as the weather models, too coarse to identify a home.
 COORDINATE_DECIMALS = 2

@@ -1,18 +1,17 @@
 from datetime import date
-from typing import Annotated, Protocol
+from typing import Protocol
 
-from pydantic import AwareDatetime, Field
+from pydantic import Field
 
 from dayleaf.schemas import ApiModel
-
-TemperatureCelsius = Annotated[float, Field(ge=-100, le=100)]
-WeatherCode = Annotated[int, Field(ge=0, le=99)]
+from dayleaf.sync.payloads import TemperatureCelsius, WeatherCode
+from dayleaf.timestamps import Timestamp
 
 
 class WeatherConditions(ApiModel):
     temp_c: TemperatureCelsius | None
     code: WeatherCode | None = Field(description="WMO weather interpretation code")
-    fetched_at: AwareDatetime
+    fetched_at: Timestamp
     attribution: str = Field(description="Credit for the data, to be shown with it")
 
 

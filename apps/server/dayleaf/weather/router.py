@@ -1,20 +1,19 @@
 from datetime import date, timedelta
 from typing import Annotated
 
-from fastapi import APIRouter, Depends, Query
+from fastapi import APIRouter, Query
 
-from dayleaf.accounts.dependencies import authenticate_request
-from dayleaf.columns import get_current_time
 from dayleaf.dependencies import AppServices
 from dayleaf.errors import InvalidRequestError
 from dayleaf.request_limits.dependencies import create_user_rate_limit
+from dayleaf.timestamps import get_current_time
 from dayleaf.weather.errors import WeatherNotConfiguredError
 from dayleaf.weather.provider import WeatherConditions
 
 MAX_UTC_OFFSET = timedelta(hours=14)
 WEATHER_RATE_LIMIT = create_user_rate_limit("weather", lambda settings: settings.weather_rate_limit)
 
-router = APIRouter(tags=["weather"], dependencies=[Depends(authenticate_request)])
+router = APIRouter(tags=["weather"])
 
 
 @router.get("/weather", dependencies=[WEATHER_RATE_LIMIT])

@@ -4,12 +4,11 @@ from obstore.store import LocalStore
 from sqlmodel import SQLModel
 
 from dev.sync_rows import build_box_card, build_card, build_change
+from tests.api import get_error, get_json
+from tests.boxes.api import create_shared_box
 from tests.circle.api import (
     build_day_path,
     create_invite,
-    create_shared_box,
-    get_error,
-    get_json,
     list_friend_names,
     post_comment,
     pull_board,
@@ -78,14 +77,14 @@ async def test_friends_boards_lose_the_recipient(user, day_owner, other_friend):
 async def test_box_passes_to_the_longest_standing_member(user, other_friend):
     await delete_account(user)
 
-    (box,) = await get_json(other_friend, "/boxes")
+    [box] = await get_json(other_friend, "/boxes")
     assert box["ownerId"] == str(other_friend.id)
 
 
 async def test_members_pull_the_deletion_of_the_users_box_cards(user, other_friend):
     await delete_account(user)
 
-    (card,) = await pull_rows(other_friend.client)
+    [card] = await pull_rows(other_friend.client)
     assert card["deletedAt"] is not None
 
 

@@ -6,6 +6,7 @@ import pytest
 from sqlmodel import select, update
 
 from dayleaf.accounts.models import AuthSession
+from tests.api import get_error
 
 
 async def sign_in(client, name):
@@ -38,14 +39,14 @@ async def test_simultaneous_first_sign_ins_share_one_profile(client):
 async def test_invalid_id_token_is_refused(client):
     response = await client.post("/auth/google", json={"idToken": "invalid"})
 
-    assert (response.status_code, response.json()["code"]) == (401, "invalid_id_token")
+    assert get_error(response) == (401, "invalid_id_token")
 
 
 @pytest.mark.parametrize("authorization", ["", "Bearer invalid", "Basic bWluYQ=="])
 async def test_request_without_a_session_token_is_refused(client, authorization):
     response = await client.get("/profile", headers={"Authorization": authorization})
 
-    assert (response.status_code, response.json()["code"]) == (401, "invalid_session")
+    assert get_error(response) == (401, "invalid_session")
 
 
 async def test_token_signed_with_another_secret_is_refused(client, create_token, profile):

@@ -4,7 +4,7 @@ from datetime import timedelta
 
 import httpx
 
-from dayleaf.columns import get_current_time
+from dayleaf.timestamps import get_current_time
 from tests.billing.certificate_chain import CertificateChain
 
 APP_ID = "app.dayleaf"
@@ -17,7 +17,7 @@ NEXT_MONTH = NOW + timedelta(days=30)
 NEXT_YEAR = NOW + timedelta(days=365)
 
 
-def format_timestamp(time):
+def convert_to_epoch_milliseconds(time):
     return int(time.timestamp() * 1000)
 
 
@@ -35,13 +35,13 @@ class MockAppStore:
         common_fields = {
             "originalTransactionId": "1000",
             "environment": self.environment,
-            "signedDate": format_timestamp(NOW),
+            "signedDate": convert_to_epoch_milliseconds(NOW),
         }
         transaction = {
             **common_fields,
             "bundleId": APP_ID,
             "productId": PRODUCT_ID,
-            "expiresDate": format_timestamp(expires_at),
+            "expiresDate": convert_to_epoch_milliseconds(expires_at),
             **fields,
         }
         renewal_info = {**common_fields, "autoRenewStatus": 1, **(renewal_info or {})}

@@ -2,6 +2,7 @@ import jwt
 import pytest
 from appstoreserverlibrary.models.Status import Status
 
+from tests.api import get_error
 from tests.billing.mock_stores import (
     NEXT_MONTH,
     NEXT_WEEK,
@@ -9,14 +10,14 @@ from tests.billing.mock_stores import (
     NOW,
     YESTERDAY,
     MockAppStore,
-    format_timestamp,
+    convert_to_epoch_milliseconds,
 )
 
-REFUNDED = {"status": Status.REVOKED, "revocationDate": format_timestamp(NOW)}
+REFUNDED = {"status": Status.REVOKED, "revocationDate": convert_to_epoch_milliseconds(NOW)}
 IN_GRACE_PERIOD = {
     "status": Status.BILLING_GRACE_PERIOD,
     "expires_at": YESTERDAY,
-    "renewal_info": {"gracePeriodExpiresDate": format_timestamp(NEXT_WEEK)},
+    "renewal_info": {"gracePeriodExpiresDate": convert_to_epoch_milliseconds(NEXT_WEEK)},
 }
 
 
@@ -70,7 +71,7 @@ async def test_accepts_a_sandbox_purchase(app_store, submit_receipt, get_pro_unt
 async def test_refuses_a_transaction_of_another_origin(app_store, submit_receipt, fields):
     response = await submit_receipt("apple", app_store.set_subscription(**fields))
 
-    assert (response.status_code, response.json()["code"]) == (422, "invalid_receipt")
+    assert get_error(response) == (422, "invalid_receipt")
 
 
 async def test_refuses_a_transaction_signed_under_another_root(app_store, submit_receipt):
@@ -119,7 +120,7 @@ async def test_signature_alone_grants_nothing_while_the_api_fails(
 
     response = await submit_receipt("apple", app_store.set_subscription())
 
-    assert (response.status_code, response.json()["code"]) == (502, "store_unavailable")
+    assert get_error(response) == (502, "store_unavailable")
     assert await get_pro_until() is None
 
 

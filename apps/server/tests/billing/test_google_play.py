@@ -1,5 +1,6 @@
 import pytest
 
+from tests.api import get_error
 from tests.billing.mock_stores import NEXT_MONTH, NEXT_WEEK, NEXT_YEAR, YESTERDAY
 
 
@@ -45,7 +46,7 @@ async def test_pending_purchase_is_neither_granted_nor_acknowledged(
 ):
     response = await submit_receipt("google", google_play.set_purchase(state="PENDING"))
 
-    assert (response.status_code, response.json()["code"]) == (409, "purchase_pending")
+    assert get_error(response) == (409, "purchase_pending")
     assert await get_pro_until() is None
     assert google_play.acknowledged_tokens == []
 
@@ -56,7 +57,7 @@ async def test_pending_purchase_is_neither_granted_nor_acknowledged(
 async def test_refuses_a_purchase_that_does_not_pay_for_pro(google_play, submit_receipt, purchase):
     response = await submit_receipt("google", google_play.set_purchase(**purchase))
 
-    assert (response.status_code, response.json()["code"]) == (422, "invalid_receipt")
+    assert get_error(response) == (422, "invalid_receipt")
 
 
 @pytest.mark.parametrize(
@@ -84,7 +85,7 @@ async def test_api_failure_is_transient(google_play, submit_receipt, failure):
 
     response = await submit_receipt("google", google_play.set_purchase())
 
-    assert (response.status_code, response.json()["code"]) == (502, "store_unavailable")
+    assert get_error(response) == (502, "store_unavailable")
 
 
 @pytest.mark.parametrize("tokens", [("old", "new"), ("new", "old"), ("old", "new", "old")])

@@ -3,6 +3,7 @@ from uuid import uuid4
 
 import pytest
 
+from tests.api import get_error
 from tests.billing.mock_stores import NEXT_MONTH, NEXT_YEAR
 
 
@@ -38,7 +39,7 @@ async def test_refuses_a_receipt_bought_for_another_account(
 ):
     response = await submit_receipt(store, create_receipt(purchaser_id=other_profile.id))
 
-    assert (response.status_code, response.json()["code"]) == (409, "receipt_in_use")
+    assert get_error(response) == (409, "receipt_in_use")
     assert await get_pro_until() is None
 
 

@@ -6,7 +6,8 @@ import pytest
 
 from dev.fake_receipt_verifier import create_fake_receipt_verifiers
 from dev.sync_rows import build_board, build_card, build_change
-from tests.boxes.api import get_error, list_boxes, post_box
+from tests.api import get_error
+from tests.boxes.api import list_boxes, post_box
 from tests.media.photos import create_jpeg, download_image, upload_photo
 from tests.sync.api import pull_page, push_changes
 

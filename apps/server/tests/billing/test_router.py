@@ -3,6 +3,7 @@ import pytest
 from dayleaf.billing.verifier import ReceiptVerifiers
 from dev.fake_receipt_verifier import create_fake_receipt_verifiers
 from dev.sync_rows import build_change, build_profile_settings
+from tests.api import get_error
 from tests.sync.api import push_changes
 
 PRO_FIELDS = {"isPro": True, "proUntil": "2999-01-01T00:00:00.000Z"}
@@ -59,21 +60,12 @@ async def test_later_fake_receipt_updates_the_subscription(
 
 
 @pytest.mark.parametrize(
-    ("method", "path"), [("GET", "/billing/subscription"), ("POST", "/billing/receipts")]
-)
-async def test_requires_a_session(client, method, path):
-    response = await client.request(method, path)
-
-    assert response.status_code == 401
-
-
-@pytest.mark.parametrize(
     ("store", "receipt"), [("amazon", "dev:active:1"), ("apple", ""), ("apple", "dev:active:\0")]
 )
 async def test_refuses_a_malformed_request(submit_receipt, store, receipt):
     response = await submit_receipt(store, receipt)
 
-    assert (response.status_code, response.json()["code"]) == (422, "invalid_request")
+    assert get_error(response) == (422, "invalid_request")
 
 
 async def test_sync_push_cannot_set_pro(signed_in_client, profile, get_pro_until):
@@ -107,4 +99,4 @@ async def test_receipt_request_cannot_set_pro(signed_in_client, get_pro_until):
 async def test_reports_that_the_store_is_not_configured(signed_in_client, path, body):
     response = await signed_in_client.post(path, json=body)
 
-    assert (response.status_code, response.json()["code"]) == (503, "store_not_configured")
+    assert get_error(response) == (503, "store_not_configured")

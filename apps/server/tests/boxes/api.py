@@ -1,3 +1,8 @@
+"""Calls the box routes as the app does."""
+
+from uuid import UUID
+
+
 async def post_box(client, name="Flat 4B"):
     return await client.post("/boxes", json={"name": name})
 
@@ -15,5 +20,8 @@ async def remove_member(box):
     response.raise_for_status()
 
 
-def get_error(response):
-    return response.status_code, response.json()["code"]
+async def create_shared_box(owner, *members):
+    box = (await post_box(owner.client)).raise_for_status().json()
+    for member in members:
+        (await post_join(member.client, box["joinCode"])).raise_for_status()
+    return UUID(box["id"])

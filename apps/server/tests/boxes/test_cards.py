@@ -62,13 +62,13 @@ async def test_removed_member_is_refused_only_the_box_changes(box):
 
 
 @pytest.mark.parametrize("change_row", [edit_row, delete_row])
-async def test_member_cannot_change_another_member_card(box, bedtime_card, change_row):
+async def test_member_cannot_change_another_members_card(box, bedtime_card, change_row):
     change = build_change(box.id, change_row(bedtime_card, 1), before=bedtime_card)
 
     assert_rejected(await post_changes(box.member.client, change), 403, change)
 
 
-async def test_owner_cannot_claim_authorship_of_a_member_card(box):
+async def test_owner_cannot_claim_authorship_of_a_members_card(box):
     note = await box.add_card(box.member)
     change = build_change(box.id, edit_row(note, 1, authorId=str(box.owner.id)))
 
@@ -81,7 +81,7 @@ async def test_forged_author_id_is_forbidden(box):
     assert_rejected(await post_changes(box.member.client, change), 403, change)
 
 
-async def test_member_cannot_occupy_the_id_of_another_member_personal_card(box):
+async def test_member_cannot_occupy_the_id_of_another_members_personal_card(box):
     card_id = build_box_card(box.id, box.owner.id, "mood")["id"]
     change = build_change(box.id, build_box_card(box.id, box.member.id, id=card_id))
 

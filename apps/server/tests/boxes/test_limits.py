@@ -4,7 +4,8 @@ from collections import Counter
 import pytest
 
 from dev.sync_rows import build_box_card, build_change
-from tests.boxes.api import get_error, post_box, post_join
+from tests.api import get_error
+from tests.boxes.api import post_box, post_join
 from tests.sync.api import post_changes
 
 

@@ -1,6 +1,7 @@
 import pytest
 
-from tests.boxes.api import get_error, list_boxes, post_box, post_join, remove_member
+from tests.api import get_error
+from tests.boxes.api import list_boxes, post_box, post_join, remove_member
 
 OWNER_ROUTES = [
     ("PATCH", "/boxes/{box.id}"),

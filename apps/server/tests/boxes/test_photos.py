@@ -28,7 +28,14 @@ async def test_removed_member_gets_no_box_photo(box, photo_path):
     assert (await box.member.client.get(photo_path)).status_code == 404
 
 
-async def test_deleting_a_box_deletes_its_photos(box, photo_path):
+async def test_purge_keeps_a_box_photo(box, photo_path, purge_after_days):
+    await purge_after_days(30)
+
+    assert (await box.member.client.get(photo_path)).status_code == 200
+
+
+async def test_deleting_a_box_deletes_its_photos(box, photo_path, purge_after_days):
     await box.owner.client.delete(f"/boxes/{box.id}")
+    await purge_after_days(0)
 
     assert (await box.owner.client.get(photo_path)).status_code == 404

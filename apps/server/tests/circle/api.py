@@ -1,26 +1,10 @@
 """Calls the circle's routes as the app does."""
 
-from dataclasses import dataclass
-from uuid import UUID, uuid4
-
-import httpx
+from uuid import uuid4
 
 from dev.sync_rows import DEFAULT_DATE, build_board, build_change, build_sharing
+from tests.api import get_json
 from tests.sync.api import pull_rows, push_changes
-
-
-@dataclass(frozen=True)
-class SignedInUser:
-    id: UUID
-    client: httpx.AsyncClient
-
-
-async def get_json(user, path, **params):
-    return (await user.client.get(path, params=params)).raise_for_status().json()
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]
 
 
 def build_day_path(owner, date=DEFAULT_DATE):
@@ -62,7 +46,7 @@ async def push_cards(owner, *cards):
 
 
 async def pull_board(owner, cursor=None):
-    (board,) = (row for row in await pull_rows(owner.client, cursor) if "sharedWith" in row)
+    [board] = (row for row in await pull_rows(owner.client, cursor) if "sharedWith" in row)
     return board
 
 
@@ -86,10 +70,3 @@ async def list_activity_types(user):
 
 async def can_view_day(user, owner):
     return (await user.client.get(build_day_path(owner))).is_success
-
-
-async def create_shared_box(owner, *members):
-    box = (await owner.client.post("/boxes", json={"name": "Flat 4B"})).raise_for_status().json()
-    for member in members:
-        (await member.client.post("/boxes/join", json={"code": box["joinCode"]})).raise_for_status()
-    return UUID(box["id"])

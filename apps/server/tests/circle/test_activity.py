@@ -1,10 +1,10 @@
 import pytest
 
 from dev.sync_rows import DEFAULT_DATE, build_sharing, edit_row
+from tests.api import get_json
 from tests.circle.api import (
     block_user,
     build_day_path,
-    get_json,
     list_activity_types,
     post_comment,
     push_board,
@@ -34,7 +34,7 @@ async def test_accepted_invite_is_activity_for_the_inviter(day_owner, friend):
 async def test_shared_day_is_activity_for_its_recipients_only(day_owner, friend, other_friend):
     await share_day(day_owner, friend)
 
-    (activity,) = (await get_json(friend, "/circle/activity"))["activities"]
+    [activity] = (await get_json(friend, "/circle/activity"))["activities"]
 
     assert (activity["type"], activity["actor"]["displayName"]) == ("dayShared", "Mara")
     assert (activity["ownerId"], activity["date"]) == (str(day_owner.id), DEFAULT_DATE)
@@ -42,7 +42,7 @@ async def test_shared_day_is_activity_for_its_recipients_only(day_owner, friend,
 
 
 async def test_user_cannot_mark_another_users_activity_as_seen(friend, other_friend, shared_board):
-    (activity,) = (await get_json(friend, "/circle/activity"))["activities"]
+    [activity] = (await get_json(friend, "/circle/activity"))["activities"]
 
     await other_friend.client.post("/circle/activity/seen", json={"activityIds": [activity["id"]]})
 
@@ -80,13 +80,17 @@ async def test_replaced_reaction_is_one_activity(day_owner, friend, seen_board):
     assert await list_activity_types(day_owner) == ["reaction"]
 
 
-async def test_withdrawn_reaction_and_deleted_comment_leave_no_activity(
-    day_owner, friend, seen_board
-):
+async def test_withdrawn_reaction_leaves_no_activity(day_owner, friend, seen_board):
     await put_reaction(friend, day_owner)
-    comment = (await post_comment(friend, day_owner)).json()
 
     await friend.client.delete(f"{build_day_path(day_owner)}/reaction")
+
+    assert await list_activity_types(day_owner) == []
+
+
+async def test_deleted_comment_leaves_no_activity(day_owner, friend, seen_board):
+    comment = (await post_comment(friend, day_owner)).json()
+
     await friend.client.delete(f"{build_day_path(day_owner)}/comments/{comment['id']}")
 
     assert await list_activity_types(day_owner) == []

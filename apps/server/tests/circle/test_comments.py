@@ -1,6 +1,7 @@
 import pytest
 
-from tests.circle.api import build_day_path, get_error, get_json, post_comment, share_day
+from tests.api import get_error, get_json
+from tests.circle.api import build_day_path, post_comment, share_day
 
 pytestmark = pytest.mark.usefixtures("shared_board")
 

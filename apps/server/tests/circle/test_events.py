@@ -1,13 +1,7 @@
 import pytest
 
-from tests.circle.api import (
-    block_user,
-    get_json,
-    post_comment,
-    put_reaction,
-    remove_friend,
-    share_day,
-)
+from tests.api import get_json
+from tests.circle.api import block_user, post_comment, put_reaction, remove_friend, share_day
 
 
 async def get_latest_activity(user):

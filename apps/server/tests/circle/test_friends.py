@@ -1,10 +1,10 @@
+from tests.api import get_json
 from tests.circle.api import (
     accept_invite,
     block_user,
     build_day_path,
     can_view_day,
     create_invite,
-    get_json,
     list_friend_names,
     post_comment,
     put_reaction,
@@ -20,7 +20,7 @@ async def test_friend_list_has_the_latest_day_shared_with_the_caller(
     await share_day(day_owner, friend, date="2027-01-03")
     await share_day(day_owner, other_friend, date="2027-01-05")
 
-    (entry,) = (await get_json(friend, "/circle"))["friends"]
+    [entry] = (await get_json(friend, "/circle"))["friends"]
 
     assert entry["lastSharedDate"] == "2027-01-04"
 

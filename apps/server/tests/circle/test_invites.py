@@ -6,15 +6,8 @@ from sqlmodel import update
 
 from dayleaf.circle.friends.service import add_friendship
 from dayleaf.circle.invites.models import Invite
-from tests.circle.api import (
-    accept_invite,
-    add_friend,
-    block_user,
-    create_invite,
-    get_error,
-    get_json,
-    list_friend_names,
-)
+from tests.api import get_error, get_json
+from tests.circle.api import accept_invite, add_friend, block_user, create_invite, list_friend_names
 
 
 @pytest.fixture

@@ -1,6 +1,7 @@
 import pytest
 
-from tests.circle.api import build_day_path, get_json, put_reaction
+from tests.api import get_json
+from tests.circle.api import build_day_path, put_reaction
 
 pytestmark = pytest.mark.usefixtures("shared_board")
 

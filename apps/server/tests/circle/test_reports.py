@@ -32,7 +32,7 @@ async def test_report_keeps_the_text_of_a_deleted_comment(day_owner, friend, run
 
     await friend.client.delete(f"{day_path}/comments/{comment['id']}")
 
-    (report,) = run_reports_command()
+    [report] = run_reports_command()
     assert report["reported_user_id"] == str(friend.id)
     assert (report["reason"], report["content"]) == ("Spam", "Buy my course")
 
@@ -43,5 +43,5 @@ async def test_report_of_a_day_holds_only_its_shared_cards(day_owner, friend, ru
     body = {"commentId": None, "reason": ""}
     await friend.client.post(f"{build_day_path(day_owner)}/reports", json=body)
 
-    (report,) = run_reports_command()
+    [report] = run_reports_command()
     assert [card["type"] for card in report["content"]] == ["note"]

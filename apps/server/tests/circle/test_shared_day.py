@@ -3,7 +3,8 @@ from uuid import uuid4
 import pytest
 
 from dev.sync_rows import DEFAULT_DATE, DEFAULT_PAYLOADS, build_card, build_item, delete_row
-from tests.circle.api import build_day_path, get_json, post_comment, push_cards, put_reaction
+from tests.api import get_json
+from tests.circle.api import build_day_path, post_comment, push_cards, put_reaction
 
 pytestmark = pytest.mark.usefixtures("shared_board")
 

@@ -10,7 +10,8 @@ from dev.sync_rows import (
     delete_row,
     edit_row,
 )
-from tests.circle.api import create_shared_box, push_board, push_cards
+from tests.boxes.api import create_shared_box
+from tests.circle.api import push_board, push_cards
 from tests.media.photos import upload_photo
 from tests.sync.api import push_changes
 

@@ -8,6 +8,10 @@ from dayleaf.media.errors import ImageTooLargeError, InvalidImageError
 from dayleaf.media.images import process_photo
 from tests.media.photos import create_jpeg, encode_image
 
+COPIED_AND_TRANSCODED = pytest.mark.parametrize(
+    "progressive", [False, True], ids=["copied", "transcoded"]
+)
+
 
 def process_to_images(content):
     photo = process_photo(BytesIO(content), None)
@@ -25,18 +29,40 @@ def test_exif_orientation_6_is_rotated_clockwise_in_photo_and_thumbnail():
         assert image.getpixel((299, 0)) == (255, 255, 255)
 
 
-def test_gps_tags_xmp_and_comments_are_removed():
+@COPIED_AND_TRANSCODED
+def test_gps_tags_xmp_and_comments_are_removed(progressive):
     exif = Image.Exif()
     exif[ExifTags.IFD.GPSInfo] = {ExifTags.GPS.GPSLatitude: (52.0, 31.0, 12.0)}
+    source = create_jpeg(exif=exif, xmp=b"<gps/>", comment="Home", progressive=progressive)
 
-    for image in process_to_images(create_jpeg(exif=exif, xmp=b"<gps/>", comment="Home")):
+    for image in process_to_images(source):
         assert [marker for marker, _content in image.applist] == ["APP0"]
 
 
-def test_color_profile_is_kept():
+@pytest.mark.parametrize("options", [{}, {"restart_marker_rows": 1}, {"keep_rgb": True}], ids=str)
+def test_upright_jpeg_keeps_its_exact_pixels(options):
+    source = encode_image(Image.effect_noise((64, 64), 80).convert("RGB"), **options)
+
+    assert process_photo(BytesIO(source), None).jpeg == source
+
+
+def test_second_image_after_the_first_is_removed():
+    source = create_jpeg()
+
+    assert process_photo(BytesIO(source + create_jpeg(comment="Home")), None).jpeg == source
+
+
+def test_image_inside_a_metadata_segment_is_removed():
+    source = create_jpeg(comment=create_jpeg((8, 8)))
+
+    assert process_photo(BytesIO(source), None).jpeg == create_jpeg()
+
+
+@COPIED_AND_TRANSCODED
+def test_color_profile_is_kept(progressive):
     icc_profile = ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB")).tobytes()
 
-    for image in process_to_images(create_jpeg(icc_profile=icc_profile)):
+    for image in process_to_images(create_jpeg(icc_profile=icc_profile, progressive=progressive)):
         assert image.info["icc_profile"] == icc_profile
 
 
@@ -65,9 +91,19 @@ def test_content_that_is_no_accepted_image_is_refused(content):
         process_to_images(content)
 
 
-def test_image_above_the_pixel_limit_is_refused():
+def test_upright_jpeg_may_exceed_the_limit_of_decoded_pixels():
+    image, _thumbnail = process_to_images(create_jpeg((5000, 4000)))
+
+    assert image.size == (5000, 4000)
+
+
+@pytest.mark.parametrize(
+    ("image_format", "size"),
+    [("JPEG", (9000, 8000)), ("JPEG", (5000, 4000)), ("PNG", (5000, 4000))],
+)
+def test_grayscale_image_above_a_pixel_limit_is_refused(image_format, size):
     with pytest.raises(ImageTooLargeError):
-        process_to_images(encode_image(Image.new("1", (9000, 8000)), "PNG"))
+        process_to_images(encode_image(Image.new("L", size), image_format))
 
 
 @pytest.mark.filterwarnings("ignore::UserWarning:PIL")

@@ -8,7 +8,6 @@ from tempfile import TemporaryDirectory
 
 import httpx
 import pytest
-from pydantic import SecretStr
 
 from dev.database import prepare_database
 from dev.processes import (
@@ -19,9 +18,10 @@ from dev.processes import (
     find_free_port,
     wait_until,
 )
+from dev.sync_rows import build_board, build_card, build_change
+from tests.apps import SESSION_SECRET
 
 APP_FACTORY = "dayleaf.main:create_production_app"
-SESSION_SECRET = "session-secret-of-the-process-tests"
 
 
 def find_postgres_program(name):
@@ -76,11 +76,6 @@ async def redis_process(tmp_path_factory):
         yield process
 
 
-@pytest.fixture
-def settings(settings):
-    return settings.model_copy(update={"session_secret": SecretStr(SESSION_SECRET)})
-
-
 @pytest.fixture(scope="module")
 async def start_api_process(database_url, tmp_path_factory):
     """Returns a factory of production servers that accept the sessions of `app`."""
@@ -114,3 +109,12 @@ async def connect_client():
             return await exit_stack.enter_async_context(client)
 
         yield open_client
+
+
+@pytest.fixture
+def changes(profile):
+    """A batch that writes two tables, so that a fault can occur between them."""
+    return [
+        build_change(profile.id, build_card()),
+        build_change(profile.id, build_board(), entity_type="board"),
+    ]

@@ -7,8 +7,8 @@ from obstore.store import MemoryStore
 from dayleaf.config import DatabaseSettings
 from dayleaf.database import create_database_engine
 from dayleaf.media.storage import MediaStorage
-from dayleaf.sync.purge import purge_deleted_cards
+from dayleaf.sync.purge import purge_expired_content
 
 if __name__ == "__main__":
     engine = create_database_engine(DatabaseSettings().database_url)
-    asyncio.run(purge_deleted_cards(engine, MediaStorage(MemoryStore())))
+    asyncio.run(purge_expired_content(engine, MediaStorage(MemoryStore())))

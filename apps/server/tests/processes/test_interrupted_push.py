@@ -6,17 +6,9 @@ import httpx
 import pytest
 from sqlalchemy import text
 
-from dev.sync_rows import build_board, build_card, build_change
+from dev.sync_rows import build_card, build_change
 from tests.processes.locks import list_blocked_pids, wait_for_blocked_connections
 from tests.sync.api import post_changes, pull_rows, push_changes
-
-
-@pytest.fixture
-def changes(profile):
-    return [
-        build_change(profile.id, build_card()),
-        build_change(profile.id, build_board(), entity_type="board"),
-    ]
 
 
 @asynccontextmanager

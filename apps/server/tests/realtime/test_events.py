@@ -57,7 +57,7 @@ async def test_removed_member_receives_no_event_from_the_last_member(box, connec
     assert await socket.drain_events() == []
 
 
-async def test_journal_push_notifies_only_the_user_other_devices(
+async def test_journal_push_notifies_only_the_users_other_devices(
     signed_in_client, profile, create_client, create_user, connect_device
 ):
     origin_socket = await connect_device(signed_in_client)

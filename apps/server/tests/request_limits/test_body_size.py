@@ -1,11 +1,14 @@
 import pytest
 
+from tests.apps import build_settings, open_app
 from tests.media.photos import create_jpeg, upload_photo
 
 
 @pytest.fixture
-def settings(settings):
-    return settings.model_copy(update={"max_request_bytes": 100, "max_upload_bytes": 5000})
+async def base_app(database_url, tmp_path):
+    settings = build_settings(database_url, tmp_path, max_request_bytes=100, max_upload_bytes=5000)
+    async with open_app(settings) as app:
+        yield app
 
 
 async def test_body_above_max_request_bytes_is_refused(client):

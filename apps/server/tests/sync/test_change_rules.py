@@ -11,6 +11,7 @@ from dev.sync_rows import (
     build_profile_settings,
     build_routine,
 )
+from tests.api import get_error
 from tests.sync.api import assert_rejected, post_changes, pull_rows, push_changes
 
 INVALID_CARDS = {
@@ -100,4 +101,4 @@ async def test_author_id_in_a_journal_is_forbidden(signed_in_client, profile):
 async def test_malformed_batch_lists_no_change_ids(signed_in_client, changes):
     response = await post_changes(signed_in_client, *changes)
 
-    assert (response.status_code, response.json()["code"]) == (422, "invalid_request")
+    assert get_error(response) == (422, "invalid_request")

@@ -4,9 +4,9 @@ from datetime import date, timedelta
 import httpx
 import pytest
 
-from dayleaf.columns import get_current_time
 from dayleaf.config import WeatherSettings
 from dayleaf.log_redaction import configure_log_redaction
+from dayleaf.timestamps import get_current_time
 from dayleaf.weather.errors import WeatherNotFoundError, WeatherUnavailableError
 from dayleaf.weather.open_meteo import OpenMeteoClient
 

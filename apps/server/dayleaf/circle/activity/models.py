@@ -5,7 +5,8 @@ from sqlalchemy import Index, Text
 from sqlmodel import Field, SQLModel
 
 from dayleaf.circle.activity.schemas import ActivityType
-from dayleaf.columns import create_timestamp_column, get_current_time
+from dayleaf.columns import create_timestamp_column
+from dayleaf.timestamps import get_current_time
 
 
 class Activity(SQLModel, table=True):

@@ -10,13 +10,15 @@ from dayleaf.realtime.publisher import EventPublisher
 
 
 async def commit_with_activities(
-    session: AsyncSession, publisher: EventPublisher, *, actor: Profile, activities: list[Activity]
+    session: AsyncSession, publisher: EventPublisher, *, activities: list[Activity]
 ) -> None:
     """Commit the open transaction together with `activities`, then notify their recipients."""
+    actor_ids = {activity.actor_id for activity in activities}
+    actors = {actor_id: await session.get_one(Profile, actor_id) for actor_id in actor_ids}
     session.add_all(activities)
     await session.commit()
     for activity in activities:
-        message = build_activity_response(activity, actor)
+        message = build_activity_response(activity, actors[activity.actor_id])
         await publisher.publish_push_message([activity.recipient_id], message)
 
 

@@ -4,7 +4,8 @@ from uuid import UUID
 from sqlalchemy import Index, Text
 from sqlmodel import Field, SQLModel
 
-from dayleaf.columns import create_timestamp_column, get_current_time
+from dayleaf.columns import create_timestamp_column
+from dayleaf.timestamps import get_current_time
 
 
 class Comment(SQLModel, table=True):

@@ -29,7 +29,7 @@ async def add_comment(
     comment, activities = await service.add_comment(
         session, day=day, comment_id=body.id, author_id=profile.id, text=body.text
     )
-    await commit_with_activities(session, publisher, actor=profile, activities=activities)
+    await commit_with_activities(session, publisher, activities=activities)
     return build_comment_response(comment, profile)
 
 

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlmodel import and_, col, select
+from sqlmodel import and_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
 
@@ -9,20 +9,11 @@ from dayleaf.circle.days.keys import DayKey
 from dayleaf.circle.days.models import DayShare
 from dayleaf.sync.models import Board
 
-# Access needs both the DayShare and the board's own fields, so it ends with the push that unshares.
-SHARE_JOIN_CONDITION = and_(
-    DayShare.owner_id == Board.scope_id,
-    DayShare.date == Board.date,
-    DayShare.recipient_id == col(Board.shared_with).any_(),
-    Board.shared_with_circle,
-    col(Board.deleted_at).is_(None),
-)
-
 
 def select_shared_boards(recipient_id: UUID) -> SelectOfScalar[Board]:
     return (
         select(Board)
-        .join(DayShare, SHARE_JOIN_CONDITION)
+        .join(DayShare, and_(DayShare.owner_id == Board.scope_id, DayShare.date == Board.date))
         .where(DayShare.recipient_id == recipient_id)
     )
 

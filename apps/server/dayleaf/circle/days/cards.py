@@ -12,6 +12,7 @@ from dayleaf.circle.days.keys import DayKey
 from dayleaf.schemas import ApiModel
 from dayleaf.sync import payloads
 from dayleaf.sync.models import Card
+from dayleaf.sync.schemas import CardRecord
 
 
 class SharedChecklistItem(ApiModel):
@@ -83,17 +84,17 @@ async def load_shared_cards(
     session: AsyncSession, *, days: list[DayKey]
 ) -> defaultdict[DayKey, list[SharedCard]]:
     """Return each day's cards in reading order."""
-    cards = await session.exec(
-        select(Card)
-        .where(
+    record_texts = await session.exec(
+        select(Card.record_json).where(
             tuple_(col(Card.scope_id), col(Card.date)).in_(days),
             col(Card.type).in_(SHARED_CARD_TYPES),
-            col(Card.deleted_at).is_(None),
+            ~col(Card.is_deleted),
         )
-        .order_by(col(Card.y), col(Card.x), col(Card.id))
     )
+    records = [CardRecord.model_validate_json(text) for text in record_texts]
+    records.sort(key=lambda record: (record.row.y, record.row.x, record.row.id))
     cards_by_day = defaultdict(list)
-    for card in cards:
-        shared_card = SHARED_CARD_ADAPTER.validate_python(card, from_attributes=True)
-        cards_by_day[DayKey(card.scope_id, card.date)].append(shared_card)
+    for record in records:
+        shared_card = SHARED_CARD_ADAPTER.validate_python(record.row, from_attributes=True)
+        cards_by_day[DayKey(record.scope_id, record.row.date)].append(shared_card)
     return cards_by_day

@@ -7,7 +7,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from dayleaf.accounts.models import Profile
 from dayleaf.accounts.schemas import UserSummary
 from dayleaf.circle.comments.queries import list_comments
-from dayleaf.circle.days.access import SHARE_JOIN_CONDITION, require_day_access
+from dayleaf.circle.days.access import require_day_access
 from dayleaf.circle.days.cards import load_shared_cards
 from dayleaf.circle.days.keys import DayKey
 from dayleaf.circle.days.models import DayShare
@@ -52,7 +52,6 @@ async def get_own_day(session: AsyncSession, *, day: DayKey) -> OwnDayResponse:
     recipients = await session.exec(
         select(Profile)
         .join(DayShare, col(DayShare.recipient_id) == Profile.id)
-        .join(Board, SHARE_JOIN_CONDITION)
         .where(DayShare.owner_id == day.owner_id, DayShare.date == day.date)
         .order_by(Profile.display_name)
     )

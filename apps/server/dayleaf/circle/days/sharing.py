@@ -1,136 +1,125 @@
-"""Approves or removes the recipients that a device listed in its pushed boards."""
+"""Keeps DayShare rows equal to the recipients that boards list, in the same transaction."""
 
 import datetime
+from collections.abc import Iterable, Mapping
 from dataclasses import dataclass
-from uuid import UUID
+from typing import NamedTuple
+from uuid import UUID, uuid4
 
-from sqlmodel import col, delete, exists, select
+from sqlalchemy import ARRAY, Date, Uuid, literal
+from sqlmodel import col, delete, func, select, tuple_
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from dayleaf.accounts.sessions import Caller
 from dayleaf.circle.activity.models import Activity
-from dayleaf.circle.days.access import SHARE_JOIN_CONDITION
 from dayleaf.circle.days.models import DayShare
-from dayleaf.circle.friends.models import EndedFriendship, Friendship
+from dayleaf.circle.days.recipients import load_permitted_recipient_ids
 from dayleaf.sync import store
-from dayleaf.sync.rows import BoardRow
-from dayleaf.sync.schemas import BoardChange
-from dayleaf.sync.sharing import remove_recipients
+from dayleaf.sync.models import Board
+from dayleaf.sync.rows import BoardRow, Row
 from dayleaf.sync.store import RowKey
 
-# A date of the owner's journal and the id of a recipient.
-ShareKey = tuple[datetime.date, UUID]
+
+class ShareKey(NamedTuple):
+    date: datetime.date
+    recipient_id: UUID
 
 
 @dataclass(frozen=True, kw_only=True)
 class SharingResult:
     activities: list[Activity]
-    has_modified_boards: bool
+    # The boards that listed a recipient who is not permitted, without that recipient.
+    corrected_boards: dict[RowKey, Row]
 
 
-async def reconcile_sharing(
-    session: AsyncSession, *, owner_id: UUID, changes: list[BoardChange]
+async def update_shares(
+    session: AsyncSession,
+    *,
+    caller: Caller,
+    stored_rows: Mapping[RowKey, Row],
+    merged_rows: Mapping[RowKey, Row],
 ) -> SharingResult:
-    """Align DayShare rows with the boards into which `changes` were merged. Safe to repeat."""
-    scope_revisions = await store.lock_scopes(session, scope_ids=[owner_id])
-    records = await store.load_records(
-        session, keys={RowKey(owner_id, change.entity_id) for change in changes}
-    )
-    boards = [record.row for record in records.values() if record.entity_type == "board"]
-    dates = [board.date for board in boards]
+    """Apply the sharing that differs between `merged_rows` and their `stored_rows`."""
+    stored_keys = collect_share_keys(map(stored_rows.get, merged_rows))
+    merged_keys = collect_share_keys(merged_rows.values())
+    if withdrawn_keys := stored_keys - merged_keys:
+        await delete_shares(session, owner_id=caller.user_id, keys=withdrawn_keys)
+    added_keys = merged_keys - stored_keys
+    if not added_keys:
+        return SharingResult(activities=[], corrected_boards={})
 
-    await delete_withdrawn_shares(session, owner_id=owner_id, dates=dates)
-    approved_keys = await load_share_keys(session, owner_id=owner_id, dates=dates)
-    requested_keys = {key for board in boards for key in get_share_keys(board)} - approved_keys
-    permitted_keys = await load_permitted_share_keys(session, owner_id=owner_id, changes=changes)
-
-    modified_boards = {
-        RowKey(owner_id, board.id): board
-        for board in remove_refused_recipients(boards, requested_keys - permitted_keys)
-    }
-    await store.save_rows(session, rows=modified_boards, scope_revisions=scope_revisions)
+    permitted_ids = await load_permitted_recipient_ids(session, caller=caller)
+    approved_keys = {key for key in added_keys if key.recipient_id in permitted_ids}
     return SharingResult(
-        activities=[add_share(session, owner_id, key) for key in requested_keys & permitted_keys],
-        has_modified_boards=bool(modified_boards),
+        activities=[add_share(session, owner_id=caller.user_id, key=key) for key in approved_keys],
+        corrected_boards=remove_refused_recipients(merged_rows, added_keys - approved_keys),
     )
 
 
-def get_share_keys(board: BoardRow | None) -> set[ShareKey]:
-    if board is None or board.deleted_at or not board.shared_with_circle:
-        return set()
-    return {(board.date, recipient_id) for recipient_id in board.shared_with}
+async def revoke_sharing_between(session: AsyncSession, *, user_id: UUID, friend_id: UUID) -> None:
+    """Remove each user from the recipients of the other's boards. Devices learn of it by pull."""
+    user_ids = [user_id, friend_id]
+    scope_revisions = await store.lock_scopes(session, scope_ids=user_ids)
+    keys = await session.exec(
+        select(Board.scope_id, Board.id).where(
+            col(Board.scope_id).in_(user_ids), col(Board.shared_with).bool_op("&&")(user_ids)
+        )
+    )
+    records = await store.load_records(session, keys={RowKey(*key) for key in keys})
+    boards = {
+        key: remove_recipients(record.row, user_ids)
+        for key, record in records.items()
+        if record.entity_type == "board"
+    }
+    await store.save_rows(session, rows=boards, scope_revisions=scope_revisions)
+
+
+def collect_share_keys(rows: Iterable[Row | None]) -> set[ShareKey]:
+    return {
+        ShareKey(row.date, recipient_id)
+        for row in rows
+        if isinstance(row, BoardRow) and row.shared_with_circle and row.deleted_at is None
+        for recipient_id in row.shared_with
+    }
 
 
 def remove_refused_recipients(
-    boards: list[BoardRow], refused_keys: set[ShareKey]
-) -> list[BoardRow]:
-    """Return the new version of each board that lists a refused recipient."""
-    modified_boards = []
-    for board in boards:
-        refused_ids = [user_id for _date, user_id in get_share_keys(board) & refused_keys]
-        if refused_ids:
-            modified_boards.append(remove_recipients(board, refused_ids))
-    return modified_boards
+    rows: Mapping[RowKey, Row], refused_keys: set[ShareKey]
+) -> dict[RowKey, Row]:
+    corrected_boards: dict[RowKey, Row] = {}
+    for row_key, row in rows.items():
+        refused_ids = [key.recipient_id for key in collect_share_keys([row]) & refused_keys]
+        if isinstance(row, BoardRow) and refused_ids:
+            corrected_boards[row_key] = remove_recipients(row, refused_ids)
+    return corrected_boards
 
 
-def add_share(session: AsyncSession, owner_id: UUID, key: ShareKey) -> Activity:
-    date, recipient_id = key
-    session.add(DayShare(owner_id=owner_id, date=date, recipient_id=recipient_id))
-    return Activity(
-        type="dayShared", recipient_id=recipient_id, actor_id=owner_id, owner_id=owner_id, date=date
+def remove_recipients(board: BoardRow, user_ids: list[UUID]) -> BoardRow:
+    recipient_ids = [user_id for user_id in board.shared_with if user_id not in user_ids]
+    return board.model_copy(
+        update={
+            "shared_with": recipient_ids,
+            "shared_with_circle": board.shared_with_circle and bool(recipient_ids),
+            "sharing_change_id": uuid4(),
+        }
     )
 
 
-async def load_share_keys(
-    session: AsyncSession, *, owner_id: UUID, dates: list[datetime.date]
-) -> set[ShareKey]:
-    rows = await session.exec(
-        select(col(DayShare.date), DayShare.recipient_id).where(
-            DayShare.owner_id == owner_id, col(DayShare.date).in_(dates)
+def add_share(session: AsyncSession, *, owner_id: UUID, key: ShareKey) -> Activity:
+    session.add(DayShare(**key._asdict(), owner_id=owner_id))
+    return Activity(**key._asdict(), type="dayShared", actor_id=owner_id, owner_id=owner_id)
+
+
+async def delete_shares(session: AsyncSession, *, owner_id: UUID, keys: set[ShareKey]) -> None:
+    """Delete the shares, and their recipients' activity on those days."""
+    # Arrays, because a list of thousands of tuples exceeds PostgreSQL's stack depth.
+    key_rows = select(
+        func.unnest(literal([key.date for key in keys], ARRAY(Date))),
+        func.unnest(literal([key.recipient_id for key in keys], ARRAY(Uuid))),
+    )
+    for model in (DayShare, Activity):
+        await session.exec(
+            delete(model)
+            .filter_by(owner_id=owner_id)
+            .where(tuple_(col(model.date), col(model.recipient_id)).in_(key_rows))
         )
-    )
-    return set(rows)
-
-
-async def load_permitted_share_keys(
-    session: AsyncSession, *, owner_id: UUID, changes: list[BoardChange]
-) -> set[ShareKey]:
-    """Permit current friends. One who was removed before must be added anew by a later edit."""
-    has_ended_before = exists().where(
-        col(EndedFriendship.user_id) == Friendship.user_id,
-        col(EndedFriendship.friend_id) == Friendship.friend_id,
-    )
-    friendships = await session.exec(
-        select(Friendship, has_ended_before).where(Friendship.user_id == owner_id)
-    )
-    return {
-        (change.after.date, friendship.friend_id)
-        for friendship, is_renewed in friendships
-        for change in changes
-        if not is_renewed or is_added_during_friendship(change, friendship)
-    }
-
-
-def is_added_during_friendship(change: BoardChange, friendship: Friendship) -> bool:
-    added_keys = get_share_keys(change.after) - get_share_keys(change.before)
-    is_added = (change.after.date, friendship.friend_id) in added_keys
-    return is_added and change.after.updated_at >= friendship.created_at
-
-
-async def delete_withdrawn_shares(
-    session: AsyncSession, *, owner_id: UUID, dates: list[datetime.date]
-) -> None:
-    """Delete the shares that their board no longer lists, and those recipients' activity."""
-    withdrawn_shares = (
-        delete(DayShare)
-        .filter_by(owner_id=owner_id)
-        .where(col(DayShare.date).in_(dates), ~exists().where(SHARE_JOIN_CONDITION))
-        .returning(col(DayShare.date), col(DayShare.recipient_id))
-        .cte()
-    )
-    await session.exec(
-        delete(Activity).where(
-            col(Activity.owner_id) == owner_id,
-            col(Activity.date) == withdrawn_shares.c.date,
-            col(Activity.recipient_id) == withdrawn_shares.c.recipient_id,
-        )
-    )

@@ -7,16 +7,17 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from dayleaf.accounts.models import Profile
 from dayleaf.accounts.schemas import UserSummary
+from dayleaf.accounts.service import lock_profiles
 from dayleaf.circle.activity.service import delete_activity_between
 from dayleaf.circle.friends.errors import UserNotFoundError
 from dayleaf.circle.friends.models import Block
-from dayleaf.circle.friends.service import lock_circles, remove_friendship
+from dayleaf.circle.friends.service import remove_friendship
 
 
 async def block_user(session: AsyncSession, *, user_id: UUID, blocked_user_id: UUID) -> list[UUID]:
     """Also ends a friendship. Returns the ids of the users whose boards may have changed."""
     user_ids = [user_id, blocked_user_id]
-    if blocked_user_id not in await lock_circles(session, user_ids=user_ids) - {user_id}:
+    if blocked_user_id not in await lock_profiles(session, user_ids=user_ids) - {user_id}:
         raise UserNotFoundError(user_id=blocked_user_id)
     await session.exec(
         insert(Block)

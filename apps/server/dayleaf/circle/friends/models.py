@@ -3,7 +3,8 @@ from uuid import UUID
 
 from sqlmodel import Field, SQLModel
 
-from dayleaf.columns import create_timestamp_column, get_current_time
+from dayleaf.columns import create_timestamp_column
+from dayleaf.timestamps import get_current_time
 
 
 class Friendship(SQLModel, table=True):
@@ -26,6 +27,9 @@ class EndedFriendship(SQLModel, table=True):
     user_id: UUID = Field(foreign_key="profile.id", ondelete="CASCADE", primary_key=True)
     friend_id: UUID = Field(
         foreign_key="profile.id", ondelete="CASCADE", primary_key=True, index=True
+    )
+    ended_at: datetime = Field(
+        default_factory=get_current_time, sa_column=create_timestamp_column()
     )
 
 

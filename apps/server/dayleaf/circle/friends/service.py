@@ -1,28 +1,17 @@
 from uuid import UUID
 
-from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, delete, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from dayleaf.accounts.models import Profile
+from dayleaf.accounts.service import lock_profiles
 from dayleaf.circle.activity.service import delete_activity_between
 from dayleaf.circle.days.models import DayShare
+from dayleaf.circle.days.sharing import revoke_sharing_between
 from dayleaf.circle.friends.models import EndedFriendship, Friendship
 from dayleaf.circle.friends.schemas import FriendResponse
-from dayleaf.sync.sharing import revoke_sharing_between
 
 MAX_FRIEND_COUNT = 15
-
-
-async def lock_circles(session: AsyncSession, *, user_ids: list[UUID]) -> set[UUID]:
-    """Serialize changes to these users' circles until commit. Returns the ids that exist."""
-    locked_ids = await session.exec(
-        select(Profile.id)
-        .where(col(Profile.id).in_(user_ids))
-        .order_by(col(Profile.id))
-        .with_for_update(key_share=True)
-    )
-    return set(locked_ids)
 
 
 async def list_friends(session: AsyncSession, *, user_id: UUID) -> list[FriendResponse]:
@@ -61,7 +50,7 @@ def add_friendship(session: AsyncSession, *, user_id: UUID, friend_id: UUID) -> 
 async def remove_friendship(session: AsyncSession, *, user_id: UUID, friend_id: UUID) -> list[UUID]:
     """End the friendship, if any. Returns the ids of the users whose boards may have changed."""
     user_ids = [user_id, friend_id]
-    await lock_circles(session, user_ids=user_ids)
+    await lock_profiles(session, user_ids=user_ids)
     if await session.get(Friendship, (user_id, friend_id)) is None:
         return []
     await revoke_sharing_between(session, user_id=user_id, friend_id=friend_id)
@@ -71,10 +60,7 @@ async def remove_friendship(session: AsyncSession, *, user_id: UUID, friend_id: 
             col(Friendship.user_id).in_(user_ids), col(Friendship.friend_id).in_(user_ids)
         )
     )
-    await session.exec(
-        insert(EndedFriendship)
-        .values([(user_id, friend_id), (friend_id, user_id)])
-        .on_conflict_do_nothing()
-    )
+    await session.merge(EndedFriendship(user_id=user_id, friend_id=friend_id))
+    await session.merge(EndedFriendship(user_id=friend_id, friend_id=user_id))
     await delete_activity_between(session, user_ids=user_ids)
     return user_ids

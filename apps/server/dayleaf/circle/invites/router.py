@@ -42,7 +42,7 @@ async def accept_invite(
 ) -> InviterResponse:
     inviter = await service.accept_invite(session, code=body.code, user_id=profile.id)
     activity = Activity(type="inviteAccepted", recipient_id=inviter.id, actor_id=profile.id)
-    await commit_with_activities(session, publisher, actor=profile, activities=[activity])
+    await commit_with_activities(session, publisher, activities=[activity])
     return InviterResponse(inviter=UserSummary.model_validate(inviter))
 
 

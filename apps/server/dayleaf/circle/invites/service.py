@@ -5,18 +5,18 @@ from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from dayleaf.accounts.models import Profile
+from dayleaf.accounts.service import lock_profiles
 from dayleaf.circle.friends.blocks import build_not_blocked_condition
 from dayleaf.circle.friends.models import Block, Friendship
 from dayleaf.circle.friends.service import (
     MAX_FRIEND_COUNT,
     add_friendship,
     is_circle_full,
-    lock_circles,
 )
 from dayleaf.circle.invites import errors
 from dayleaf.circle.invites.models import Invite
 from dayleaf.circle.invites.schemas import InviteResponse
-from dayleaf.columns import get_current_time
+from dayleaf.timestamps import get_current_time
 
 INVITE_LIFETIME = timedelta(days=7)
 
@@ -32,7 +32,7 @@ async def list_pending_invites(session: AsyncSession, *, inviter_id: UUID) -> li
 
 
 async def create_invite(session: AsyncSession, *, inviter_id: UUID) -> Invite:
-    await lock_circles(session, user_ids=[inviter_id])
+    await lock_profiles(session, user_ids=[inviter_id])
     await require_circle_capacity(session, user_id=inviter_id)
     if len(await list_pending_invites(session, inviter_id=inviter_id)) >= MAX_FRIEND_COUNT:
         raise errors.TooManyInvitesError(f"the caller has {MAX_FRIEND_COUNT} pending invites")
@@ -42,7 +42,7 @@ async def create_invite(session: AsyncSession, *, inviter_id: UUID) -> Invite:
 
 
 async def revoke_invite(session: AsyncSession, *, invite_id: UUID, inviter_id: UUID) -> None:
-    await lock_circles(session, user_ids=[inviter_id])
+    await lock_profiles(session, user_ids=[inviter_id])
     result = await session.exec(
         delete(Invite).filter_by(id=invite_id, inviter_id=inviter_id, is_used=False)
     )
@@ -60,7 +60,7 @@ async def preview_invite(session: AsyncSession, *, code: str, user_id: UUID) -> 
 async def accept_invite(session: AsyncSession, *, code: str, user_id: UUID) -> Profile:
     """Create the friendship and return the inviter."""
     inviter_id = (await load_invite(session, code=code, user_id=user_id)).inviter_id
-    await lock_circles(session, user_ids=[user_id, inviter_id])
+    await lock_profiles(session, user_ids=[user_id, inviter_id])
     # The previous holder of the lock may have used or revoked the invite.
     invite = await load_invite(session, code=code, user_id=user_id)
     await require_acceptable_invite(session, invite=invite, user_id=user_id)

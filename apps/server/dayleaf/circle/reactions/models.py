@@ -5,7 +5,8 @@ from sqlalchemy import Text
 from sqlmodel import Field, SQLModel
 
 from dayleaf.circle.reactions.schemas import ReactionEmoji
-from dayleaf.columns import create_timestamp_column, get_current_time
+from dayleaf.columns import create_timestamp_column
+from dayleaf.timestamps import get_current_time
 
 
 class Reaction(SQLModel, table=True):

@@ -22,7 +22,7 @@ async def set_reaction(
     publisher: AppPublisher,
 ) -> None:
     activities = await service.set_reaction(session, day=day, user_id=profile.id, emoji=body.emoji)
-    await commit_with_activities(session, publisher, actor=profile, activities=activities)
+    await commit_with_activities(session, publisher, activities=activities)
 
 
 @router.delete("", status_code=HTTPStatus.NO_CONTENT)

@@ -7,9 +7,9 @@ from datetime import timedelta
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from dayleaf.circle.reports.service import list_reports
-from dayleaf.columns import get_current_time
 from dayleaf.config import DatabaseSettings
 from dayleaf.database import create_database_engine
+from dayleaf.timestamps import get_current_time
 
 
 async def print_reports(database_url: str, *, max_age: timedelta) -> None:

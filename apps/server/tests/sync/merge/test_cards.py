@@ -68,7 +68,7 @@ def test_empty_losing_text_is_not_kept():
     assert merged["conflictTexts"] == []
 
 
-def test_later_draft_replaces_the_same_device_earlier_losing_draft():
+def test_later_draft_replaces_the_same_devices_earlier_losing_draft():
     first_draft = edit_text(NOTE, 1, "Te")
     stored = merge_change(NOTE, first_draft, stored=edit_text(NOTE, 9, "Juice"))
 
