@@ -1,3 +1,4 @@
+import { QueryClient } from '@tanstack/react-query';
 import { userEvent } from '@testing-library/react-native';
 import { renderRouter, screen } from 'expo-router/testing-library';
 import path from 'node:path';
@@ -16,8 +17,16 @@ export async function renderApp({
   initialUrl = '/',
 }: { services?: Services; initialUrl?: string } = {}): Promise<void> {
   useFeedbackStore.setState(useFeedbackStore.getInitialState());
+  // A finite gcTime starts a timer that would keep Jest from exiting.
+  const queryClient = new QueryClient({
+    defaultOptions: { queries: { gcTime: Infinity }, mutations: { gcTime: Infinity } },
+  });
   function Providers({ children }: PropsWithChildren) {
-    return <AppProviders services={services}>{children}</AppProviders>;
+    return (
+      <AppProviders services={services} queryClient={queryClient}>
+        {children}
+      </AppProviders>
+    );
   }
   await renderRouter(ROUTES_DIRECTORY, { initialUrl, wrapper: Providers });
 }

@@ -1,5 +1,5 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { useState, type PropsWithChildren } from 'react';
+import { QueryClientProvider, type QueryClient } from '@tanstack/react-query';
+import type { PropsWithChildren } from 'react';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -10,8 +10,12 @@ import { DeviceLocaleProvider } from '../shared/locale/device-locale-provider';
 import { ColorSchemeContext } from '../shared/theme/theme';
 import { StartupProvider } from './startup-provider';
 
-export function AppProviders({ services, children }: PropsWithChildren<{ services: Services }>) {
-  const [queryClient] = useState(() => new QueryClient());
+interface AppProvidersProps extends PropsWithChildren {
+  services: Services;
+  queryClient: QueryClient;
+}
+
+export function AppProviders({ services, queryClient, children }: AppProvidersProps) {
   const appearance = usePreferences((preferences) => preferences.appearance);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   return (
