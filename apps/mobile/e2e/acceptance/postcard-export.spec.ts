@@ -3,19 +3,15 @@ import { expect, test } from '@playwright/test';
 import { PNG } from 'pngjs';
 
 import { getButton, launchApp, seedCards } from '../support/app';
-import { calculatePixelShare, exportPostcard, type Rgb } from '../support/postcard';
+import {
+  calculatePixelShare,
+  createColorMatcher,
+  exportPostcard,
+  isBlue,
+} from '../support/postcard';
 import { seedPhotoCard } from '../support/sample-journal';
 
-const EXPENSE_COLOR = Buffer.from(colorsByScheme.light.cardExpense.slice(1), 'hex');
-
-function isExpenseColor(color: Rgb): boolean {
-  return color.every((channel, index) => channel === EXPENSE_COLOR[index]);
-}
-
-/** The sea and sky of the photo are the only blue on this postcard. */
-function isBlue([red, , blue]: Rgb): boolean {
-  return blue > red + 40;
-}
+const isExpenseColor = createColorMatcher(colorsByScheme.light.cardExpense);
 
 test('a postcard is a 1080×1350 PNG that includes an expense only on request', async ({ page }) => {
   await launchApp(page);

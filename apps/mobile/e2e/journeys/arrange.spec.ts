@@ -1,5 +1,4 @@
 import { expect, test } from '@playwright/test';
-import { randomUUID } from 'node:crypto';
 
 import { addNote, getButton, launchApp, relaunchApp, seedCards } from '../support/app';
 import {
@@ -11,6 +10,7 @@ import {
   longPressCard,
   waitUntilStationary,
 } from '../support/board';
+import { buildChecklist, getCheckbox } from '../support/cards';
 import { getBounds, swipeFrom } from '../support/touch';
 
 const TALL_BOARD = Array.from({ length: 8 }, (_, index) =>
@@ -49,12 +49,9 @@ test('the corner handle resizes the selected card', async ({ page }) => {
   await expect.poll(() => findStoredNote(page, 'First')).toMatchObject({ w: 2, h: 2 });
 });
 
-test('a tap toggles a checklist item, and a long press on it does not', async ({ page }) => {
-  const items = [{ id: randomUUID(), text: 'Stretch', done: false, routineId: null }];
-  await seedCards(page, [
-    { size: 'square', content: { type: 'checklist', payload: { items, appliedRoutineIds: [] } } },
-  ]);
-  const checkbox = page.getByRole('checkbox', { name: 'Stretch' });
+test('one tap checks a checklist item, and a long press on it does not', async ({ page }) => {
+  await seedCards(page, [{ size: 'square', content: buildChecklist(['Stretch']) }]);
+  const checkbox = getCheckbox(page, 'Stretch');
 
   await checkbox.tap();
   await expect(checkbox).toBeChecked();

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 
 import { getButton, launchApp, openRoute, seedCards, type SeedCard } from '../support/app';
+import { buildChecklist, buildWeather } from '../support/cards';
 import { exportPostcard } from '../support/postcard';
 import { seedPhotoCard, storeSamplePhotos } from '../support/sample-journal';
 import { captureScreen, getScreenshotPath, test } from '../support/screenshots';
@@ -24,23 +25,11 @@ const EXPENSE: SeedCard = {
     payload: { amount: '12.50', currency: 'EUR', category: 'food', note: 'Lunch' },
   },
 };
-const WEATHER: SeedCard = {
-  size: 'small',
-  content: {
-    type: 'weather',
-    payload: { place: 'Bilbao', lat: null, lon: null, tempC: 14, code: 2, fetchedAt: null },
-  },
+const WEATHER: SeedCard = { size: 'small', content: buildWeather({ tempC: 14, code: 2 }) };
+const CHECKLIST: SeedCard = {
+  size: 'square',
+  content: buildChecklist(['Stretch', 'Water the plants', 'Read 10 pages', 'Call Grandma'], 2),
 };
-
-function buildChecklist(): SeedCard {
-  const items = ['Stretch', 'Water the plants', 'Read 10 pages', 'Call Grandma'].map(
-    (text, index) => ({ id: randomUUID(), text, done: index < 2, routineId: null }),
-  );
-  return {
-    size: 'square',
-    content: { type: 'checklist', payload: { items, appliedRoutineIds: [] } },
-  };
-}
 
 async function buildEightCards(page: Page): Promise<SeedCard[]> {
   const mediaIds = await storeSamplePhotos(page, ['lake', 'coffee']);
@@ -49,7 +38,7 @@ async function buildEightCards(page: Page): Promise<SeedCard[]> {
     MOOD,
     WEATHER,
     EXPENSE,
-    buildChecklist(),
+    CHECKLIST,
     NOTE,
     {
       content: {
@@ -143,4 +132,7 @@ test('postcard of 40 cards', async ({ page }) => {
 
   await getButton(page, 'Next page').click();
   await capturePostcard(page, 'postcard-40-cards-page-2');
+
+  await getButton(page, 'Save to Photos').click();
+  await captureScreen(page, 'postcard-save-menu');
 });

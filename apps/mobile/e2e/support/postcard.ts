@@ -4,7 +4,17 @@ import type { PNG } from 'pngjs';
 
 import { getButton } from './app';
 
-export type Rgb = [red: number, green: number, blue: number];
+type Rgb = [red: number, green: number, blue: number];
+
+export function createColorMatcher(hexColor: string): (color: Rgb) => boolean {
+  const expectedChannels = Buffer.from(hexColor.slice(1), 'hex');
+  return (color) => color.every((channel, index) => channel === expectedChannels[index]);
+}
+
+/** Matches much of the sample picture `coast`, and no note, expense or default background. */
+export function isBlue([red, , blue]: Rgb): boolean {
+  return blue > red + 40;
+}
 
 /** Presses a button of the open postcard screen, and resolves with the exported file's bytes. */
 export async function exportPostcard(page: Page, buttonName = 'Share'): Promise<Buffer> {

@@ -1,14 +1,38 @@
 import { spacing } from '@dayleaf/tokens';
-import { StyleSheet, View, type HostInstance } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../shared/components/button';
 import { PermissionBanner } from '../../shared/components/permission-banner';
+import { showMenu } from '../../shared/feedback/feedback';
 import { useSavePostcard, useSharePostcard } from './postcard-queries';
+import type { CapturePage } from './use-page-capture';
 
-/** `pageView` is null while there is no complete page to capture. */
-export function PostcardActions({ pageView }: { pageView: HostInstance | null }) {
-  const saveMutation = useSavePostcard();
-  const shareMutation = useSharePostcard();
+interface PostcardActionsProps {
+  pageIndex: number;
+  pageCount: number;
+  capturePage: CapturePage;
+}
+
+export function PostcardActions({ pageIndex, pageCount, capturePage }: PostcardActionsProps) {
+  const saveMutation = useSavePostcard(capturePage);
+  const shareMutation = useSharePostcard(capturePage);
+
+  function requestSave(): void {
+    const allPageIndexes = Array.from({ length: pageCount }, (_, index) => index);
+    if (pageCount === 1) return saveMutation.mutate(allPageIndexes);
+    showMenu({
+      title: 'Save to Photos',
+      items: [
+        {
+          label: `All ${pageCount} pages`,
+          icon: 'photoLibrary',
+          onPress: () => saveMutation.mutate(allPageIndexes),
+        },
+        { label: 'Only this page', icon: 'image', onPress: () => saveMutation.mutate([pageIndex]) },
+      ],
+    });
+  }
+
   return (
     <>
       {saveMutation.data === 'denied' && (
@@ -22,17 +46,17 @@ export function PostcardActions({ pageView }: { pageView: HostInstance | null })
           label="Save to Photos"
           icon="download"
           variant="secondary"
-          disabled={!pageView}
+          disabled={pageCount === 0 || shareMutation.isPending}
           isBusy={saveMutation.isPending}
-          onPress={() => pageView && saveMutation.mutate(pageView)}
+          onPress={requestSave}
           style={styles.button}
         />
         <Button
           label="Share"
           icon="share"
-          disabled={!pageView}
+          disabled={pageCount === 0 || saveMutation.isPending}
           isBusy={shareMutation.isPending}
-          onPress={() => pageView && shareMutation.mutate(pageView)}
+          onPress={() => shareMutation.mutate(pageIndex)}
           style={[styles.button, styles.shareButton]}
         />
       </View>

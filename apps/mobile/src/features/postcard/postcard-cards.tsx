@@ -3,7 +3,7 @@ import type { Card } from '@dayleaf/types';
 import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../infrastructure/services';
-import { CARD_SPANS } from '../cards/grid/card-size';
+import { CARD_SPANS, type CellSpan } from '../cards/grid/card-size';
 import { countRows } from '../cards/grid/grid-layout';
 import { getFrame } from '../cards/grid/grid-metrics';
 import { CardTile } from '../cards/renderer/card-tile';
@@ -16,13 +16,18 @@ const BOARD_ROW_PITCH = 90;
 const SHORT_NOTE_LENGTH = 100;
 const SHORT_CHECKLIST_LENGTH = 6;
 
+interface SingleCardLayout extends Size {
+  span: CellSpan;
+  preferredScale: number;
+}
+
 const SINGLE_CARD_LAYOUTS = {
   default: { span: CARD_SPANS.square, width: 310, height: 310, preferredScale: 1.6 },
   shortNote: { span: CARD_SPANS.full, width: 400, height: 290, preferredScale: 1.5 },
   large: { span: CARD_SPANS.square, width: 420, height: 420, preferredScale: 1.15 },
 };
 
-function getSingleCardLayout({ type, payload }: Card) {
+function getSingleCardLayout({ type, payload }: Card): SingleCardLayout {
   if (type === 'note' && payload.text.length <= SHORT_NOTE_LENGTH)
     return SINGLE_CARD_LAYOUTS.shortNote;
   const isLongChecklist = type === 'checklist' && payload.items.length > SHORT_CHECKLIST_LENGTH;

@@ -1,5 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
-import type { HostInstance } from 'react-native';
+import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 
 import { useJournalQuery } from '../../infrastructure/journal/journal-hooks';
 import { useServices } from '../../infrastructure/services';
@@ -7,36 +6,43 @@ import type { LocalDate } from '../../shared/dates/local-date';
 import { showToast } from '../../shared/feedback/feedback';
 import { playHaptic } from '../../shared/feedback/haptics';
 import { countConsecutiveDays } from '../streak/streak-repository';
-import { POSTCARD_PIXEL_SIZE } from './postcard-metrics';
+import type { CapturePage } from './use-page-capture';
 
-export function useConsecutiveDayCount(endDate: LocalDate) {
+type SaveResult = 'saved' | 'denied';
+
+export function useConsecutiveDayCount(endDate: LocalDate): UseQueryResult<number> {
   return useJournalQuery({
     queryKey: ['consecutive-day-count', endDate],
     read: (connection) => countConsecutiveDays(connection, endDate),
   });
 }
 
-export function useSharePostcard() {
-  const { viewCapture, sharing } = useServices();
+export function useSharePostcard(capturePage: CapturePage): UseMutationResult<void, Error, number> {
+  const { sharing } = useServices();
   return useMutation({
-    mutationFn: async (view: HostInstance) =>
-      sharing.shareFile(await viewCapture.capturePng(view, POSTCARD_PIXEL_SIZE), 'image/png'),
+    mutationFn: async (pageIndex) => sharing.shareFile(await capturePage(pageIndex), 'image/png'),
     networkMode: 'always',
     onError: () =>
       showToast({ severity: 'danger', message: 'Couldn’t share the postcard. Try again.' }),
   });
 }
 
-export function useSavePostcard() {
-  const { viewCapture, photoLibrary } = useServices();
+export function useSavePostcard(
+  capturePage: CapturePage,
+): UseMutationResult<SaveResult, Error, number[]> {
+  const { photoLibrary } = useServices();
+
+  async function savePages(pageIndexes: number[]): Promise<SaveResult> {
+    // The captures come first, because the app lock hides the page behind a permission prompt.
+    const uris: string[] = [];
+    for (const pageIndex of pageIndexes) uris.push(await capturePage(pageIndex));
+    if (!(await photoLibrary.requestPermission())) return 'denied';
+    for (const uri of uris) await photoLibrary.saveImage(uri);
+    return 'saved';
+  }
+
   return useMutation({
-    async mutationFn(view: HostInstance): Promise<'saved' | 'denied'> {
-      // The capture comes first, because the app lock hides `view` behind a permission prompt.
-      const uri = await viewCapture.capturePng(view, POSTCARD_PIXEL_SIZE);
-      if (!(await photoLibrary.requestPermission())) return 'denied';
-      await photoLibrary.saveImage(uri);
-      return 'saved';
-    },
+    mutationFn: savePages,
     networkMode: 'always',
     onSuccess(result) {
       if (result === 'denied') return;

@@ -1,7 +1,7 @@
 import { sizes, spacing } from '@dayleaf/tokens';
 import type { Card } from '@dayleaf/types';
 import { useState } from 'react';
-import { StyleSheet, View, type HostInstance } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '../../shared/components/button';
@@ -13,7 +13,6 @@ import { NavigationHeader } from '../../shared/components/navigation-header';
 import { Screen } from '../../shared/components/screen';
 import { ScreenScrollView } from '../../shared/components/screen-scroll-view';
 import { Toggle } from '../../shared/components/toggle';
-import { ImageLoadContext, useImageLoadTracker } from '../../shared/images/image-load-tracker';
 import { useDateParam } from '../../shared/navigation/use-date-param';
 import { openCardPicker } from '../cards/picker/open-card-picker';
 import { useBoard, useBoardCards } from '../cards/storage/card-queries';
@@ -22,26 +21,26 @@ import type { Postcard } from './postcard-page';
 import { isExpenseCard, paginateCards } from './postcard-pagination';
 import { PostcardPreview } from './postcard-preview';
 import { useConsecutiveDayCount } from './postcard-queries';
+import { usePageCapture } from './use-page-capture';
 
 function PostcardComposer({ cards, ...day }: Omit<Postcard, 'pages'> & { cards: Card[] }) {
   const insets = useSafeAreaInsets();
-  const { trackImage, hasLoadingImages } = useImageLoadTracker();
   const [includesExpenses, setIncludesExpenses] = useState(false);
-  const [pageIndex, setPageIndex] = useState(0);
-  const [pageView, setPageView] = useState<HostInstance | null>(null);
+  const [scrolledPageIndex, setScrolledPageIndex] = useState(0);
   const pages = paginateCards(cards.filter((card) => includesExpenses || !isExpenseCard(card)));
+  const pageIndex = Math.min(scrolledPageIndex, pages.length - 1);
+  const postcard = { ...day, pages };
+  const { captureRequest, capturePage } = usePageCapture(postcard);
 
   return (
     <>
       {pages.length > 0 ? (
-        <ImageLoadContext value={trackImage}>
-          <PostcardPreview
-            postcard={{ ...day, pages }}
-            pageIndex={Math.min(pageIndex, pages.length - 1)}
-            onPageIndexChange={setPageIndex}
-            captureRef={setPageView}
-          />
-        </ImageLoadContext>
+        <PostcardPreview
+          postcard={postcard}
+          pageIndex={pageIndex}
+          onPageIndexChange={setScrolledPageIndex}
+          captureRequest={captureRequest}
+        />
       ) : (
         <ScreenScrollView>
           <EmptyState
@@ -67,7 +66,7 @@ function PostcardComposer({ cards, ...day }: Omit<Postcard, 'pages'> & { cards: 
             />
           </ListGroup>
         )}
-        <PostcardActions pageView={hasLoadingImages ? null : pageView} />
+        <PostcardActions pageIndex={pageIndex} pageCount={pages.length} capturePage={capturePage} />
       </View>
     </>
   );

@@ -1,6 +1,8 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 import { pressButton, renderApp } from '../../../../test/render-app';
+import { renderAppWithRoutine } from '../../../../test/render-app-with-routine';
 
 async function typeFirstItem(text) {
   await renderApp();
@@ -39,5 +41,23 @@ describe('checklist editor', () => {
 
     expect(screen.getByText(/holds up to 50 items/)).toBeOnTheScreen();
     expect(screen.queryByText('Add an item')).toBeNull();
+  });
+});
+
+describe('removing the item of a routine', () => {
+  it.each([
+    ['Only today', 'Every day'],
+    ['Stop repeating', 'Small things, every day'],
+  ])('with “%s” leaves “%s” in the routine list', async (buttonLabel, expectedText) => {
+    await renderAppWithRoutine('Stretch');
+    await pressButton(/^Checklist: /);
+
+    await pressButton('Remove Stretch');
+    await pressButton(buttonLabel);
+    await pressButton('Save');
+    await waitFor(() => expect(screen.getByText('Add your first card')).toBeVisible());
+
+    await act(() => router.push('/settings/routines'));
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../../shared/components/text';
 import type { CardViewProps } from '../card-definition';
+import { cardLayouts, TALL_CARD_PADDING } from '../renderer/card-layouts';
 import { ClampedText } from '../renderer/clamped-text';
 import { formatProgress } from './checklist-progress';
 import { ChecklistRows } from './checklist-rows';
@@ -15,7 +16,7 @@ type ChecklistViewProps = CardViewProps<'checklist'>;
 
 function SmallChecklist({ card, height }: ChecklistViewProps) {
   return (
-    <View style={styles.small}>
+    <View style={[cardLayouts.small, styles.inert]}>
       <ProgressRing items={card.payload.items} size={height * 0.68} />
     </View>
   );
@@ -24,7 +25,7 @@ function SmallChecklist({ card, height }: ChecklistViewProps) {
 function WideChecklist({ card, height }: ChecklistViewProps) {
   const nextItem = card.payload.items.find((item) => !item.done);
   return (
-    <View aria-hidden style={styles.wide}>
+    <View aria-hidden style={[cardLayouts.wide, styles.inert]}>
       <ProgressRing items={card.payload.items} size={height * 0.58} />
       <View style={styles.column}>
         <Text variant="overline" color="textSecondary">
@@ -86,22 +87,14 @@ export function ChecklistView(props: ChecklistViewProps) {
 }
 
 const styles = StyleSheet.create({
-  small: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
-  wide: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    paddingHorizontal: spacing.sm,
-    pointerEvents: 'none',
-  },
+  inert: { pointerEvents: 'none' },
   column: { flex: 1 },
   header: {
     height: HEADER_HEIGHT,
     flexDirection: 'row',
     justifyContent: 'space-between',
-    paddingTop: 14,
-    paddingHorizontal: 14,
+    paddingTop: TALL_CARD_PADDING,
+    paddingHorizontal: TALL_CARD_PADDING,
     pointerEvents: 'none',
   },
   full: {

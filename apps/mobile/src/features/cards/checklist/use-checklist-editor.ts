@@ -7,7 +7,7 @@ import { useToday } from '../../../shared/dates/today-store';
 import { showDialog } from '../../../shared/feedback/feedback';
 import { useRoutines } from '../../routines/routine-queries';
 import type { EditorSession } from '../editor/editor-session';
-import { useCardEditor } from '../editor/use-card-editor';
+import { useCardEditor, type CardEditor } from '../editor/use-card-editor';
 import {
   buildItem,
   checklistDraftSchema,
@@ -15,8 +15,25 @@ import {
   isRepeating,
   parseChecklistDraft,
   splitItemText,
+  type ChecklistDraft,
 } from './checklist-draft';
 import { deleteChecklistIfEmpty, saveRepeatChanges } from './checklist-repository';
+
+export interface ItemActions {
+  changeText: (item: ChecklistItem, input: string) => void;
+  toggleDone: (item: ChecklistItem) => void;
+  toggleRepeat: (item: ChecklistItem) => void;
+  removeItem: (item: ChecklistItem) => Promise<void>;
+}
+
+interface ChecklistEditorState {
+  editor: CardEditor<ChecklistDraft>;
+  /** The item that was added last, whose input takes the focus. */
+  newItemId: string;
+  isItemRepeating: (item: ChecklistItem) => boolean;
+  appendItem: () => void;
+  itemActions: ItemActions;
+}
 
 function askForRemovalScope(isToday: boolean): Promise<'item' | 'routine' | null> {
   return showDialog({
@@ -29,7 +46,7 @@ function askForRemovalScope(isToday: boolean): Promise<'item' | 'routine' | null
   });
 }
 
-export function useChecklistEditor(session: EditorSession<'checklist'>) {
+export function useChecklistEditor(session: EditorSession<'checklist'>): ChecklistEditorState {
   const { card, target } = session;
   const { createUuid } = useServices();
   const { data: routines = [] } = useRoutines();
@@ -102,5 +119,3 @@ export function useChecklistEditor(session: EditorSession<'checklist'>) {
   const itemActions = { changeText, toggleDone, toggleRepeat, removeItem };
   return { editor, newItemId, isItemRepeating, appendItem, itemActions };
 }
-
-export type ItemActions = ReturnType<typeof useChecklistEditor>['itemActions'];

@@ -14,8 +14,11 @@ describe('applyKey', () => {
     expect(applyKey(amount, key)).toEqual({ amount: expected });
   });
 
-  it.each(['4.70', '999999'])('explains why it refuses a digit after %s', (amount) => {
-    expect(applyKey(amount, '1')).toEqual({ amount, error: expect.any(String) });
+  it.each([
+    ['4.70', 'An amount has at most two decimals.'],
+    ['999999', 'An amount must be under a million.'],
+  ])('explains why it refuses a digit after %s', (amount, error) => {
+    expect(applyKey(amount, '1')).toEqual({ amount, error });
   });
 });
 
@@ -30,11 +33,11 @@ describe('parseAmount', () => {
   });
 
   it.each([
-    ['', 'EUR'],
-    ['0.00', 'EUR'],
-    ['4.70', 'JPY'],
-  ])('refuses "%s" %s', (amount, currency) => {
-    expect(parseAmount({ amount, currency })).toHaveProperty('error');
+    ['', 'EUR', /above zero/],
+    ['0.00', 'EUR', /above zero/],
+    ['4.70', 'JPY', /has no decimals/],
+  ])('refuses "%s" %s', (amount, currency, expectedError) => {
+    expect(parseAmount({ amount, currency }).error).toMatch(expectedError);
   });
 });
 

@@ -1,4 +1,5 @@
 import { radii, sizes } from '@dayleaf/tokens';
+import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '../../../shared/components/icon';
@@ -27,7 +28,7 @@ export function AmountKeypad({ hasSeparator, onPressKey }: AmountKeypadProps) {
   const { decimalSeparator } = useDeviceLocale();
   const hasLargeKeys = useWindowDimensions().height >= MIN_HEIGHT_FOR_LARGE_KEYS;
 
-  function renderKey(key: KeypadKey) {
+  function renderKey(key: KeypadKey): ReactElement {
     if (key === 'separator' && !hasSeparator) return <View key={key} style={styles.spacer} />;
     return (
       <Touchable

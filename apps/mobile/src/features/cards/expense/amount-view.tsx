@@ -8,10 +8,10 @@ import { Text, useFontScale } from '../../../shared/components/text';
 import { useDeviceLocale } from '../../../shared/locale/device-locale';
 import type { CardViewProps } from '../card-definition';
 import { CardIcon } from '../renderer/card-icon';
+import { cardLayouts, TALL_CARD_PADDING } from '../renderer/card-layouts';
 import { ClampedText } from '../renderer/clamped-text';
 import { describeMoney, type Money } from './amount-input';
 
-const TALL_CARD_PADDING = 14;
 /** A wide card omits its icon rather than give each character of the amount fewer points. */
 const MIN_CHARACTER_WIDTH = 9;
 const MIN_WIDTH_FOR_PRIVACY_LABEL = 165;
@@ -29,7 +29,7 @@ type LayoutProps = AmountViewProps & { amountText: string };
 
 function SmallAmount({ amountText, icon, width }: LayoutProps) {
   return (
-    <View style={styles.small}>
+    <View style={cardLayouts.small}>
       <Icon name={icon} size={20} />
       <FittedText variant="subheading" maxWidth={width - spacing.xs}>
         {amountText}
@@ -44,7 +44,7 @@ function WideAmount({ amountText, icon, label, note, isPrivate, width, height }:
   const columnWidth = contentWidth - iconSize - spacing.xs;
   const hasIcon = columnWidth / amountText.length >= MIN_CHARACTER_WIDTH;
   return (
-    <View style={styles.wide}>
+    <View style={cardLayouts.wide}>
       {hasIcon && <CardIcon icon={icon} size={iconSize} />}
       <View style={styles.column}>
         <FittedText
@@ -68,7 +68,7 @@ function WideAmount({ amountText, icon, label, note, isPrivate, width, height }:
 function TallAmount({ amountText, icon, label, note, isPrivate, width, height }: LayoutProps) {
   const hasPrivacyLabel = width / useFontScale() >= MIN_WIDTH_FOR_PRIVACY_LABEL;
   return (
-    <View style={styles.tall}>
+    <View style={cardLayouts.tall}>
       <View style={styles.header}>
         <CardIcon icon={icon} size={Math.round(height * 0.25)} />
         {isPrivate && (
@@ -108,17 +108,8 @@ export function AmountView(props: AmountViewProps) {
 }
 
 const styles = StyleSheet.create({
-  small: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xxs },
-  wide: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    paddingHorizontal: spacing.sm,
-  },
   column: { flex: 1 },
   labelRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
   label: { flexShrink: 1 },
-  tall: { flex: 1, justifyContent: 'space-between', padding: TALL_CARD_PADDING },
   header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });

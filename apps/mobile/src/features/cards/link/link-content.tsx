@@ -10,10 +10,9 @@ import { Text, useFontScale } from '../../../shared/components/text';
 import { useReportImageLoading } from '../../../shared/images/image-load-tracker';
 import type { CardViewProps } from '../card-definition';
 import { CardIcon } from '../renderer/card-icon';
+import { cardLayouts, TALL_CARD_PADDING } from '../renderer/card-layouts';
 import { ClampedText } from '../renderer/clamped-text';
 import { splitUrl } from './link-url';
-
-const PADDING = 14;
 
 interface LinkContentProps extends Pick<CardViewProps<'link'>, 'size' | 'width' | 'height'> {
   link: CardPayload<'link'>;
@@ -62,9 +61,14 @@ function LinkTexts({ link, variant, maxHeight }: LinkTextsProps) {
 
 function SmallLink({ link }: LayoutProps) {
   return (
-    <View style={styles.small}>
+    <View style={cardLayouts.small}>
       <Icon name="link" />
-      <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.smallLabel}>
+      <Text
+        variant="caption"
+        color="textSecondary"
+        numberOfLines={1}
+        style={cardLayouts.smallLabel}
+      >
         {splitUrl(link.url).host.replace(/\.[a-z]+$/, '')}
       </Text>
     </View>
@@ -86,12 +90,12 @@ function WideLink({ link, image, width, height }: LayoutProps) {
 function TallLinkWithoutImage({ link, size, height }: LayoutProps) {
   const iconSize = Math.round(height * 0.25);
   return (
-    <View style={styles.tall}>
+    <View style={cardLayouts.tall}>
       <CardIcon icon="link" size={iconSize} />
       <LinkTexts
         link={link}
         variant={size === 'full' ? 'subheading' : 'prose'}
-        maxHeight={height - iconSize - 2 * PADDING - spacing.xs}
+        maxHeight={height - iconSize - 2 * TALL_CARD_PADDING - spacing.xs}
       />
     </View>
   );
@@ -117,7 +121,7 @@ function FullLink(props: LayoutProps) {
     <View style={styles.row}>
       <View style={{ width: width * 0.48 }}>{image}</View>
       <View style={styles.fullBody}>
-        <LinkTexts link={link} variant="subheading" maxHeight={height - 2 * PADDING} />
+        <LinkTexts link={link} variant="subheading" maxHeight={height - 2 * TALL_CARD_PADDING} />
       </View>
     </View>
   );
@@ -142,8 +146,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flex: 1, flexDirection: 'row' },
   texts: { flexShrink: 1, gap: 2 },
-  small: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xxs },
-  smallLabel: { maxWidth: '100%', paddingHorizontal: spacing.xxs },
   wideBody: {
     flex: 1,
     flexDirection: 'row',
@@ -151,7 +153,6 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingHorizontal: 10,
   },
-  tall: { flex: 1, justifyContent: 'space-between', padding: PADDING },
   squareBody: { paddingHorizontal: spacing.sm, paddingVertical: 10 },
-  fullBody: { flex: 1, justifyContent: 'center', paddingHorizontal: PADDING },
+  fullBody: { flex: 1, justifyContent: 'center', paddingHorizontal: TALL_CARD_PADDING },
 });

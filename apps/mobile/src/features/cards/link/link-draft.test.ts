@@ -1,5 +1,7 @@
 import { parseLinkDraft } from './link-draft';
 
+const PREVIEW = { url: 'https://example.com/a', title: 'Walks', imageUrl: null };
+
 describe('parseLinkDraft', () => {
   it.each([
     [' example.com/walks ', 'https://example.com/walks'],
@@ -30,10 +32,11 @@ describe('parseLinkDraft', () => {
     );
   });
 
-  it('drops the preview when the URL changes', () => {
-    const preview = { url: 'https://example.com/a', title: 'Walks', imageUrl: null };
+  it('keeps the preview while the URL is the same', () => {
+    expect(parseLinkDraft({ url: 'example.com/a' }, PREVIEW).payload).toEqual(PREVIEW);
+  });
 
-    expect(parseLinkDraft({ url: 'example.com/a' }, preview).payload.title).toBe('Walks');
-    expect(parseLinkDraft({ url: 'example.com/b' }, preview).payload.title).toBeNull();
+  it('drops the preview when the URL changes', () => {
+    expect(parseLinkDraft({ url: 'example.com/b' }, PREVIEW).payload.title).toBeNull();
   });
 });

@@ -1,6 +1,5 @@
 import { leafCorners, spacing } from '@dayleaf/tokens';
 import { getStringAsync as readClipboard } from 'expo-clipboard';
-import { openURL } from 'expo-linking';
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -14,15 +13,10 @@ import { CardEditorSheet } from '../editor/card-editor-sheet';
 import { useCardEditor } from '../editor/use-card-editor';
 import { LinkContent } from './link-content';
 import { getLinkSize, linkDraftSchema, parseLinkDraft } from './link-draft';
+import { openLink } from './open-link';
 import { useLinkPreview } from './use-link-preview';
 
 const PREVIEW_HEIGHT = 80;
-
-function openLink(url: string): void {
-  openURL(url).catch(() =>
-    showToast({ severity: 'danger', message: 'No app on this phone can open that link.' }),
-  );
-}
 
 export function LinkEditor({ session }: CardEditorProps<'link'>) {
   const styles = useStyles();

@@ -2,10 +2,10 @@ import { spacing, type TextVariant } from '@dayleaf/tokens';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../../shared/components/text';
-import { formatTime } from '../../../shared/dates/date-format';
 import { useDeviceLocale } from '../../../shared/locale/device-locale';
 import type { CardViewProps } from '../card-definition';
 import type { CardSize } from '../grid/card-size';
+import { formatCreationTime } from '../renderer/creation-time';
 import { MoodFace } from './mood-face';
 import { MOOD_LABELS } from './mood-labels';
 
@@ -18,14 +18,19 @@ interface MoodLayout {
 }
 
 const LAYOUTS: Record<CardSize, MoodLayout> = {
-  small: { faceRatio: 0.52, labelVariant: 'captionStrong', tagVariant: 'caption', gap: 4 },
+  small: {
+    faceRatio: 0.52,
+    labelVariant: 'captionStrong',
+    tagVariant: 'caption',
+    gap: spacing.xxs,
+  },
   wide: { faceRatio: 0.6, labelVariant: 'subheading', tagVariant: 'body', gap: spacing.xs },
   square: { faceRatio: 0.5, labelVariant: 'title', tagVariant: 'subheading', gap: spacing.sm },
   full: { faceRatio: 0.62, labelVariant: 'screenTitle', tagVariant: 'title', gap: spacing.lg },
 };
 
 export function MoodView({ card, size, height }: CardViewProps<'mood'>) {
-  const locale = useDeviceLocale();
+  const creationTime = formatCreationTime(card, useDeviceLocale());
   const { level, tag } = card.payload;
   const { faceRatio, labelVariant, tagVariant, gap } = LAYOUTS[size];
   const isHorizontal = size === 'wide' || size === 'full';
@@ -43,7 +48,7 @@ export function MoodView({ card, size, height }: CardViewProps<'mood'>) {
       <View style={styles.texts}>
         {isHorizontal && (
           <Text variant="overline" color="textSecondary" numberOfLines={1}>
-            {size === 'full' ? `Feeling · ${formatTime(card.createdAt, locale)}` : 'Feeling'}
+            {size === 'full' && creationTime !== null ? `Feeling · ${creationTime}` : 'Feeling'}
           </Text>
         )}
         <Text variant={labelVariant} numberOfLines={1} adjustsFontSizeToFit>

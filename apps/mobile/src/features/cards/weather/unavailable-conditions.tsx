@@ -6,6 +6,7 @@ import { Icon } from '../../../shared/components/icon';
 import { IconButton } from '../../../shared/components/icon-button';
 import { Text } from '../../../shared/components/text';
 import type { CardViewProps } from '../card-definition';
+import { cardLayouts, TALL_CARD_PADDING } from '../renderer/card-layouts';
 import { CONDITIONS_UNAVAILABLE } from './weather-format';
 import { useWeatherRetry, type WeatherRetry } from './weather-queries';
 
@@ -20,9 +21,9 @@ interface LayoutProps {
 
 function SmallNotice({ place }: LayoutProps) {
   return (
-    <View aria-hidden style={styles.small}>
+    <View aria-hidden style={[cardLayouts.small, styles.inert]}>
       <Icon name="cloudOff" color="textSecondary" />
-      <Text variant="caption" numberOfLines={1} style={styles.smallLabel}>
+      <Text variant="caption" numberOfLines={1} style={cardLayouts.smallLabel}>
         {place}
       </Text>
     </View>
@@ -92,14 +93,7 @@ export function UnavailableConditions({ card, size, height, mode }: CardViewProp
 }
 
 const styles = StyleSheet.create({
-  small: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.xxs,
-    pointerEvents: 'none',
-  },
-  smallLabel: { maxWidth: '100%', paddingHorizontal: spacing.xxs },
+  inert: { pointerEvents: 'none' },
   wide: {
     flex: 1,
     flexDirection: 'row',
@@ -114,7 +108,7 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'flex-start',
     gap: spacing.xs,
-    padding: 14,
+    padding: TALL_CARD_PADDING,
     pointerEvents: 'box-none',
   },
   tallTexts: {

@@ -6,11 +6,10 @@ import { FittedText } from '../../../shared/components/fitted-text';
 import { Text } from '../../../shared/components/text';
 import { useDeviceLocale } from '../../../shared/locale/device-locale';
 import type { CardViewProps } from '../card-definition';
+import { cardLayouts, TALL_CARD_PADDING } from '../renderer/card-layouts';
 import { ClampedText } from '../renderer/clamped-text';
 import { WeatherArtwork } from './weather-artwork';
 import { describeWeatherCode, formatTemperature } from './weather-format';
-
-const PADDING = 14;
 
 interface WeatherConditionsProps extends Pick<
   CardViewProps<'weather'>,
@@ -42,7 +41,7 @@ function SmallConditions({ weather, temperature, label, width, height }: LayoutP
 function WideConditions({ weather, temperature, label, width, height }: LayoutProps) {
   const subtitle = weather.place || (temperature && label);
   return (
-    <View style={styles.wide}>
+    <View style={cardLayouts.wide}>
       <WeatherArtwork code={weather.code} size={height * 0.62} />
       <View style={styles.fill}>
         {temperature ? (
@@ -69,7 +68,7 @@ function TallConditions({ weather, temperature, label, size, width, height }: La
   const artworkSize = height * (isFull ? 0.72 : 0.42);
   const artworkPosition = { top: height * 0.17, right: isFull ? spacing.xl : spacing.xs };
   return (
-    <View style={styles.tall}>
+    <View style={cardLayouts.tall}>
       <View style={[styles.artwork, artworkPosition]}>
         <WeatherArtwork code={weather.code} size={artworkSize} />
       </View>
@@ -80,7 +79,7 @@ function TallConditions({ weather, temperature, label, size, width, height }: La
         <View>
           <FittedText
             variant="figure"
-            maxWidth={width - artworkSize - PADDING}
+            maxWidth={width - artworkSize - TALL_CARD_PADDING}
             maxHeight={height * 0.34}
           >
             {temperature}
@@ -129,13 +128,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: spacing.xxs,
   },
-  wide: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    paddingHorizontal: spacing.sm,
-  },
-  tall: { flex: 1, justifyContent: 'space-between', padding: PADDING },
   artwork: { position: 'absolute' },
 });

@@ -57,6 +57,21 @@ describe('weather editor', () => {
     expect(screen.getByLabelText('Place')).toHaveDisplayValue('Home');
   });
 
+  it('keeps a place that was typed after “Use my location” was pressed', async () => {
+    const location = { ...createFakeLocation(), findPlaceName: jest.fn(async () => 'Bilbao') };
+    await openEditorSignedIn(buildConditionsResponse, { location });
+    await screen.findByText('Test provider');
+    const { promise, resolve } = Promise.withResolvers();
+    location.findPlaceName.mockReturnValue(promise);
+    await pressButton('Use my location');
+
+    await fireEvent.changeText(screen.getByLabelText('Place'), 'Home');
+    await act(() => resolve('Getxo'));
+    await screen.findByText('Test provider');
+
+    expect(screen.getByLabelText('Place')).toHaveDisplayValue('Home');
+  });
+
   it('saves the place after a failure, and fetches the conditions on Retry', async () => {
     await openEditorSignedIn(
       jest

@@ -39,6 +39,14 @@ export function WeatherEditor({ session }: CardEditorProps<'weather'>) {
   });
   useEffect(() => startAutomaticLookup(), []);
 
+  /** Replaces the current place, but not one that is typed while the lookup runs. */
+  function startManualLookup(): void {
+    const initialPlace = editor.draft.place;
+    lookup.start((edits) =>
+      editor.updateDraft(({ place }) => (place === initialPlace ? edits : { ...edits, place })),
+    );
+  }
+
   function retryLookup(): void {
     lookup.start((edits) =>
       editor.updateDraft(({ place }) => (place ? { ...edits, place } : edits)),
@@ -63,7 +71,7 @@ export function WeatherEditor({ session }: CardEditorProps<'weather'>) {
             label="Use my location"
             color="accent"
             disabled={lookup.isPending}
-            onPress={() => lookup.start(editor.updateDraft)}
+            onPress={startManualLookup}
           />
         }
       />

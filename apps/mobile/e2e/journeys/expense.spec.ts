@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 
-import { getButton, launchApp, openNewCardEditor, relaunchApp } from './support/app';
-import { typeAmount } from './support/cards';
+import { getButton, launchApp, openNewCardEditor, relaunchApp } from '../support/app';
+import { typeAmount } from '../support/cards';
 
 test.use({ locale: 'de-DE' });
 

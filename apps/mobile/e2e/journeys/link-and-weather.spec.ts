@@ -1,7 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
 
-import { signIn } from './support/account';
-import { getButton, launchApp, openNewCardEditor, saveEditor } from './support/app';
+import { signIn } from '../support/account';
+import { getButton, launchApp, openNewCardEditor, saveEditor } from '../support/app';
 
 async function addLink(page: Page, url: string): Promise<void> {
   await openNewCardEditor(page, 'Link');

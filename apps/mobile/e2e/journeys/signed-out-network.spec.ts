@@ -8,8 +8,8 @@ import {
   relaunchApp,
   saveEditor,
   seedCards,
-} from './support/app';
-import { PREVIEW_URL } from './support/environment';
+} from '../support/app';
+import { PREVIEW_URL } from '../support/environment';
 
 test('the signed-out app makes no request', async ({ page, context }) => {
   const requestedUrls: string[] = [];

@@ -1,9 +1,9 @@
 import { expect, test } from '@playwright/test';
 
-import { signIn } from './support/account';
-import { getButton, launchApp } from './support/app';
-import { API_PORT } from './support/environment';
-import { getRealTimeOptions } from './support/pro';
+import { signIn } from '../support/account';
+import { getButton, launchApp } from '../support/app';
+import { API_PORT } from '../support/environment';
+import { getRealTimeOptions } from '../support/pro';
 
 test('loading the sample twice gives one journal, three friends and one box', async ({ page }) => {
   await launchApp(page, getRealTimeOptions());

@@ -1,0 +1,19 @@
+import { spacing } from '@dayleaf/tokens';
+import { StyleSheet } from 'react-native';
+
+/** The padding of a square or full card. */
+export const TALL_CARD_PADDING = 14;
+
+/** The containers that align the content of different card types at each size. */
+export const cardLayouts = StyleSheet.create({
+  small: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xxs },
+  smallLabel: { maxWidth: '100%', paddingHorizontal: spacing.xxs },
+  wide: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+  },
+  tall: { flex: 1, justifyContent: 'space-between', padding: TALL_CARD_PADDING },
+});

@@ -1,0 +1,74 @@
+import { render, screen } from 'expo-router/testing-library';
+
+import { buildCard } from '../../../../test/factories';
+import { createSignedInServices } from '../../../../test/signed-in-services';
+import { AppProviders } from '../../../application/app-providers';
+import { DEFAULT_ROW_TIMESTAMP } from '../../../infrastructure/journal/row-change';
+import { buildItem } from '../checklist/checklist-draft';
+import { CARD_SPANS } from '../grid/card-size';
+import { CardTile } from './card-tile';
+
+const INCLUDING_HIDDEN = { includeHiddenElements: true };
+const CARDS = {
+  checklist: buildCard('checklist', {
+    payload: { items: [buildItem('item', 'Stretch')], appliedRoutineIds: [] },
+  }),
+  expense: buildCard('expense'),
+  link: buildCard('link'),
+  weather: buildCard('weather', {
+    payload: { ...buildCard('weather').payload, lat: 43.26, lon: -2.93 },
+  }),
+};
+
+async function renderCard(card, mode) {
+  await render(
+    <AppProviders services={await createSignedInServices()}>
+      <CardTile
+        card={{ ...card, ...CARD_SPANS.full }}
+        cardStyle="leaf"
+        width={358}
+        height={174}
+        mode={mode}
+      />
+    </AppProviders>,
+  );
+  await screen.findByRole('img');
+}
+
+function listControls() {
+  return screen.queryAllByRole(/button|checkbox/, INCLUDING_HIDDEN);
+}
+
+describe('CardTile', () => {
+  it.each(['checklist', 'weather'])('gives an interactive %s card its control', async (type) => {
+    await renderCard(CARDS[type], 'interactive');
+
+    expect(listControls()).toHaveLength(1);
+  });
+
+  describe.each(['readOnly', 'print'])('in %s mode', (mode) => {
+    it.each([
+      ['checklist', 'Stretch'],
+      ['expense', '€12.50'],
+      ['link', 'example.com'],
+      ['weather', 'Conditions unavailable'],
+    ])('shows the %s card without controls', async (type, expectedText) => {
+      await renderCard(CARDS[type], mode);
+
+      expect(screen.getByText(expectedText, INCLUDING_HIDDEN)).toBeOnTheScreen();
+      expect(listControls()).toEqual([]);
+    });
+  });
+
+  it('does not label a printed expense as private', async () => {
+    await renderCard(CARDS.expense, 'print');
+
+    expect(screen.queryByText('Only you', INCLUDING_HIDDEN)).toBeNull();
+  });
+
+  it.each(['note', 'mood'])('shows no time on a friend’s %s card', async (type) => {
+    await renderCard(buildCard(type, { createdAt: DEFAULT_ROW_TIMESTAMP }), 'readOnly');
+
+    expect(screen.queryByText(/\d:\d\d/, INCLUDING_HIDDEN)).toBeNull();
+  });
+});
