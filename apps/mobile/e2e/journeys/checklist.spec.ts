@@ -1,9 +1,15 @@
 import { expect, test } from '@playwright/test';
 
 import { getButton, launchApp, saveEditor, seedCards } from '../support/app';
+import { waitUntilStationary } from '../support/board';
 import { buildChecklist, getItemInput } from '../support/cards';
+import { getCenter, startTouch } from '../support/touch';
 
 const KEYBOARD_HEIGHT = 280;
+
+function buildTexts(length: number): string[] {
+  return Array.from({ length }, (_, index) => `Task ${index + 1}`);
+}
 
 test('dragging a handle reorders the items', async ({ page }) => {
   await launchApp(page);
@@ -17,11 +23,27 @@ test('dragging a handle reorders the items', async ({ page }) => {
   await expect(getButton(page, 'Checklist: 0 of 3 done, Eggs, Rice, Milk')).toBeVisible();
 });
 
+test('an item held at the bottom edge scrolls to the end of a long list', async ({ page }) => {
+  await launchApp(page);
+  await seedCards(page, [{ content: buildChecklist(buildTexts(25)) }]);
+  await getButton(page, /^Checklist: /).click();
+  const handle = page.getByLabel('Reorder Task 1', { exact: true });
+  await waitUntilStationary(handle);
+
+  const touch = await startTouch(page, await getCenter(handle));
+  // The distance up to the activation of the gesture does not count toward its translation.
+  await touch.moveBy({ y: 30 });
+  await touch.moveBy({ y: 680 });
+  await expect(getItemInput(page, 25)).toBeInViewport({ ratio: 1 });
+  await touch.release();
+
+  await expect(getItemInput(page, 25)).toHaveValue('Task 1');
+});
+
 test('the 12th item and Save stay visible above the keyboard', async ({ page }) => {
   await page.setViewportSize({ width: 360, height: 640 });
   await launchApp(page);
-  const texts = Array.from({ length: 14 }, (_, index) => `Task ${index + 1}`);
-  await seedCards(page, [{ content: buildChecklist(texts) }]);
+  await seedCards(page, [{ content: buildChecklist(buildTexts(14)) }]);
   await getButton(page, /^Checklist: /).click();
   await getItemInput(page, 12).click();
 

@@ -2,6 +2,7 @@ import { expect, test } from '@playwright/test';
 
 import { openSecondDevice, signIn } from '../support/account';
 import { getButton, launchApp, relaunchApp, saveEditor, TODAY } from '../support/app';
+import { waitUntilStationary } from '../support/board';
 import { API_URL } from '../support/environment';
 import {
   addExifPhoto,
@@ -67,6 +68,25 @@ test('a user takes a photo, drags it to the front and swipes through the viewer'
 
   await saveEditor(page);
   expect(await listMediaIds(page)).toEqual([expect.any(String), seededId]);
+});
+
+test('a thumbnail held at the edge scrolls to the end of the strip', async ({ page }) => {
+  await launchApp(page);
+  await seedPhotoCard(page, {
+    pictures: ['city', 'coast', 'coffee', 'forest', 'lake', 'meadow', 'plant', 'sunrise'],
+  });
+  await getButton(page, 'Photo: 8 photos').click();
+  const firstThumbnail = page.getByRole('radio', { name: 'Photo 1' });
+  const lastThumbnail = page.getByRole('radio', { name: 'Photo 8' });
+  await waitUntilStationary(firstThumbnail);
+
+  const touch = await startTouch(page, await getCenter(firstThumbnail));
+  await page.clock.runFor(LONG_PRESS_MS);
+  await touch.moveBy({ x: 320 });
+  await expect(lastThumbnail).toBeInViewport({ ratio: 0.9 });
+  await touch.release();
+
+  await expect(lastThumbnail).toBeChecked();
 });
 
 test('a second device shows a placeholder, then the photo once an interrupted upload resumes', async ({

@@ -1,6 +1,6 @@
 import { sanitizeText } from '@dayleaf/types';
 import { usePreventRemove } from 'expo-router';
-import { useState, type ComponentProps, type PropsWithChildren } from 'react';
+import { useState, type ComponentProps, type PropsWithChildren, type ReactNode } from 'react';
 
 import { Banner } from '../../shared/components/banner';
 import { Button } from '../../shared/components/button';
@@ -13,8 +13,12 @@ import { askToSaveOrDiscard } from '../cards/editor/editor-dialogs';
 interface NameSheetProps extends PropsWithChildren {
   sheet: SheetController;
   title: string;
+  headerActions?: ReactNode;
   submitLabel?: string;
-  field: Pick<ComponentProps<typeof TextField>, 'label' | 'icon' | 'placeholder' | 'autoComplete'>;
+  field: Pick<
+    ComponentProps<typeof TextField>,
+    'label' | 'icon' | 'placeholder' | 'autoComplete' | 'autoCapitalize'
+  >;
   /** Empty for something that does not exist yet. */
   savedName: string;
   /** In code points. */
@@ -25,10 +29,11 @@ interface NameSheetProps extends PropsWithChildren {
   onSubmit: (name: string) => void;
 }
 
-/** A sheet that edits one name which the server stores. */
+/** A sheet that edits one name, and asks before it discards the input. */
 export function NameSheet({
   sheet,
   title,
+  headerActions,
   submitLabel = 'Save',
   field,
   savedName,
@@ -65,13 +70,14 @@ export function NameSheet({
     <Sheet
       controller={sheet}
       title={title}
+      headerActions={headerActions}
       onDismissBlocked={hasUnsavedInput ? () => void requestClose() : undefined}
       footer={<Button label={submitLabel} isBusy={request.isPending} onPress={saveName} />}
     >
       <TextField
+        autoCapitalize="words"
         {...field}
         autoFocus
-        autoCapitalize="words"
         returnKeyType="done"
         submitBehavior="submit"
         value={input}

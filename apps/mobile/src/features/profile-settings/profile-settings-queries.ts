@@ -1,12 +1,19 @@
+import type { ProfileSettings } from '@dayleaf/types';
+import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+
 import { useJournalMutation, useJournalQuery } from '../../infrastructure/journal/journal-hooks';
 import { useDeviceLocale } from '../../shared/locale/device-locale';
-import { getProfileSettings, updateProfileSettings } from './profile-settings-repository';
+import {
+  getProfileSettings,
+  updateProfileSettings,
+  type ProfileSettingsEdits,
+} from './profile-settings-repository';
 
-export function useProfileSettings() {
+export function useProfileSettings(): UseQueryResult<ProfileSettings> {
   return useJournalQuery({ queryKey: ['profile-settings'], read: getProfileSettings });
 }
 
-export function useUpdateProfileSettings() {
+export function useUpdateProfileSettings(): UseMutationResult<void, Error, ProfileSettingsEdits> {
   return useJournalMutation(updateProfileSettings);
 }
 

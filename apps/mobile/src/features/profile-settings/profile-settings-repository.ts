@@ -7,6 +7,10 @@ import type { JournalWriter } from '../../infrastructure/journal/journal-store';
 import { DEFAULT_ROW_TIMESTAMP } from '../../infrastructure/journal/row-change';
 import { profileSettingsColumns } from '../../infrastructure/journal/row-selection';
 
+export type ProfileSettingsEdits = Partial<
+  Pick<ProfileSettings, 'defaultCurrency' | 'reminderTime'>
+>;
+
 export const DEFAULT_PROFILE_SETTINGS: ProfileSettings = {
   id: PROFILE_SETTINGS_ID,
   defaultCurrency: null,
@@ -21,7 +25,7 @@ export async function getProfileSettings(connection: Connection): Promise<Profil
 
 export async function updateProfileSettings(
   writer: JournalWriter,
-  edits: Partial<Pick<ProfileSettings, 'defaultCurrency' | 'reminderTime'>>,
+  edits: ProfileSettingsEdits,
 ): Promise<void> {
   const before = await getProfileSettings(writer.connection);
   const after = { ...before, ...edits, updatedAt: writer.timestamp };

@@ -1,6 +1,6 @@
 // A drag calls these functions on the UI thread. A worklet must stay below its callees.
 
-/** The length in points of each item along the list's axis, including the gap after it. */
+/** The length in points of each item along the list's axis. */
 export type LengthsByKey = Record<string, number>;
 
 export function moveItem<Item>(items: readonly Item[], fromIndex: number, toIndex: number): Item[] {

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { useSharedValue } from 'react-native-reanimated';
+import { View, type HostInstance } from 'react-native';
+import { useAnimatedRef, useSharedValue } from 'react-native-reanimated';
 
 import { moveItem, type LengthsByKey } from './item-order';
-import { ReorderableItem, type DragState, type ReorderControls } from './reorderable-item';
+import { ReorderableItem, type ReorderControls } from './reorderable-item';
+import type { DragState } from './use-item-drag';
+import { useScrollingPointer } from './use-scrolling-pointer';
 
 interface ReorderableListProps<Item> {
   items: readonly Item[];
@@ -13,10 +15,12 @@ interface ReorderableListProps<Item> {
   isHorizontal?: boolean;
   /** For items that are their own drag handle, so that a swipe still scrolls. */
   requiresLongPress?: boolean;
-  gap?: number;
 }
 
-/** A row or column whose items, of any length, are reordered by dragging. It does not scroll. */
+/**
+ * A row or column whose items, of any length, are reordered by dragging. A drag near an edge
+ * scrolls the view of the nearest `ScrollViewRefContext`.
+ */
 export function ReorderableList<Item>({
   items,
   getKey,
@@ -24,15 +28,20 @@ export function ReorderableList<Item>({
   onReorder,
   isHorizontal = false,
   requiresLongPress = false,
-  gap = 0,
 }: ReorderableListProps<Item>) {
   const keys = items.map(getKey);
   const lengths = useSharedValue<LengthsByKey>({});
   const drag = useSharedValue<DragState | null>(null);
-  const list = { keys, lengths, drag, isHorizontal, requiresLongPress, gap };
+  const listRef = useAnimatedRef<HostInstance>();
+  const scrollingPointer = useScrollingPointer(listRef, isHorizontal);
+  const list = { keys, lengths, drag, isHorizontal, requiresLongPress, ...scrollingPointer };
 
   return (
-    <View style={{ flexDirection: isHorizontal ? 'row' : 'column', gap }}>
+    <View
+      ref={listRef}
+      collapsable={false}
+      style={{ flexDirection: isHorizontal ? 'row' : 'column' }}
+    >
       {items.map((item, index) => (
         <ReorderableItem
           key={getKey(item)}

@@ -1,13 +1,16 @@
 import { spacing } from '@dayleaf/tokens';
 import { useRef, type ComponentRef, type PropsWithChildren } from 'react';
 import { ScrollView, StyleSheet, View, type HostInstance } from 'react-native';
+import { useAnimatedRef } from 'react-native-reanimated';
+
+import { ScrollViewRefContext } from '../reorder/scroll-view-ref-context';
 
 /**
  * A sheet shrinks when the keyboard opens, and iOS does not scroll a resized view by itself. This
  * keeps the bottom edge of the focused input inside the viewport, also when the content grows.
  */
 export function SheetScrollView({ children }: PropsWithChildren) {
-  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const scrollViewRef = useAnimatedRef<ComponentRef<typeof ScrollView>>();
   const contentRef = useRef<HostInstance>(null);
   const focusedElementRef = useRef<HostInstance>(null);
   const scrollOffsetRef = useRef(0);
@@ -50,7 +53,7 @@ export function SheetScrollView({ children }: PropsWithChildren) {
         }}
         style={styles.content}
       >
-        {children}
+        <ScrollViewRefContext value={scrollViewRef}>{children}</ScrollViewRefContext>
       </View>
     </ScrollView>
   );

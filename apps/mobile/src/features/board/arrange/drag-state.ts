@@ -2,7 +2,8 @@ import { clamp, scrollTo, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { playHaptic } from '../../../shared/feedback/haptics';
-import { getEdgeScrollVelocity, snapToGrid, type GridPoint } from '../../cards/grid/drag-geometry';
+import { getEdgeScrollVelocity } from '../../../shared/reorder/edge-scroll';
+import { snapToGrid, type GridPoint } from '../../cards/grid/drag-geometry';
 import type { LayoutItem } from '../../cards/grid/grid-layout';
 import { getFrame } from '../../cards/grid/grid-metrics';
 import { moveItem } from '../../cards/grid/layout-edits';

@@ -2,7 +2,6 @@ import { sizes, spacing } from '@dayleaf/tokens';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '../../../shared/components/banner';
-import { FieldError } from '../../../shared/components/field-error';
 import { Icon } from '../../../shared/components/icon';
 import { Text } from '../../../shared/components/text';
 import { Touchable } from '../../../shared/components/touchable';
@@ -21,7 +20,7 @@ export function ChecklistEditor({ session }: CardEditorProps<'checklist'>) {
   const isFull = editor.draft.items.length >= MAX_ITEM_COUNT;
 
   return (
-    <CardEditorSheet editor={editor} title="Checklist">
+    <CardEditorSheet editor={editor} title="Checklist" formError={editor.errors.items}>
       <View>
         <ReorderableList
           items={editor.draft.items}
@@ -49,7 +48,6 @@ export function ChecklistEditor({ session }: CardEditorProps<'checklist'>) {
         )}
       </View>
       {isFull && <Banner severity="info" icon="info" message={LIST_FULL_MESSAGE} />}
-      <FieldError message={editor.errors.items} />
     </CardEditorSheet>
   );
 }

@@ -1,6 +1,8 @@
-import { useJournalMutation } from '../../../infrastructure/journal/journal-hooks';
-import { toggleItem } from './checklist-repository';
+import type { UseMutationResult } from '@tanstack/react-query';
 
-export function useToggleItem() {
+import { useJournalMutation } from '../../../infrastructure/journal/journal-hooks';
+import { toggleItem, type ItemReference } from './checklist-repository';
+
+export function useToggleItem(): UseMutationResult<void, Error, ItemReference> {
   return useJournalMutation(toggleItem);
 }

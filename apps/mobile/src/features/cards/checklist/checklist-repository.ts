@@ -4,10 +4,15 @@ import { deleteRoutine, startRoutines } from '../../routines/routine-repository'
 import { deleteCard, findCard, updateCard } from '../storage/card-repository';
 import { listSavedItems, type ChecklistDraft } from './checklist-draft';
 
+export interface ItemReference {
+  cardId: string;
+  itemId: string;
+}
+
 /** Reads the card inside the transaction, so that taps in quick succession all take effect. */
 export async function toggleItem(
   writer: JournalWriter,
-  { cardId, itemId }: { cardId: string; itemId: string },
+  { cardId, itemId }: ItemReference,
 ): Promise<void> {
   const card = await findCard(writer.connection, cardId);
   if (card?.type !== 'checklist') return;

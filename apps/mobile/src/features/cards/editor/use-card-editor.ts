@@ -33,6 +33,8 @@ interface CardEditorOptions<Type extends CardType, Draft> {
   initialDraft: Draft;
   parseDraft: (draft: Draft) => ParsedDraft<Type, Draft>;
   getInitialSize: (payload: CardPayload<Type>) => CardSize;
+  /** Input is on its way into the draft, so closing must ask first. */
+  hasPendingInput?: boolean;
   /** Writes related rows in the transaction that saves the card. */
   saveRelatedRows?: (writer: JournalWriter, draft: Draft) => Promise<void>;
 }
@@ -66,7 +68,8 @@ export function useCardEditor<Type extends CardType, Draft extends object>(
   const [writeErrorMessage, setWriteErrorMessage] = useState<string>();
   const [isClosing, setIsClosing] = useState(false);
   const parsedDraft = parseDraft(draft);
-  const hasUnsavedInput = !isClosing && JSON.stringify(draft) !== JSON.stringify(initialDraft);
+  const isDraftEdited = JSON.stringify(draft) !== JSON.stringify(initialDraft);
+  const hasUnsavedInput = !isClosing && (isDraftEdited || options.hasPendingInput === true);
 
   function closeEditor(): void {
     setIsClosing(true);

@@ -1,13 +1,7 @@
-import {
-  findItemAtPoint,
-  getEdgeScrollVelocity,
-  getNearestSize,
-  snapToGrid,
-} from './drag-geometry';
+import { findItemAtPoint, getNearestSize, snapToGrid } from './drag-geometry';
 
 /** Gives cells of 90 points at a pitch of 100. */
 const GRID_WIDTH = 390;
-const VIEWPORT_HEIGHT = 600;
 const ITEM = { id: 'a', x: 1, y: 0, w: 2, h: 2 };
 
 describe('findItemAtPoint', () => {
@@ -38,25 +32,5 @@ describe('getNearestSize', () => {
     [350, 100, 'full'],
   ])('maps %i×%i points to %s', (width, height, expectedSize) => {
     expect(getNearestSize({ width, height }, GRID_WIDTH)).toBe(expectedSize);
-  });
-});
-
-describe('getEdgeScrollVelocity', () => {
-  it('is 0 away from the edges', () => {
-    expect(getEdgeScrollVelocity(200, 100, VIEWPORT_HEIGHT)).toBe(0);
-  });
-
-  it('is 0 for a press at an edge that has not moved', () => {
-    expect(getEdgeScrollVelocity(590, 2, VIEWPORT_HEIGHT)).toBe(0);
-  });
-
-  it('is negative at the top edge', () => {
-    expect(getEdgeScrollVelocity(200, -190, VIEWPORT_HEIGHT)).toBeLessThan(0);
-  });
-
-  it('increases toward the bottom edge', () => {
-    expect(getEdgeScrollVelocity(200, 390, VIEWPORT_HEIGHT)).toBeGreaterThan(
-      getEdgeScrollVelocity(200, 350, VIEWPORT_HEIGHT),
-    );
   });
 });

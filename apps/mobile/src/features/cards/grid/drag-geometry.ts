@@ -4,12 +4,6 @@ import { CARD_SIZE_OPTIONS, CARD_SPANS, type CardSize } from './card-size';
 import { COLUMN_COUNT, hasOverlap, type LayoutItem } from './grid-layout';
 import { getCellPitch, getSpanLength, type Frame } from './grid-metrics';
 
-/** The height in points of the areas at the viewport's top and bottom in which a drag scrolls. */
-const EDGE_HEIGHT = 72;
-/** In points per millisecond. */
-const MAX_SCROLL_VELOCITY = 0.8;
-const MIN_SCROLL_TRANSLATION = 12;
-
 /** In points from the grid's top left corner. */
 export type GridPoint = Pick<Frame, 'left' | 'top'>;
 
@@ -47,22 +41,4 @@ export function getNearestSize(
     return Math.hypot(width - getSpanLength(w, gridWidth), height - getSpanLength(h, gridWidth));
   });
   return CARD_SIZE_OPTIONS[distances.indexOf(Math.min(...distances))]?.size ?? 'small';
-}
-
-/**
- * Returns points per millisecond, negative for upward. `startY` is where the drag began in the
- * viewport. A drag that begins near an edge scrolls only after it has moved toward that edge.
- */
-export function getEdgeScrollVelocity(
-  startY: number,
-  translationY: number,
-  viewportHeight: number,
-): number {
-  'worklet';
-  const pointerY = startY + translationY;
-  const edgeDistance = translationY < 0 ? pointerY : viewportHeight - pointerY;
-  if (Math.abs(translationY) < MIN_SCROLL_TRANSLATION || edgeDistance >= EDGE_HEIGHT) return 0;
-  return (
-    Math.sign(translationY) * Math.min(1 - edgeDistance / EDGE_HEIGHT, 1) * MAX_SCROLL_VELOCITY
-  );
 }

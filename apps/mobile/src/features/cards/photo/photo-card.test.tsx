@@ -32,6 +32,22 @@ describe('photo editor', () => {
     expect(screen.getByText('2 of 10')).toBeOnTheScreen();
   });
 
+  it('asks before it closes while photos are being added', async () => {
+    await pickPhotos(Promise.withResolvers().promise);
+
+    await pressButton('Close');
+
+    expect(await screen.findByText('Save your changes?')).toBeOnTheScreen();
+  });
+
+  it('does not save while photos are being added', async () => {
+    await pickPhotos(Promise.withResolvers().promise);
+
+    await pressButton('Save');
+
+    expect(await screen.findByText('Your photos are still being added.')).toBeOnTheScreen();
+  });
+
   it('explains a full disk', async () => {
     const files = createBlobFileStorage({
       persistChange: () => Promise.reject(new Error('ENOSPC')),

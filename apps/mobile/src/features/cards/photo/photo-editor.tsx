@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { useServices } from '../../../infrastructure/services';
-import { FieldError } from '../../../shared/components/field-error';
 import { showToast } from '../../../shared/feedback/feedback';
 import { moveItem } from '../../../shared/reorder/item-order';
 import { createStyleHook } from '../../../shared/theme/theme';
@@ -30,11 +29,13 @@ export function PhotoEditor({ session }: CardEditorProps<'photo'>) {
   const { files } = useServices();
   const { maxPhotosPerCard } = usePlanLimits();
   const previewHeight = useWindowDimensions().height * PREVIEW_HEIGHT_RATIO;
+  const [isAddingPhotos, setIsAddingPhotos] = useState(false);
   const editor = useCardEditor({
     session,
     draftSchema: photoDraftSchema,
     initialDraft: { mediaIds: [...new Set(session.card?.payload.mediaIds)] },
-    parseDraft: parsePhotoDraft,
+    parseDraft: (draft) => parsePhotoDraft(draft, isAddingPhotos),
+    hasPendingInput: isAddingPhotos,
     getInitialSize: () => 'square',
   });
   const { mediaIds } = editor.draft;
@@ -42,9 +43,15 @@ export function PhotoEditor({ session }: CardEditorProps<'photo'>) {
   const [cropTargetId, setCropTargetId] = useState<string>();
   const selectedIndex = mediaIds.findIndex((id) => id === selectedId);
 
-  const sources = usePhotoSources(mediaIds.length, (mediaId) => {
+  function appendPhoto(mediaId: string): void {
     editor.updateDraft((draft) => ({ mediaIds: [...draft.mediaIds, mediaId] }));
     setSelectedId(mediaId);
+  }
+
+  const sources = usePhotoSources({
+    photoCount: mediaIds.length,
+    onStored: appendPhoto,
+    onBusyChange: setIsAddingPhotos,
   });
 
   function removeSelectedPhoto(): void {
@@ -65,14 +72,9 @@ export function PhotoEditor({ session }: CardEditorProps<'photo'>) {
     setCropTargetId(undefined);
   }
 
-  function saveCard(): void {
-    if (sources.busySource) showToast({ message: 'Your photos are still being added.' });
-    else editor.saveCard();
-  }
-
   return (
     <>
-      <CardEditorSheet editor={{ ...editor, saveCard }} title="Photos">
+      <CardEditorSheet editor={editor} title="Photos" formError={editor.errors.mediaIds}>
         <View style={styles.content}>
           <View style={[styles.preview, { height: previewHeight }]}>
             {selectedId === undefined ? (
@@ -100,7 +102,6 @@ export function PhotoEditor({ session }: CardEditorProps<'photo'>) {
               onReorder={(reorderedIds) => editor.updateDraft({ mediaIds: reorderedIds })}
             />
           )}
-          <FieldError message={editor.errors.mediaIds} />
           <PhotoSourceControls sources={sources} />
         </View>
       </CardEditorSheet>

@@ -1,11 +1,13 @@
 import { radii, spacing } from '@dayleaf/tokens';
-import { useEffect, useRef, useState, type ComponentRef } from 'react';
+import { useEffect, useEffectEvent, useState, type ComponentRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import { useAnimatedRef } from 'react-native-reanimated';
 
 import { Text } from '../../../shared/components/text';
 import { Touchable } from '../../../shared/components/touchable';
 import { ReorderableList } from '../../../shared/reorder/reorderable-list';
+import { ScrollViewRefContext } from '../../../shared/reorder/scroll-view-ref-context';
 import { formatCount } from '../../../shared/text/format-count';
 import { createStyleHook } from '../../../shared/theme/theme';
 import { MediaImage } from '../../media/media-image';
@@ -31,16 +33,20 @@ export function PhotoStrip({
   onReorder,
 }: PhotoStripProps) {
   const styles = useStyles();
-  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const scrollViewRef = useAnimatedRef<ComponentRef<typeof ScrollView>>();
   const count = mediaIds.length;
   const [contentWidth, setContentWidth] = useState(0);
+  const selectedId = mediaIds[selectedIndex];
+  const isFirstSelected = selectedIndex === 0;
 
-  // `scrollTo` is clamped to the content, which grows only after a new photo's layout.
-  useEffect(() => {
+  const scrollToSelection = useEffectEvent(() => {
     scrollViewRef.current?.scrollTo({
       x: Math.max(selectedIndex - LEADING_ITEM_COUNT, 0) * ITEM_SIZE,
     });
-  }, [selectedIndex, contentWidth]);
+  });
+  // `scrollTo` is clamped to the content, which grows only after a new photo's layout. A drop
+  // changes only `selectedIndex`, and must not scroll away from the dropped photo.
+  useEffect(() => scrollToSelection(), [selectedId, isFirstSelected, contentWidth]);
 
   return (
     <View style={styles.strip}>
@@ -52,27 +58,29 @@ export function PhotoStrip({
         role="radiogroup"
         aria-label="Photos on this card"
       >
-        <ReorderableList
-          isHorizontal
-          requiresLongPress
-          items={mediaIds}
-          getKey={(mediaId) => mediaId}
-          onReorder={onReorder}
-          renderItem={(mediaId, { index, dragGesture, accessibilityProps }) => (
-            <GestureDetector gesture={dragGesture}>
-              <Touchable
-                role="radio"
-                aria-label={`Photo ${index + 1}`}
-                aria-checked={index === selectedIndex}
-                onPress={() => onSelect(mediaId)}
-                style={[styles.item, index === selectedIndex && styles.selectedItem]}
-                {...accessibilityProps}
-              >
-                <MediaImage mediaId={mediaId} variant="thumbnail" style={styles.thumbnail} />
-              </Touchable>
-            </GestureDetector>
-          )}
-        />
+        <ScrollViewRefContext value={scrollViewRef}>
+          <ReorderableList
+            isHorizontal
+            requiresLongPress
+            items={mediaIds}
+            getKey={(mediaId) => mediaId}
+            onReorder={onReorder}
+            renderItem={(mediaId, { index, dragGesture, accessibilityProps }) => (
+              <GestureDetector gesture={dragGesture}>
+                <Touchable
+                  role="radio"
+                  aria-label={`Photo ${index + 1}`}
+                  aria-checked={index === selectedIndex}
+                  onPress={() => onSelect(mediaId)}
+                  style={[styles.item, index === selectedIndex && styles.selectedItem]}
+                  {...accessibilityProps}
+                >
+                  <MediaImage mediaId={mediaId} variant="thumbnail" style={styles.thumbnail} />
+                </Touchable>
+              </GestureDetector>
+            )}
+          />
+        </ScrollViewRefContext>
       </ScrollView>
       <Text
         variant="overline"

@@ -21,11 +21,18 @@ export interface PhotoSources {
   addCapturedPhoto: (uri: string) => void;
 }
 
+interface PhotoSourceOptions {
+  photoCount: number;
+  onStored: (mediaId: string) => void;
+  onBusyChange: (isBusy: boolean) => void;
+}
+
 /** Adds photos from the library and the camera to a card of `photoCount`, up to the plan's limit. */
-export function usePhotoSources(
-  photoCount: number,
-  onStored: (mediaId: string) => void,
-): PhotoSources {
+export function usePhotoSources({
+  photoCount,
+  onStored,
+  onBusyChange,
+}: PhotoSourceOptions): PhotoSources {
   const { photoPicker, camera, imageProcessor } = useServices();
   const dependencies = useMediaDependencies();
   const { maxPhotosPerCard } = usePlanLimits();
@@ -64,13 +71,18 @@ export function usePhotoSources(
     else setDeniedSource('camera');
   }
 
-  function runOperation(source: PhotoSource, operation: () => Promise<void>): void {
+  function updateBusySource(source: PhotoSource | undefined): void {
     setBusySource(source);
+    onBusyChange(source !== undefined);
+  }
+
+  function runOperation(source: PhotoSource, operation: () => Promise<void>): void {
+    updateBusySource(source);
     setDeniedSource(undefined);
     setErrorMessage(undefined);
     void operation()
       .catch(() => setErrorMessage('Your photos couldn’t be opened. Please try again.'))
-      .finally(() => setBusySource(undefined));
+      .finally(() => updateBusySource(undefined));
   }
 
   function openSource(source: PhotoSource): void {

@@ -39,6 +39,9 @@ function listControls() {
   return screen.queryAllByRole(/button|checkbox/, INCLUDING_HIDDEN);
 }
 
+// The query cache's timers would otherwise keep the process alive.
+beforeEach(() => jest.useFakeTimers());
+
 describe('CardTile', () => {
   it.each(['checklist', 'weather'])('gives an interactive %s card its control', async (type) => {
     await renderCard(CARDS[type], 'interactive');

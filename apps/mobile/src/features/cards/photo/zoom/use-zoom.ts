@@ -1,9 +1,11 @@
 import { durations } from '@dayleaf/tokens';
+import type { ViewStyle } from 'react-native';
 import { usePinchGesture, useTapGesture } from 'react-native-gesture-handler';
 import {
   useAnimatedStyle,
   useSharedValue,
   withTiming,
+  type AnimatedStyle,
   type SharedValue,
 } from 'react-native-reanimated';
 
@@ -71,7 +73,10 @@ export function useZoom({ content, viewport, touchArea }: ZoomOptions): Zoom {
   return { transform, pinchGesture, doubleTapGesture, panContent };
 }
 
-export function useZoomStyle(transform: SharedValue<ZoomTransform>, isEnabled = true) {
+export function useZoomStyle(
+  transform: SharedValue<ZoomTransform>,
+  isEnabled = true,
+): AnimatedStyle<ViewStyle> {
   return useAnimatedStyle(() => {
     const { scale, x, y } = isEnabled ? transform.get() : IDENTITY_TRANSFORM;
     return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
