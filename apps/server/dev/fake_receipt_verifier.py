@@ -16,10 +16,11 @@ RECEIPT_STATES = {
     "active": (SubscriptionStatus.ACTIVE, 30, 30),
     "canceled": (SubscriptionStatus.CANCELED, 12, 12),
     "past_due": (SubscriptionStatus.PAST_DUE, -2, 5),
+    "on_hold": (SubscriptionStatus.PAST_DUE, -9, None),
     "lapsed": (SubscriptionStatus.CANCELED, -1, None),
 }
 RECEIPT_PATTERN = re.compile(
-    r"dev:(?P<state>active|canceled|past_due|lapsed):(?P<reference>.{1,200})"
+    rf"dev:(?P<state>{'|'.join(RECEIPT_STATES)}):(?P<reference>.{{1,200}})"
 )
 
 

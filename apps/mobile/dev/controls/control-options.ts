@@ -7,6 +7,7 @@ export const PRO_STATUS_OPTIONS: Options<FakeReceiptState> = [
   { value: 'active', label: 'Active' },
   { value: 'canceled', label: 'Not renewing' },
   { value: 'past_due', label: 'Past due' },
+  { value: 'on_hold', label: 'On hold' },
   { value: 'lapsed', label: 'Lapsed' },
 ];
 
@@ -16,6 +17,8 @@ export const STORE_RESPONSE_OPTIONS: Options<FakeStoreResponse> = [
   { value: 'canceled', label: 'Cancelled' },
   { value: 'failure', label: 'Failure' },
   { value: 'unavailable', label: 'Unavailable' },
+  { value: 'unreachable', label: 'Unreachable' },
+  { value: 'unresponsive', label: 'No answer' },
 ];
 
 export const PERMISSION_OPTIONS: Options<DevPermission> = [

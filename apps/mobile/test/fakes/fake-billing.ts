@@ -10,8 +10,9 @@ import {
 } from '../../src/infrastructure/billing/billing-api';
 import { serverBilling } from '../../src/infrastructure/billing/server-billing';
 
-export type FakeReceiptState = 'active' | 'canceled' | 'past_due' | 'lapsed';
-export type FakeStoreResponse = 'success' | 'pending' | 'canceled' | 'failure' | 'unavailable';
+export type FakeReceiptState = 'active' | 'canceled' | 'past_due' | 'on_hold' | 'lapsed';
+export type FakeStoreResponse =
+  'success' | 'pending' | 'canceled' | 'failure' | 'unavailable' | 'unreachable' | 'unresponsive';
 
 interface FakeBillingOptions {
   getStoreResponse?: () => FakeStoreResponse;
@@ -32,15 +33,23 @@ export function createFakeBilling({
   getStoreResponse = () => 'success',
   restorableState,
 }: FakeBillingOptions = {}): Billing {
-  async function callStore(getResult: () => Promise<StoreResult>): Promise<StoreResult> {
+  async function connectToStore() {
     const response = getStoreResponse();
+    if (response === 'unreachable') throw new Error('the fake store is unreachable');
+    return response === 'unresponsive' ? new Promise<never>(() => undefined) : response;
+  }
+
+  async function callStore(getResult: () => Promise<StoreResult>): Promise<StoreResult> {
+    const response = await connectToStore();
     if (response === 'failure') throw new Error('the fake store responded with a failure');
     return response === 'success' ? getResult() : { outcome: response };
   }
 
   return {
     getOffer: async () =>
-      getStoreResponse() === 'unavailable' ? null : { formattedPrice: '€2.99', period: 'month' },
+      (await connectToStore()) === 'unavailable'
+        ? null
+        : { formattedPrice: '€2.99', period: 'month' },
     getStatus: serverBilling.getStatus,
     purchase: (account) => callStore(() => submitFakeReceipt(account, 'active')),
     restore: (account) =>
