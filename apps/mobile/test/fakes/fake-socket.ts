@@ -22,6 +22,7 @@ export function createFakeSocket(): FakeSocket {
     'card:upsert': new Set(),
     'card:delete': new Set(),
     'box:changed': new Set(),
+    'day:changed': new Set(),
     'push:message': new Set(),
   };
   const socket: FakeSocket = {

@@ -24,6 +24,10 @@ class EventPublisher:
         skipped_room = build_session_room(origin_session_id) if origin_session_id else None
         await self._emit("sync:available", None, list(map(build_user_room, user_ids)), skipped_room)
 
+    async def publish_day_changed(self, user_ids: Iterable[UUID]) -> None:
+        """Announce that a day shared with `user_ids` was edited or is no longer shared."""
+        await self._emit("day:changed", None, list(map(build_user_room, user_ids)))
+
     async def publish_box_changed(self, box_id: UUID, user_ids: Collection[UUID]) -> None:
         """Announce a change to a box's name, code or members. A pull updates the scope list."""
         rooms = list(map(build_user_room, user_ids))

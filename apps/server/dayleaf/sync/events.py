@@ -10,10 +10,11 @@ from dayleaf.sync.schemas import CardRecord
 async def publish_push_events(
     publisher: EventPublisher, *, result: PushResult, caller: Caller
 ) -> None:
-    """Announce a committed push to the caller's other devices and to the members of its boxes."""
+    """Announce a committed push to the caller's other devices, friends and box members."""
     user_id, session_id = caller
     if any(record.scope_id == user_id for record in result.modified_records):
         await publisher.publish_sync_available([user_id], origin_session_id=session_id)
+    await publisher.publish_day_changed(result.affected_recipient_ids)
     for record in result.modified_records:
         if record.scope_id != user_id and record.entity_type == "card":
             other_ids = set(result.box_member_ids[record.scope_id]) - {user_id}

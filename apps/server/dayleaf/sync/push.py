@@ -7,6 +7,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from dayleaf.accounts.sessions import Caller
 from dayleaf.boxes.members import load_member_ids
 from dayleaf.circle.activity.models import Activity
+from dayleaf.circle.days.changes import load_affected_recipient_ids
 from dayleaf.circle.days.sharing import update_shares
 from dayleaf.media.purge import release_removed_media
 from dayleaf.sync import statements, store
@@ -24,6 +25,7 @@ class PushResult:
     modified_records: list[Record]
     box_member_ids: dict[UUID, list[UUID]]
     activities: list[Activity]
+    affected_recipient_ids: list[UUID]
 
 
 async def push_changes(
@@ -45,6 +47,10 @@ async def push_changes(
 
     new_changes = await record_applied_changes(session, user_id=user_id, changes=changes)
     merged_rows = apply_changes(new_changes, stored_rows)
+    # Before update_shares, so that it includes the recipients who lose a day.
+    affected_recipient_ids = await load_affected_recipient_ids(
+        session, owner_id=user_id, changed_rows=merged_rows
+    )
     sharing = await update_shares(
         session, caller=caller, stored_rows=stored_rows, merged_rows=merged_rows
     )
@@ -59,6 +65,7 @@ async def push_changes(
         modified_records=list(modified_records.values()),
         box_member_ids=box_member_ids,
         activities=sharing.activities,
+        affected_recipient_ids=affected_recipient_ids,
     )
 
 

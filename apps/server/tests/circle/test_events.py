@@ -1,7 +1,16 @@
 import pytest
 
+from dev.sync_rows import build_card, build_sharing
 from tests.api import get_json
-from tests.circle.api import block_user, post_comment, put_reaction, remove_friend, share_day
+from tests.circle.api import (
+    block_user,
+    post_comment,
+    push_board,
+    push_cards,
+    put_reaction,
+    remove_friend,
+    share_day,
+)
 
 
 async def get_latest_activity(user):
@@ -44,3 +53,36 @@ async def test_ended_friendship_asks_both_users_devices_to_pull(
 
     for socket in sockets:
         assert await socket.drain_events() == [("sync:available",)]
+
+
+async def test_unshared_day_is_announced_to_its_former_recipient(
+    day_owner, friend, shared_board, connect_device
+):
+    friend_socket = await connect_device(friend.client)
+
+    await push_board(day_owner, shared_board | build_sharing(), before=shared_board)
+
+    assert await friend_socket.drain_events() == [("day:changed",)]
+
+
+async def test_card_of_a_shared_day_is_announced_to_its_recipients_only(
+    day_owner, friend, other_friend, connect_device
+):
+    await share_day(day_owner, friend)
+    friend_socket = await connect_device(friend.client)
+    other_socket = await connect_device(other_friend.client)
+
+    await push_cards(day_owner, build_card("note"))
+
+    assert await friend_socket.drain_events() == [("day:changed",)]
+    assert await other_socket.drain_events() == []
+
+
+async def test_expense_of_a_shared_day_is_not_announced(
+    day_owner, friend, shared_board, connect_device
+):
+    friend_socket = await connect_device(friend.client)
+
+    await push_cards(day_owner, build_card("expense"))
+
+    assert await friend_socket.drain_events() == []

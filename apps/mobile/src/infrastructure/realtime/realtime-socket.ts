@@ -7,6 +7,7 @@ export interface SocketEvents {
   'card:upsert': SyncRecord;
   'card:delete': SyncRecord;
   'box:changed': { boxId: string };
+  'day:changed': undefined;
   'push:message': unknown;
 }
 

@@ -1,0 +1,31 @@
+from collections.abc import Mapping
+from uuid import UUID
+
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from dayleaf.circle.days.cards import SHARED_CARD_TYPES
+from dayleaf.circle.days.models import DayShare
+from dayleaf.sync.rows import BoardRow, CardRowBase, Row
+from dayleaf.sync.store import RowKey
+
+
+async def load_affected_recipient_ids(
+    session: AsyncSession, *, owner_id: UUID, changed_rows: Mapping[RowKey, Row]
+) -> list[UUID]:
+    """Return the friends who can see one of `changed_rows`. An expense affects nobody."""
+    dates = {
+        row.date
+        for key, row in changed_rows.items()
+        if key.scope_id == owner_id
+        and isinstance(row, BoardRow | CardRowBase)
+        and (isinstance(row, BoardRow) or row.type in SHARED_CARD_TYPES)
+    }
+    if not dates:
+        return []
+    recipient_ids = await session.exec(
+        select(DayShare.recipient_id)
+        .where(DayShare.owner_id == owner_id, col(DayShare.date).in_(dates))
+        .distinct()
+    )
+    return list(recipient_ids)
