@@ -49,5 +49,6 @@ export async function launchSyncDevice(options: SyncDeviceOptions): Promise<Sync
     stop();
     return launchSyncDevice({ ...options, driver, tokenStorage });
   }
-  return { store, session, files: createBlobFileStorage(), driver, engine, stop, relaunch };
+  const storage = { store, files: createBlobFileStorage(), updatePreferences: () => undefined };
+  return { ...storage, session, driver, engine, stop, relaunch };
 }

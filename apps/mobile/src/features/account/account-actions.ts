@@ -2,9 +2,7 @@ import type { ApiSchemas } from '@dayleaf/types';
 
 import type { ApiClient } from '../../infrastructure/api/api-client';
 import { accountLink } from '../../infrastructure/database/schema/sync';
-import type { FileStorage } from '../../infrastructure/files/file-storage';
-import { eraseJournal } from '../../infrastructure/journal/erase-journal';
-import type { JournalStore } from '../../infrastructure/journal/journal-store';
+import { eraseJournal, type JournalStorage } from '../../infrastructure/journal/erase-journal';
 import { requireApiClient, type Session } from '../../infrastructure/session/session';
 import { removeCardsOfOtherBoxes } from '../../infrastructure/sync/record-storage';
 import { deleteSharedPhotos } from '../media/photo-storage';
@@ -14,10 +12,8 @@ const REVOCATION_TIMEOUT_MS = 3000;
 /** The server deletes the account's photos before it answers. */
 const DELETION_TIMEOUT_MS = 120_000;
 
-export interface AccountDependencies {
-  store: JournalStore;
+export interface AccountDependencies extends JournalStorage {
   session: Session;
-  files: FileStorage;
 }
 
 export type SignOutMode = 'keep' | 'clear';
@@ -31,7 +27,7 @@ export async function revokeSession(api: ApiClient | null): Promise<void> {
 
 /** Adds the device's journal to the account and starts the session. */
 export async function completeSignIn(
-  { store, session }: AccountDependencies,
+  { store, session }: Pick<AccountDependencies, 'store' | 'session'>,
   { sessionToken, profile }: ApiSchemas['SignInResponse'],
 ): Promise<void> {
   await store.write((writer) => linkJournal(writer, profile.id));
@@ -39,13 +35,11 @@ export async function completeSignIn(
 }
 
 /** With `keep`, the link and the outbox stay, so that the same account can resume. */
-export async function signOut(
-  { store, session, files }: AccountDependencies,
-  mode: SignOutMode,
-): Promise<void> {
+export async function signOut(dependencies: AccountDependencies, mode: SignOutMode): Promise<void> {
+  const { store, session, files } = dependencies;
   await revokeSession(session.state.getState().api);
   await session.end();
-  if (mode === 'clear') return eraseJournal(store, files);
+  if (mode === 'clear') return eraseJournal(dependencies);
   await store.write(async ({ connection }) => {
     await removeCardsOfOtherBoxes(connection, []);
     await connection.update(accountLink).set({ cursor: null, lastSyncedAt: null });
@@ -54,10 +48,11 @@ export async function signOut(
 }
 
 /** Erases the device's journal only after the server has confirmed the deletion. */
-export async function deleteAccount({ store, session, files }: AccountDependencies): Promise<void> {
+export async function deleteAccount(dependencies: AccountDependencies): Promise<void> {
+  const { session } = dependencies;
   await requireApiClient(session).request((http) => http.DELETE('/account'), {
     timeoutMs: DELETION_TIMEOUT_MS,
   });
   await session.end();
-  await eraseJournal(store, files);
+  await eraseJournal(dependencies);
 }

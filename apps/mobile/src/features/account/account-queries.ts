@@ -9,11 +9,12 @@ import {
   invalidateJournalQueries,
   useJournalStore,
 } from '../../infrastructure/journal/journal-hooks';
+import { updatePreferences } from '../../infrastructure/preferences/preferences-store';
 import { useServices } from '../../infrastructure/services';
 import { SERVER_QUERY_KEY, useSession } from '../../infrastructure/session/session-hooks';
 import type { AccountDependencies } from './account-actions';
 
-/** Runs an `action` that changes the account, then drops everything cached for the former one. */
+/** Runs an `action` that changes the account or erases the journal, then drops the cached data. */
 export function useAccountMutation<Input = void, Result = void>(
   action: (dependencies: AccountDependencies, input: Input) => Promise<Result>,
   options?: Pick<UseMutationOptions<Result, Error, Input>, 'onSuccess' | 'onError'>,
@@ -23,7 +24,7 @@ export function useAccountMutation<Input = void, Result = void>(
   const { files } = useServices();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (input: Input) => action({ store, session, files }, input),
+    mutationFn: (input: Input) => action({ store, session, files, updatePreferences }, input),
     // The default networkMode, 'online', would wait silently while the device is offline.
     networkMode: 'always',
     onSettled() {

@@ -76,7 +76,7 @@ describe('restoring an export', () => {
         const expected = await readJournal(device);
 
         const archive = await exportToBytes(device);
-        await eraseJournal(device.store, device.files);
+        await eraseJournal({ ...device, updatePreferences: jest.fn() });
         await importFile(device, archive);
 
         expect(await readJournal(device)).toEqual(expected);

@@ -7,6 +7,14 @@ import { createNodeSqlDriver } from '../../../test/node-sql-driver';
 import { addTestCard, createTestStore } from '../../../test/test-store';
 import { eraseJournal } from './erase-journal';
 
+async function eraseStorage({
+  store,
+  files = createBlobFileStorage(),
+  updatePreferences = jest.fn(),
+}) {
+  await eraseJournal({ store: store ?? (await createTestStore()), files, updatePreferences });
+}
+
 describe('eraseJournal', () => {
   it.each(['cards', 'boards', 'added_table'])('empties the table %s', async (tableName) => {
     const driver = createNodeSqlDriver();
@@ -14,7 +22,7 @@ describe('eraseJournal', () => {
     await addTestCard(store, 'note');
     await driver.runScript('CREATE TABLE added_table (id); INSERT INTO added_table VALUES (1)');
 
-    await eraseJournal(store, createBlobFileStorage());
+    await eraseStorage({ store });
 
     expect(await driver.runStatement(`SELECT * FROM ${tableName}`, [])).toHaveLength(0);
   });
@@ -24,9 +32,17 @@ describe('eraseJournal', () => {
       ['export.json', 'media/thumbnails/1.jpg'].map((filePath) => [filePath, new Blob()]),
     );
 
-    await eraseJournal(await createTestStore(), createBlobFileStorage({ blobsByPath }));
+    await eraseStorage({ files: createBlobFileStorage({ blobsByPath }) });
 
     expect(blobsByPath.size).toBe(0);
+  });
+
+  it('clears the dates that are hidden from On this day', async () => {
+    const updatePreferences = jest.fn();
+
+    await eraseStorage({ updatePreferences });
+
+    expect(updatePreferences).toHaveBeenCalledWith({ hiddenMemoryDates: [] });
   });
 
   it('leaves no note text in the database files', async () => {
@@ -36,7 +52,7 @@ describe('eraseJournal', () => {
     });
     await addTestCard(store, 'note', { payload: { text: 'A private thought' } });
 
-    await eraseJournal(store, createBlobFileStorage());
+    await eraseStorage({ store });
 
     const contents = readdirSync(directory).map((name) => readFileSync(path.join(directory, name)));
     rmSync(directory, { recursive: true });

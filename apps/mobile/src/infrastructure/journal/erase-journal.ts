@@ -2,7 +2,14 @@ import { sql } from 'drizzle-orm';
 
 import type { Connection } from '../database/database';
 import type { FileStorage } from '../files/file-storage';
+import type { Preferences } from '../preferences/preferences-store';
 import type { JournalStore } from './journal-store';
+
+export interface JournalStorage {
+  store: JournalStore;
+  files: FileStorage;
+  updatePreferences: (changes: Partial<Preferences>) => void;
+}
 
 async function deleteAllRows(connection: Connection): Promise<void> {
   const tableRows = await connection.values<[string]>(
@@ -20,11 +27,16 @@ async function compactDatabase(connection: Connection): Promise<void> {
 }
 
 /**
- * Empties every table and deletes every stored file on this device. It writes no outbox entry and
- * notifies no store listener, so the caller invalidates the journal queries.
+ * Deletes every row, stored file and preference about the journal's content on this device. It
+ * writes no outbox entry and notifies no store listener, so the caller invalidates the queries.
  */
-export async function eraseJournal(store: JournalStore, files: FileStorage): Promise<void> {
+export async function eraseJournal({
+  store,
+  files,
+  updatePreferences,
+}: JournalStorage): Promise<void> {
   await store.write(({ connection }) => deleteAllRows(connection));
+  updatePreferences({ hiddenMemoryDates: [] });
   await files.deleteAllFiles();
   // VACUUM cannot run in the transaction that `write` opens.
   await store.read(compactDatabase);

@@ -1,13 +1,17 @@
 import { router } from 'expo-router';
 
+import { eraseJournal } from '../../../infrastructure/journal/erase-journal';
 import { ListGroup } from '../../../shared/components/list-group';
 import { ListRow } from '../../../shared/components/list-row';
 import { showDialog, showToast } from '../../../shared/feedback/feedback';
-import { useEraseJournal } from '../settings-queries';
+import { useAccountMutation } from '../../account/account-queries';
 
 /** For a journal without an account, whose only copy is on this device. */
 export function EraseSection() {
-  const { mutate: eraseJournal } = useEraseJournal();
+  const eraseMutation = useAccountMutation(eraseJournal, {
+    onError: () =>
+      showToast({ severity: 'danger', message: 'Couldn’t erase everything. Try again.' }),
+  });
 
   function handleErased(): void {
     router.dismissTo('/');
@@ -27,7 +31,7 @@ export function EraseSection() {
       ],
     });
     if (selection === 'export') router.push('/settings/export');
-    if (selection === 'erase') eraseJournal(undefined, { onSuccess: handleErased });
+    if (selection === 'erase') eraseMutation.mutate(undefined, { onSuccess: handleErased });
   }
 
   return (
