@@ -1,6 +1,6 @@
 import { addTestCard, createTestStore, TEST_DATE } from '../../../../test/test-store';
 import { findBoard } from './board-repository';
-import { deleteCard, listBoardCards, restoreCard, updateCard } from './card-repository';
+import { deleteCard, listBoardCards, restoreCard, saveLayout, updateCard } from './card-repository';
 
 let store;
 
@@ -49,6 +49,15 @@ describe('addCard', () => {
 });
 
 describe('updateCard', () => {
+  it('keeps a move that was made after the edit began', async () => {
+    const card = await addTestCard(store, 'note');
+    await store.write((writer) => saveLayout(writer, TEST_DATE, [{ ...card, x: 2 }]));
+
+    await store.write((writer) => updateCard(writer, card, { payload: { text: 'Edited' } }));
+
+    expect(await listCards()).toMatchObject([{ x: 2, payload: { text: 'Edited' } }]);
+  });
+
   it('replaces the payload', async () => {
     const card = await addTestCard(store, 'note');
 

@@ -84,7 +84,9 @@ export async function updateCard<Type extends CardType>(
   before: Card & { type: Type },
   edits: { payload?: CardPayload<Type>; conflictTexts?: string[] },
 ): Promise<void> {
-  await writer.applyChanges([buildCardChange(writer, before, edits)]);
+  // The card can have moved since then, and the stored row is replaced as a whole.
+  const { x, y, w, h } = (await findCard(writer.connection, before.id)) ?? before;
+  await writer.applyChanges([buildCardChange(writer, { ...before, x, y, w, h }, edits)]);
 }
 
 /** Stores the positions and sizes in `layout` that differ from the stored ones. */
