@@ -110,6 +110,9 @@ test('conflicts', async ({ page }) => {
 
   await getButton(page, /^Checklist: /).click();
   await captureScreen(page, 'conflict-checklist');
+
+  await getButton(page, /^Use this instead/).click();
+  await captureScreen(page, 'conflict-checklist-item');
 });
 
 test('backup notices and rejected rows', async ({ page, context }) => {

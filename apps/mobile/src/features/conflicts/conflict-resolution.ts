@@ -10,8 +10,9 @@ export type TextCard = Card<'note' | 'checklist'>;
 export type ConflictResolution =
   | { kind: 'all' }
   | { kind: 'current' }
-  /** Only for a note: a checklist's conflict text does not record which item it belongs to. */
-  | { kind: 'replace'; text: string };
+  | { kind: 'replace'; text: string }
+  /** A checklist's conflict text does not record its item, so the user selects `itemId`. */
+  | { kind: 'replaceItem'; itemId: string; text: string };
 
 export function isTextCard(card: Card): card is TextCard {
   return card.type === 'note' || card.type === 'checklist';
@@ -46,6 +47,17 @@ function appendConflictItems(writer: JournalWriter, card: Card<'checklist'>): Pr
   return updateCard(writer, card, { payload, conflictTexts: [] });
 }
 
+async function replaceItemText(
+  writer: JournalWriter,
+  card: TextCard,
+  { itemId, text }: { itemId: string; text: string },
+): Promise<void> {
+  if (card.type !== 'checklist') throw new Error(`a card with type=${card.type} has no items`);
+  const items = card.payload.items.map((item) => (item.id === itemId ? { ...item, text } : item));
+  const conflictTexts = card.conflictTexts.filter((conflictText) => conflictText !== text);
+  await updateCard(writer, card, { payload: { ...card.payload, items }, conflictTexts });
+}
+
 /** Keeping all versions ignores the limits on cards and items, so that it can never be refused. */
 export function resolveConflict(
   writer: JournalWriter,
@@ -59,5 +71,7 @@ export function resolveConflict(
       return updateCard(writer, card, { conflictTexts: [] });
     case 'replace':
       return updateCard(writer, card, { payload: { text: resolution.text }, conflictTexts: [] });
+    case 'replaceItem':
+      return replaceItemText(writer, card, resolution);
   }
 }
