@@ -13,8 +13,8 @@ beforeEach(async () => {
   store = await createTestStore();
 });
 
-async function insertRejectedBoxCard(type) {
-  const after = buildCard(type, { boxId: randomUUID(), authorId: randomUUID() });
+async function insertRejectedBoxCard(type, fields = {}) {
+  const after = buildCard(type, { boxId: randomUUID(), authorId: randomUUID(), ...fields });
   const values = {
     reason: 'changes_forbidden',
     change: { entityType: 'card', before: null, after },
@@ -38,6 +38,12 @@ describe('reuseRejectedRow', () => {
 
     expect(await listCards()).toMatchObject([expected]);
     expect(await store.read(listRejectedRows)).toEqual([]);
+  });
+
+  it('keeps the other versions of a note', async () => {
+    await reuseRow(await insertRejectedBoxCard('note', { conflictTexts: ['Tea'] }));
+
+    expect(await listCards()).toMatchObject([{ conflictTexts: ['Tea'] }]);
   });
 
   it('adds one card when it is called twice', async () => {

@@ -3,7 +3,7 @@ import type { Card, CardContent } from '@dayleaf/types';
 import type { JournalWriter } from '../../infrastructure/journal/journal-store';
 import { discardRejectedRow, type RejectedRow } from '../../infrastructure/sync/rejected-rows';
 import { getCardSize } from '../cards/grid/card-size';
-import { addCard } from '../cards/storage/card-repository';
+import { addCard, updateCard } from '../cards/storage/card-repository';
 import { startRoutines } from '../routines/routine-repository';
 
 /** Converts the types that exist only in a box, and detaches checklist items from their ids. */
@@ -45,7 +45,9 @@ export async function reuseRejectedRow(
   const id = writer.createUuid();
   if (entityType === 'card') {
     const content = buildJournalContent(after, writer.createUuid);
-    await addCard(writer, { id, date: after.date, content, size: getCardSize(after) });
+    const { date, conflictTexts } = after;
+    const card = await addCard(writer, { id, date, content, size: getCardSize(after) });
+    if (conflictTexts.length > 0) await updateCard(writer, card, { conflictTexts });
   }
   if (entityType === 'routine')
     await startRoutines(writer, [{ id, text: after.text, startDate: after.startDate }]);

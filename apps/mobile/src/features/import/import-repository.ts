@@ -9,14 +9,17 @@ import { DEFAULT_ROW_TIMESTAMP, type RowChange } from '../../infrastructure/jour
 import {
   boardColumns,
   isLiveJournalCard,
+  isOneOf,
   selectCards,
 } from '../../infrastructure/journal/row-selection';
+import { findAccountLink } from '../../infrastructure/sync/account-link';
 import { groupItems } from '../../shared/collections/group-items';
 import type { LocalDate } from '../../shared/dates/local-date';
 import type { ExportedBoard } from '../archive/export-format';
 import { resolveLayout } from '../cards/grid/grid-layout';
 import { buildDefaultBoard } from '../cards/storage/board-repository';
 import { getProfileSettings } from '../profile-settings/profile-settings-repository';
+import { ERASURE_TIMESTAMP } from '../recently-deleted/card-erasure';
 import { buildDefaultRoutineCard, isRoutineCard } from '../routines/routine-card';
 import { getImportAction, mergeRoutineCard } from './card-merge';
 import type { ImportContent, SourceApp } from './import-content';
@@ -42,7 +45,7 @@ export async function findStoredCards(
   importedCards: readonly Card[],
 ): Promise<Map<string, Card>> {
   const ids = importedCards.map((card) => card.id);
-  const storedCards = await selectCards(connection, { where: inArray(cards.id, ids) });
+  const storedCards = await selectCards(connection, { where: isOneOf(cards.id, ids) });
   return new Map(storedCards.map((card) => [card.id, card]));
 }
 
@@ -115,11 +118,21 @@ function listCardChanges(
 }
 
 /**
+ * A card that a synced device lacks can be purged on the server, where a new row would lose against
+ * the deletion. A restoration wins against it, and overwrites no field of a card that exists.
+ */
+function convertToRestoration(change: RowChange, updatedAt: string): RowChange {
+  if (change.entityType !== 'card' || change.before !== null) return change;
+  const before = { ...change.after, deletedAt: ERASURE_TIMESTAMP };
+  return { entityType: 'card', before, after: { ...change.after, updatedAt } };
+}
+
+/**
  * Stores whole days with a constant number of queries. It compares with the stored rows again,
  * because a sync can have added some since the preview. The 40-card limit does not apply.
  */
 export async function storeDays(
-  { connection, applyChanges }: JournalWriter,
+  { connection, timestamp, applyChanges }: JournalWriter,
   sourceApp: SourceApp,
   days: readonly ImportDay[],
 ): Promise<void> {
@@ -148,5 +161,8 @@ export async function storeDays(
     if (storedBoard && (!day.board || isEdited(storedBoard))) return cardChanges;
     return [{ entityType: 'board', before, after: { ...before, ...day.board } }, ...cardChanges];
   });
-  await applyChanges(changes);
+  const link = await findAccountLink(connection);
+  await applyChanges(
+    link?.lastSyncedAt ? changes.map((change) => convertToRestoration(change, timestamp)) : changes,
+  );
 }

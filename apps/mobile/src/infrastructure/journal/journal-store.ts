@@ -2,6 +2,7 @@ import { boardSchema, cardSchema, profileSettingsSchema, routineSchema } from '@
 
 import type { Connection, Database } from '../database/database';
 import { appendToOutbox } from './outbox';
+import { requeueRestoredPhotos } from './photo-requeue';
 import type { EntityRow, RowChange } from './row-change';
 import { upsertRows } from './row-storage';
 
@@ -64,6 +65,7 @@ export function createJournalStore({
           if (changes.length === 0) return;
           await upsertRows(connection, changes.map(parseEntityRow));
           await appendToOutbox(connection, changes, createUuid);
+          await requeueRestoredPhotos(connection, changes);
           appliedBatches.push(changes);
         },
       }),

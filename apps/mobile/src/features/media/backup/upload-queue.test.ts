@@ -4,6 +4,8 @@ import {
   createMediaDependencies,
   createTestBackup,
 } from '../../../../test/test-media';
+import { addTestCard } from '../../../../test/test-store';
+import { deleteCard, restoreCard } from '../../cards/storage/card-repository';
 import { countPhotosAwaitingBackup, resetUploadState, updateMedia } from '../media-repository';
 import { storePhoto } from '../photo-storage';
 
@@ -112,6 +114,20 @@ describe('uploads', () => {
 
     expect(backup.api.uploadPhoto).toHaveBeenCalledTimes(1);
     expect(await countPendingPhotos(device)).toBe(2);
+  });
+
+  it('uploads the photo of a restored card again', async () => {
+    const device = await createDevice(0);
+    const payload = { mediaIds: [await storePhoto(device, 'picked.jpg')] };
+    const card = await addTestCard(device.store, 'photo', { payload });
+    await createTestBackup(device).processQueues();
+    await device.store.write((writer) => deleteCard(writer, card));
+    await device.store.write((writer) => restoreCard(writer, card.id));
+    const backup = createTestBackup(device);
+
+    await backup.processQueues();
+
+    expect(backup.api.uploadPhoto).toHaveBeenCalledTimes(1);
   });
 
   it('uploads every photo again for a different account', async () => {
