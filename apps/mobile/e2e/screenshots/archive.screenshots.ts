@@ -37,18 +37,32 @@ function buildDayOneArchive(): Uint8Array {
   });
 }
 
-/** Holds an export at the checksum of its fifth photo, and fails it on the next key press. */
-async function disruptChecksums(page: Page): Promise<void> {
-  await page.evaluate(() => {
+const RESUME_KEY = 'Control';
+const FAILURE_KEY = 'Shift';
+
+/** Blocks a task at its sixth checksum until `RESUME_KEY` or `FAILURE_KEY` is pressed. */
+async function blockChecksums(page: Page): Promise<void> {
+  await page.evaluate((failureKey) => {
     let callCount = 0;
-    crypto.subtle.digest = async () => {
+    const computeDigest = crypto.subtle.digest.bind(crypto.subtle);
+    const pressedKey = new Promise((resolve) =>
+      addEventListener('keydown', ({ key }) => resolve(key)),
+    );
+    crypto.subtle.digest = async (algorithm, data) => {
+      // A task shows its percentage only after it has run for a time slice.
       await new Promise((resolve) => setTimeout(resolve, 100));
-      if (++callCount <= 5) return new ArrayBuffer(32);
-      return new Promise((_resolve, reject) =>
-        addEventListener('keydown', () => reject(new Error('ENOSPC'))),
-      );
+      if (++callCount > 5 && (await pressedKey) === failureKey) throw new Error('ENOSPC');
+      return computeDigest(algorithm, data);
     };
-  });
+  }, FAILURE_KEY);
+}
+
+/** An archive whose directory declares a journal of 2 GB. */
+function buildOversizedArchive(): Uint8Array {
+  const bytes = Buffer.from(zipSync({ 'Journal.json': strToU8('{}') }));
+  const sizeFieldOffset = bytes.indexOf('PK\x01\x02') + 24;
+  bytes.writeUInt32LE(2 ** 31, sizeFieldOffset);
+  return bytes;
 }
 
 test('export', async ({ page }) => {
@@ -64,22 +78,65 @@ test('export', async ({ page }) => {
   await captureScreen(page, 'export-ready-missing-photos');
 
   await relaunchApp(page, '/settings/export');
-  await disruptChecksums(page);
+  await blockChecksums(page);
   await getButton(page, 'Export').click();
   await expect(page.getByText(/^[5-9]\d%$/)).toBeVisible();
   await captureScreen(page, 'export-progress');
 
-  await page.keyboard.press('Shift');
+  await page.keyboard.press(FAILURE_KEY);
   await captureScreen(page, 'export-failed');
+});
+
+test('restore that is stopped', async ({ page }) => {
+  await launchApp(page);
+  await loadSampleJournal(page);
+  await openSettingsRow(page, 'Export everything');
+  const archive = await downloadExport(page);
+  await relaunchApp(page, '/settings');
+  await getButton(page, 'Erase journal').click();
+  await getButton(page, 'Erase everything').click();
+  await expect(page.getByText('Your journal was erased.')).toBeVisible();
+
+  await relaunchApp(page, '/');
+  await openSettingsRow(page, 'Import');
+  await chooseImportFile(page, 'Dayleaf.zip', archive);
+  await expect(getButton(page, 'Add to my journal')).toBeVisible();
+  await blockChecksums(page);
+  await getButton(page, 'Add to my journal').click();
+  await expect(page.getByText(/^[1-9]\d?%$/)).toBeVisible();
+  await captureScreen(page, 'import-progress');
+
+  await getButton(page, 'Back').click();
+  await captureScreen(page, 'import-stop-dialog');
+
+  await getButton(page.getByRole('alertdialog'), 'Stop').click();
+  await expect(page.getByRole('alertdialog')).toHaveCount(0);
+  await page.keyboard.press(RESUME_KEY);
+  await expect(getButton(page, 'Continue')).toBeVisible();
+  await captureScreen(page, 'import-stopped');
+});
+
+test('import refusals', async ({ page }) => {
+  await launchApp(page);
+  await openSettingsRow(page, 'Import');
+  const refusals = [
+    ['dates', `${DAYLIO_HEADER}\n01/02/2024,09:00,good,,,`, 'These dates are unclear'],
+    ['damaged', '{"format":"dayleaf-jou', 'This file is damaged'],
+    ['newer', '{"format":"dayleaf-journal","version":99}', 'This file is too new'],
+    ['too-large', buildOversizedArchive(), 'This file is too large'],
+    ['foreign', 'date,amount', 'This file won’t open'],
+  ] as const;
+  for (const [name, content, title] of refusals) {
+    await chooseImportFile(page, 'My journal', content);
+    await expect(page.getByText(title, { exact: true })).toBeVisible();
+    await captureScreen(page, `import-refused-${name}`);
+  }
 });
 
 test('import from Daylio', async ({ page }) => {
   await launchApp(page);
   await openSettingsRow(page, 'Import');
   await captureScreen(page, 'import');
-
-  await chooseImportFile(page, 'daylio.csv', `${DAYLIO_HEADER}\n01/02/2024,09:00,good,,,`);
-  await captureScreen(page, 'import-refused');
 
   await chooseImportFile(page, 'daylio.csv', DAYLIO_CSV);
   await getButton(page.getByRole('group', { name: 'cosy' }), 'Good').click();
