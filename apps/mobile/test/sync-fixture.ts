@@ -7,6 +7,7 @@ import { outbox } from '../src/infrastructure/database/schema/sync';
 import { selectCards } from '../src/infrastructure/journal/row-selection';
 import { createFakeApiServer } from './fakes/fake-api-server';
 import { launchSyncDevice } from './sync-device';
+import { saveTestCards } from './test-store';
 
 /** A device and an in-memory server. A test file calls `stop` after each test. */
 export async function createSyncFixture() {
@@ -41,10 +42,7 @@ export async function createSyncFixture() {
     },
     storeServerCard: (row: Card): SyncRecord =>
       server.storeRecord({ scopeId: row.boxId ?? userId, entityType: 'card', row }),
-    saveCards: (...cards: Card[]): Promise<void> =>
-      fixture.device.store.write((writer) =>
-        writer.applyChanges(cards.map((after) => ({ entityType: 'card', before: null, after }))),
-      ),
+    saveCards: (...cards: Card[]): Promise<void> => saveTestCards(fixture.device.store, cards),
     findCard: (id: string): Promise<Card | null> =>
       fixture.device.store.read((connection) => findCard(connection, id)),
     listCards: (): Promise<Card[]> =>

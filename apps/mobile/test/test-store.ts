@@ -36,3 +36,10 @@ export function addTestCard<Type extends CardType>(
   const content = { type, payload } as CardContent;
   return store.write((writer) => addCard(writer, { id: randomUUID(), date, content, size }));
 }
+
+/** Stores `cards` as new rows exactly as given, without a board or a free position. */
+export function saveTestCards(store: JournalStore, cards: readonly Card[]): Promise<void> {
+  return store.write((writer) =>
+    writer.applyChanges(cards.map((after) => ({ entityType: 'card', before: null, after }))),
+  );
+}

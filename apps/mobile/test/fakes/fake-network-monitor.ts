@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { NetworkMonitor } from '../../src/infrastructure/network/network-monitor';
 
-export interface FakeNetworkMonitor extends NetworkMonitor {
+interface FakeNetworkMonitor extends NetworkMonitor {
   setOnline: (isOnline: boolean) => void;
 }
 

@@ -6,7 +6,7 @@ import type {
 
 type Listeners = { [Name in SocketEventName]: Set<(body: SocketEvents[Name]) => void> };
 
-export interface FakeSocket {
+interface FakeSocket {
   openSocket: OpenSocket;
   /** The token of the open socket, or null while it is closed. */
   token: string | null;

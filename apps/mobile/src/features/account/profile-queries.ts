@@ -1,7 +1,8 @@
-import { skipToken, useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
+import type { Profile } from '@dayleaf/types';
+import { skipToken, useQuery, type UseMutationResult } from '@tanstack/react-query';
 
 import type { ApiClient } from '../../infrastructure/api/api-client';
-import { requireApiClient } from '../../infrastructure/session/session';
+import { useServerMutation } from '../../infrastructure/api/server-hooks';
 import {
   SERVER_QUERY_KEY,
   useApiClient,
@@ -14,7 +15,7 @@ export const PROFILE_QUERY_KEY = [SERVER_QUERY_KEY, 'profile'];
 export function useProfileRefresh(): void {
   const api = useApiClient();
   const session = useSession();
-  async function refreshProfile(client: ApiClient, signal: AbortSignal) {
+  async function refreshProfile(client: ApiClient, signal: AbortSignal): Promise<Profile> {
     const profile = await client.request((http) => http.GET('/profile'), { signal });
     await session.updateProfile(profile);
     return profile;
@@ -28,14 +29,14 @@ export function useProfileRefresh(): void {
 
 export function useUpdateDisplayName(): UseMutationResult<void, Error, string> {
   const session = useSession();
-  return useMutation({
-    async mutationFn(displayName: string) {
-      const profile = await requireApiClient(session).request((http) =>
+  return useServerMutation(
+    async (api, displayName: string) => {
+      const profile = await api.request((http) =>
         http.PATCH('/profile', { body: { displayName } }),
       );
       await session.updateProfile(profile);
     },
-    // The default networkMode, 'online', would wait silently while the device is offline.
-    networkMode: 'always',
-  });
+    // No toast: the editor shows the error beside the field.
+    { onError: undefined },
+  );
 }

@@ -81,7 +81,9 @@ describe('exportJournal', () => {
   it('deletes the file of an export that does not finish', async () => {
     await addLocalPhoto(device);
 
-    await expect(exportJournal(device, ZIP_OPTIONS, interruptHalfway)).rejects.toThrow();
+    await expect(exportJournal(device, ZIP_OPTIONS, interruptHalfway)).rejects.toThrow(
+      'interrupted',
+    );
 
     expect(device.documents.partsByName.size).toBe(0);
   });

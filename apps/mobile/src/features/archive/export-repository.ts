@@ -16,6 +16,10 @@ export interface JournalTotals {
   photoCount: number;
 }
 
+export interface ExportTotals extends JournalTotals {
+  missingPhotoCount: number;
+}
+
 export interface ReferencedPhoto extends ExportedPhoto {
   /** False if the device has at most its thumbnail. */
   isStored: boolean;
@@ -66,9 +70,7 @@ export async function listReferencedPhotos(connection: Connection): Promise<Refe
   }));
 }
 
-export async function getJournalTotals(
-  connection: Connection,
-): Promise<JournalTotals & { missingPhotoCount: number }> {
+export async function getJournalTotals(connection: Connection): Promise<ExportTotals> {
   const [totals = { dayCount: 0, cardCount: 0 }] = await connection
     .select({ dayCount: countDistinct(cards.date), cardCount: count() })
     .from(cards)

@@ -1,17 +1,29 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, type UseMutateFunction } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 
 import type { ReportProgress } from './progress';
 
-/** How long a task may hold the JS thread before the UI gets a turn. */
+/** How long a task may hold the JS thread before it yields to the UI. */
 const TIME_SLICE_MS = 50;
 
 class TaskCanceledError extends Error {}
 
+export interface CancelableTask<Input, Result> {
+  percentage: number;
+  isRunning: boolean;
+  isCanceled: boolean;
+  /** Null for a canceled task. */
+  error: Error | null;
+  result: Result | undefined;
+  startTask: UseMutateFunction<Result, Error, Input>;
+  cancelTask: () => void;
+  resetTask: () => void;
+}
+
 /** Runs a long task that reports its progress. Unmounting cancels it. */
 export function useCancelableTask<Input, Result>(
   runTask: (input: Input, reportProgress: ReportProgress) => Promise<Result>,
-) {
+): CancelableTask<Input, Result> {
   const [percentage, setPercentage] = useState(0);
   const controllerRef = useRef<AbortController>(null);
   useEffect(() => () => controllerRef.current?.abort(), []);

@@ -21,7 +21,7 @@ export function describeSyncProgress({
   if (!progress) return null;
   const transferredCount =
     progress.phase === 'push' ? progress.sentCount : progress.receivedCardCount;
-  // A retry shows nothing until it gets through, so that repeated failures do not flicker.
+  // A retry shows nothing until it transfers a row, so that repeated failures do not flicker.
   if (error !== null && transferredCount === 0) return null;
 
   if (progress.phase === 'push' && progress.totalCount >= MIN_ROW_COUNT) {

@@ -1,7 +1,13 @@
+import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+
 import { useJournalMutation, useJournalQuery } from '../../infrastructure/journal/journal-hooks';
 import { useIsOnline } from '../../infrastructure/network/use-is-online';
 import { useSessionState } from '../../infrastructure/session/session-hooks';
-import { discardRejectedRow, listRejectedRows } from '../../infrastructure/sync/rejected-rows';
+import {
+  discardRejectedRow,
+  listRejectedRows,
+  type RejectedRow,
+} from '../../infrastructure/sync/rejected-rows';
 import { useSyncStatus } from '../../infrastructure/sync/sync-hooks';
 import { showToast } from '../../shared/feedback/feedback';
 import { PENDING_UPLOAD_COUNT_KEY } from '../media/media-queries';
@@ -17,10 +23,10 @@ import {
   type BackupFailure,
   type BackupStatus,
 } from './backup-status';
-import { readPendingCounts } from './pending-counts';
+import { readPendingCounts, type PendingCounts } from './pending-counts';
 import { reuseRejectedRow } from './rejected-row-reuse';
 
-function usePendingCounts() {
+function usePendingCounts(): UseQueryResult<PendingCounts> {
   // With this key the query is also read again after each photo upload.
   return useJournalQuery({ queryKey: [PENDING_UPLOAD_COUNT_KEY, 'all'], read: readPendingCounts });
 }
@@ -52,16 +58,16 @@ export function useBackupProgress(): BackupProgress | null {
   );
 }
 
-export function useRejectedRows() {
+export function useRejectedRows(): UseQueryResult<RejectedRow[]> {
   return useJournalQuery({ queryKey: ['rejected-rows'], read: listRejectedRows });
 }
 
-export function useReuseRejectedRow() {
+export function useReuseRejectedRow(): UseMutationResult<void, Error, RejectedRow> {
   return useJournalMutation(reuseRejectedRow, {
     onSuccess: () => showToast({ message: 'Added to your journal' }),
   });
 }
 
-export function useDiscardRejectedRow() {
+export function useDiscardRejectedRow(): UseMutationResult<boolean, Error, number> {
   return useJournalMutation(({ connection }, id: number) => discardRejectedRow(connection, id));
 }

@@ -3,7 +3,7 @@ import { useToday } from '../../shared/dates/today-store';
 import { useDeviceLocale } from '../../shared/locale/device-locale';
 import { useArchiveDependencies } from '../archive/archive-hooks';
 import { scaleProgress } from '../archive/progress';
-import { useCancelableTask } from '../archive/use-cancelable-task';
+import { useCancelableTask, type CancelableTask } from '../archive/use-cancelable-task';
 import type { ParseOptions } from './import-content';
 import { planImport, type ImportPlan } from './import-plan';
 import { parseImportFile } from './parsers/parse-import-file';
@@ -13,7 +13,10 @@ interface PreviewInput extends Pick<ParseOptions, 'moodLevels'> {
   file: ReadableFile;
 }
 
-export function usePreviewTask() {
+export function usePreviewTask(): CancelableTask<
+  PreviewInput,
+  { file: ReadableFile; plan: ImportPlan }
+> {
   const dependencies = useArchiveDependencies();
   const today = useToday();
   const { timeZone } = useDeviceLocale();
@@ -29,7 +32,7 @@ export function usePreviewTask() {
   });
 }
 
-export function useImportTask() {
+export function useImportTask(): CancelableTask<ImportPlan, ImportPlan> {
   const dependencies = useArchiveDependencies();
   return useCancelableTask((plan: ImportPlan, reportProgress) =>
     runImport(dependencies, plan, reportProgress),

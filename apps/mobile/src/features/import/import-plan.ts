@@ -40,7 +40,7 @@ export function sumTotals(days: readonly PlannedDay[]): JournalTotals {
   };
 }
 
-/** Works out what importing `content` would add. It writes nothing. */
+/** Computes what importing `content` would add. It writes nothing. */
 export async function planImport(
   { store, files }: MediaDependencies,
   content: ImportContent,

@@ -162,7 +162,9 @@ describe('an import that stops partway', () => {
 
   it('completes once a full disk has space again', async () => {
     await driver.runScript('PRAGMA max_page_count = 80');
-    await expect(importFile(device, LONG_CSV)).rejects.toThrow();
+    await expect(importFile(device, LONG_CSV)).rejects.toMatchObject({
+      cause: { message: expect.stringContaining('disk is full') },
+    });
     await driver.runScript('PRAGMA max_page_count = 100000');
 
     await importFile(device, LONG_CSV);

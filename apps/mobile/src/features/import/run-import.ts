@@ -52,7 +52,7 @@ async function storeDayPhotos(
 }
 
 /**
- * Carries out `plan`, and resolves with the part of it that was stored. A day is committed whole
+ * Executes `plan`, and resolves with the part of it that was stored. A day is committed whole
  * and after its photos, so a repeat of an interrupted import gives the same result as one run.
  */
 export async function runImport(

@@ -7,6 +7,7 @@ import { addTestCard, TEST_DATE } from '../../../test/test-store';
 import { accountLink, outbox } from '../../infrastructure/database/schema/sync';
 import { deleteCard, findCard, restoreCard } from '../cards/storage/card-repository';
 import { generateRoutineItems } from '../routines/routine-generation';
+import { startRoutines } from '../routines/routine-repository';
 import { ERASURE_TIMESTAMP } from './card-erasure';
 import { countDeletedCards, eraseCards, listDeletedCards } from './recently-deleted-repository';
 
@@ -61,7 +62,7 @@ describe('eraseCards', () => {
     ]);
   });
 
-  it('spares a card that was restored in the meantime', async () => {
+  it('does not erase a card that was restored in the meantime', async () => {
     await addTestCard(store, 'note');
     const cardId = await deleteFirstCard();
     await store.write((writer) => restoreCard(writer, cardId));
@@ -89,19 +90,7 @@ describe('eraseCards', () => {
 
   it('does not let today’s routine card be generated again', async () => {
     await store.write(async (writer) => {
-      const timestamps = {
-        createdAt: writer.timestamp,
-        updatedAt: writer.timestamp,
-        deletedAt: null,
-      };
-      const after = {
-        id: randomUUID(),
-        text: 'Stretch',
-        active: true,
-        startDate: TEST_DATE,
-        ...timestamps,
-      };
-      await writer.applyChanges([{ entityType: 'routine', before: null, after }]);
+      await startRoutines(writer, [{ id: randomUUID(), text: 'Stretch', startDate: TEST_DATE }]);
       await generateRoutineItems(writer, TEST_DATE);
     });
 

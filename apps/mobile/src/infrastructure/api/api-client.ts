@@ -14,7 +14,7 @@ interface HttpResult<Data> {
   response: Response;
 }
 
-export interface RequestOptions {
+interface RequestOptions {
   signal?: AbortSignal;
   /** Covers the whole exchange, including the response body. */
   timeoutMs?: number;
@@ -65,7 +65,7 @@ function isSuccess<Data>(result: HttpResult<Data>): result is { data: Data; resp
 }
 
 /** Rejects at the timeout or abort even if `operation` ignores its signal, as a body read can. */
-async function runAbortable<Result>(
+async function runWithTimeout<Result>(
   operation: (signal: AbortSignal) => Promise<Result>,
   timeoutMs: number,
   signals: (AbortSignal | undefined)[],
@@ -100,7 +100,7 @@ export function createApiClient({
   const headers = token === undefined ? {} : { Authorization: `Bearer ${token}` };
   return {
     async request(send, { signal: requestSignal, timeoutMs = DEFAULT_TIMEOUT_MS } = {}) {
-      const result = await runAbortable(
+      const result = await runWithTimeout(
         (signal) => send(createClient<ApiPaths>({ baseUrl, fetch, headers, signal })),
         timeoutMs,
         [clientSignal, requestSignal],

@@ -4,7 +4,7 @@
  * - `refused`: any other error response; `code` names the cause.
  * - `canceled`: the caller aborted the request, or the session ended.
  */
-export type ApiErrorKind = 'unreachable' | 'unauthorized' | 'refused' | 'canceled';
+type ApiErrorKind = 'unreachable' | 'unauthorized' | 'refused' | 'canceled';
 
 interface ApiErrorDetails {
   status?: number;
@@ -38,7 +38,7 @@ export function getApiErrorCode(error: unknown): string | undefined {
 }
 
 /** Whether the same request can succeed later. */
-export function isTransientError(error: unknown): boolean {
+function isTransientError(error: unknown): boolean {
   if (!(error instanceof ApiError)) return false;
   return error.kind === 'unreachable' || error.status === 429 || (error.status ?? 0) >= 500;
 }

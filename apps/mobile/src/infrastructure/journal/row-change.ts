@@ -1,6 +1,6 @@
 import type { Board, Card, ProfileSettings, Routine } from '@dayleaf/types';
 
-export interface RowsByEntityType {
+interface RowsByEntityType {
   board: Board;
   card: Card;
   routine: Routine;

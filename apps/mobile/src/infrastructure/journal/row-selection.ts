@@ -15,7 +15,7 @@ const { searchText, ...storedCardColumns } = getTableColumns(cards);
 
 // The columns that make up a row of `@dayleaf/types`, without those that only this device uses.
 export const boardColumns = omitRevision(getTableColumns(boards));
-export const cardColumns = omitRevision(storedCardColumns);
+const cardColumns = omitRevision(storedCardColumns);
 export const routineColumns = omitRevision(getTableColumns(routines));
 export const profileSettingsColumns = omitRevision(getTableColumns(profileSettings));
 

@@ -48,11 +48,17 @@ export async function loadSession({
     requestController.abort();
     requestController = new AbortController();
     const { signal } = requestController;
-    const api = createApiClient({ baseUrl: apiUrl, fetch, token, signal, onUnauthorized });
+    const api = createApiClient({
+      baseUrl: apiUrl,
+      fetch,
+      token,
+      signal,
+      onUnauthorized: expireSession,
+    });
     state.setState({ status: 'signedIn', profile, api, token }, true);
   }
 
-  function onUnauthorized(): void {
+  function expireSession(): void {
     const { profile } = state.getState();
     if (profile) state.setState({ status: 'expired', profile, api: null }, true);
     requestController.abort();

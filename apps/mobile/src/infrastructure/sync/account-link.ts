@@ -1,7 +1,7 @@
 import type { Connection } from '../database/database';
 import { accountLink } from '../database/schema/sync';
 
-export type AccountLink = typeof accountLink.$inferSelect;
+type AccountLink = typeof accountLink.$inferSelect;
 
 export async function findAccountLink(connection: Connection): Promise<AccountLink | null> {
   const [link] = await connection.select().from(accountLink);

@@ -29,6 +29,18 @@ describe('pull', () => {
     expect(await fixture.listCards()).toHaveLength(5);
   });
 
+  it.each([
+    ['photo', 1],
+    ['note', 0],
+  ])('of several pages of %s cards leaves photoCardVersion=%i', async (type, expected) => {
+    fixture.server.pageSize = 1;
+    Array.from({ length: 3 }, () => fixture.storeServerCard(buildCard(type)));
+
+    await fixture.runSync();
+
+    expect(fixture.device.engine.status.getState().photoCardVersion).toBe(expected);
+  });
+
   it('leaves a row that has a change in the outbox', async () => {
     const { row } = fixture.storeServerCard(buildCard('note'));
     const editedCard = { ...row, payload: { text: 'Typed here' } };

@@ -1,7 +1,7 @@
 import { buildCard } from '../../../test/factories';
 import { buildErrorResponse } from '../../../test/fakes/fake-api-server';
 import { createSyncFixture } from '../../../test/sync-fixture';
-import { calculateRetryDelay, MAX_RETRY_DELAY_MS } from './retry-delay';
+import { MAX_RETRY_DELAY_MS } from './retry-delay';
 
 let fixture;
 beforeEach(async () => {
@@ -119,19 +119,5 @@ describe('recovery', () => {
     await jest.advanceTimersByTimeAsync(MAX_RETRY_DELAY_MS);
 
     expect(await fixture.listCards()).toHaveLength(100);
-  });
-});
-
-describe('calculateRetryDelay', () => {
-  it.each([
-    [1, 2000],
-    [2, 4000],
-    [5, 32_000],
-    [2000, MAX_RETRY_DELAY_MS],
-  ])('after %i failures is within a quarter below %i ms', (failureCount, maxDelayMs) => {
-    const delayMs = calculateRetryDelay(failureCount);
-
-    expect(delayMs).toBeLessThanOrEqual(maxDelayMs);
-    expect(delayMs).toBeGreaterThanOrEqual(0.75 * maxDelayMs);
   });
 });

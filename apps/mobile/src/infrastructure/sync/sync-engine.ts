@@ -13,7 +13,7 @@ import { storeRecords } from './record-storage';
 import { calculateRetryDelay } from './retry-delay';
 import type { SyncContext } from './sync-context';
 
-export type SyncProgress =
+type SyncProgress =
   | { phase: 'push'; sentCount: number; totalCount: number }
   | { phase: 'pull'; receivedCardCount: number };
 

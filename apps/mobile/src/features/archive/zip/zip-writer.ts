@@ -25,7 +25,7 @@ const ZIP64_VERSION = 45;
 const DOS_EPOCH_YEAR = 1980;
 const HEADERS_PER_WRITE = 1000;
 
-export interface ZipWriter {
+interface ZipWriter {
   /** Stores `bytes` uncompressed. `name` must be ASCII. */
   addEntry(name: string, bytes: Bytes, reportProgress: ReportProgress): Promise<void>;
   /** Completes the archive. */

@@ -35,7 +35,7 @@ function parseOrRefuse<Output>(schema: z.ZodType<Output>, value: unknown, subjec
   throw createDamagedFileError(`${subject} is unreadable${field ? ` at “${field}”` : ''}.`);
 }
 
-function parseVersioned<Output>(
+function parseVersionedDocument<Output>(
   schema: z.ZodType<Output>,
   value: unknown,
   subject: string,
@@ -74,7 +74,7 @@ export async function parseDayleafJournal(
   reportProgress: ReportProgress,
 ): Promise<ImportContent> {
   return convertJournal(
-    parseVersioned(exportedJournalSchema, value, 'The journal'),
+    parseVersionedDocument(exportedJournalSchema, value, 'The journal'),
     reportProgress,
   );
 }
@@ -92,7 +92,11 @@ export async function parseDayleafArchive(
   { archive, manifest, namePrefix }: DayleafArchive,
   reportProgress: ReportProgress,
 ): Promise<ImportContent> {
-  const { sha256 } = parseVersioned(manifestSchema, manifest, 'The archive’s list of contents');
+  const { sha256 } = parseVersionedDocument(
+    manifestSchema,
+    manifest,
+    'The archive’s list of contents',
+  );
 
   // The native SHA-256 replaces the CRC-32, which would pass every byte through JavaScript.
   async function readVerifiedEntry(name: string, report: ReportProgress): Promise<Bytes> {
@@ -106,7 +110,7 @@ export async function parseDayleafArchive(
 
   const bytes = await readVerifiedEntry(JOURNAL_ENTRY_NAME, scaleProgress(reportProgress, 0, 0.05));
   const value = parseJson(decodeText(bytes), JOURNAL_ENTRY_NAME);
-  const journal = parseVersioned(exportedJournalSchema, value, 'The journal');
+  const journal = parseVersionedDocument(exportedJournalSchema, value, 'The journal');
   const content = await convertJournal(journal, scaleProgress(reportProgress, 0.05, 0.2));
 
   const photos = journal.photos.filter(({ id }) => getPhotoEntryName(id) in sha256);

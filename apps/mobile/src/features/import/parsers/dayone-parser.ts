@@ -43,7 +43,7 @@ export const dayOneJournalSchema = z.object({
   metadata: z.object({ version: z.coerce.string() }),
   entries: z.array(z.unknown()),
 });
-export type DayOneJournal = z.infer<typeof dayOneJournalSchema>;
+type DayOneJournal = z.infer<typeof dayOneJournalSchema>;
 
 const attachmentsSchema = z.array(z.unknown()).nullish();
 const entrySchema = weatherFieldsSchema.extend({

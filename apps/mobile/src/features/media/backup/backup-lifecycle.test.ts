@@ -37,7 +37,7 @@ async function startDevice(buildResponse = () => Response.json({ resolution: 'fu
     await session.start(sessionToken, profile);
     await jest.advanceTimersByTimeAsync(0);
   }
-  return { session, profile, signIn, countRequestsAfter };
+  return { device, session, profile, signIn, countRequestsAfter };
 }
 
 function buildOutageResponse() {
@@ -58,6 +58,15 @@ describe('startPhotoBackup', () => {
     await signIn();
 
     expect(await countRequestsAfter(HOUR_MS)).toBe(1);
+  });
+
+  it('uploads a photo when its card is saved', async () => {
+    const { device, signIn, countRequestsAfter } = await startDevice();
+    await signIn();
+
+    await addLocalPhoto(device);
+
+    expect(await countRequestsAfter(0)).toBe(2);
   });
 
   it('stops retrying at sign-out', async () => {

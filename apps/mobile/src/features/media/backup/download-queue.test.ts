@@ -8,6 +8,7 @@ import {
   createTestBackup,
   TEST_USER_ID,
 } from '../../../../test/test-media';
+import { saveTestCards } from '../../../../test/test-store';
 import { getPhotoPath, getPhotoPathForUser } from '../media-paths';
 import { deleteSharedPhotos, storePhoto } from '../photo-storage';
 
@@ -123,9 +124,7 @@ describe('other people’s photos', () => {
       authorId: friendPhoto.ownerId,
       payload: { mediaIds: [friendPhoto.mediaId] },
     });
-    await device.store.write((writer) =>
-      writer.applyChanges([{ entityType: 'card', before: null, after: card }]),
-    );
+    await saveTestCards(device.store, [card]);
 
     await device.processQueues();
 

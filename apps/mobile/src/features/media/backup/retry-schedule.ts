@@ -2,7 +2,7 @@ const MINUTE_MS = 60_000;
 const INITIAL_DELAYS_MS = [MINUTE_MS, 5 * MINUTE_MS];
 const MAX_DELAY_MS = 30 * MINUTE_MS;
 
-export interface RetryState {
+interface RetryState {
   failureCount: number;
   lastFailedAt: string | null;
 }
