@@ -1,18 +1,15 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Index, column
 from sqlmodel import Field, SQLModel
 
-from dayleaf.columns import create_timestamp_column
+from dayleaf.columns import build_sparse_index, create_timestamp_column
 
 
 class Media(SQLModel, table=True):
     """A stored photo. Devices choose `id`, so it is unique only per owner."""
 
-    __table_args__ = (
-        Index("ix_media_purge", "purge_at", postgresql_where=column("purge_at").is_not(None)),
-    )
+    __table_args__ = (build_sparse_index("ix_media_purge", "purge_at"),)
 
     owner_id: UUID = Field(foreign_key="profile.id", ondelete="CASCADE", primary_key=True)
     id: UUID = Field(primary_key=True)

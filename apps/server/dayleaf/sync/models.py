@@ -7,7 +7,7 @@ from sqlalchemy import BigInteger, CheckConstraint, Column, Index, Text, Uuid, c
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlmodel import Field, SQLModel
 
-from dayleaf.columns import create_timestamp_column
+from dayleaf.columns import build_sparse_index, create_timestamp_column
 from dayleaf.sync.rows import PERSONAL_CARD_TYPES
 
 
@@ -56,7 +56,7 @@ class Card(ScopedEntity, table=True):
     __table_args__ = (
         build_revision_index("ix_card_revision"),
         Index("ix_card_date", "date", "scope_id"),
-        Index("ix_card_author", "author_id", postgresql_where=column("author_id").is_not(None)),
+        build_sparse_index("ix_card_author", "author_id"),
         Index(
             "ix_card_personal",
             "scope_id",
@@ -75,20 +75,25 @@ class Card(ScopedEntity, table=True):
             # Every lookup would scan the list of pending entries that fastupdate keeps.
             postgresql_with={"fastupdate": "off"},
         ),
-        Index("ix_card_purge", "purge_at", postgresql_where=column("purge_at").is_not(None)),
+        build_sparse_index("ix_card_purge", "purge_at"),
     )
 
     author_id: UUID | None = Field(foreign_key="profile.id", ondelete="CASCADE")
     date: datetime.date
     type: str = Field(sa_type=Text)
-    # Null unless this is a photo card that is not purged.
+    # Null if the card lists no photo, which keeps it out of ix_card_media.
     media_ids: list[UUID] | None = Field(sa_column=Column(ARRAY(Uuid)))
     is_deleted: bool
     purge_at: datetime.datetime | None = Field(sa_column=create_timestamp_column(nullable=True))
 
 
 class Routine(ScopedEntity, table=True):
-    __table_args__ = (build_revision_index("ix_routine_revision"),)
+    __table_args__ = (
+        build_revision_index("ix_routine_revision"),
+        build_sparse_index("ix_routine_purge", "purge_at"),
+    )
+
+    purge_at: datetime.datetime | None = Field(sa_column=create_timestamp_column(nullable=True))
 
 
 class ProfileSettings(ScopedEntity, table=True):

@@ -55,10 +55,10 @@ def build_upsert(model: type[ScopedEntity]) -> Insert:
     )
     statement = insert(table).from_select(table.columns.keys(), select(rows))
     values: dict[str, ColumnElement[object]] = dict(statement.excluded)
-    if model is Card:
-        # A later change to a deleted card does not postpone its purge.
+    if "purge_at" in table.columns:
+        # A later change to a deleted row does not postpone its purge.
         purge_at = statement.excluded.purge_at
-        values["purge_at"] = case((purge_at.is_not(None), func.least(Card.purge_at, purge_at)))
+        values["purge_at"] = case((purge_at.is_not(None), func.least(table.c.purge_at, purge_at)))
     return statement.on_conflict_do_update(index_elements=table.primary_key, set_=values)
 
 

@@ -7,6 +7,8 @@ from uuid import UUID
 
 from pydantic import TypeAdapter
 from pydantic_core import to_json
+from sqlalchemy import ColumnElement
+from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from dayleaf.sync import statements
@@ -45,7 +47,17 @@ async def load_records(session: AsyncSession, *, keys: set[RowKey]) -> dict[RowK
         "entity_ids": [key.entity_id for key in keys],
     }
     record_texts = await connection.scalars(statements.SELECT_RECORDS_BY_KEY, parameters)
-    records = [parse_record(text) for text in record_texts if text is not None]
+    return index_records(filter(None, record_texts))
+
+
+async def find_records(
+    session: AsyncSession, model: type[ScopedEntity], *, condition: ColumnElement[bool]
+) -> dict[RowKey, Record]:
+    return index_records(await session.exec(select(model.record_json).where(condition)))
+
+
+def index_records(record_texts: Iterable[str]) -> dict[RowKey, Record]:
+    records = map(parse_record, record_texts)
     return {RowKey(record.scope_id, record.row.id): record for record in records}
 
 
@@ -115,4 +127,6 @@ def build_column_values(row: Row) -> dict[str, object]:
     if isinstance(row, BoardRow):
         column_names = {"date", "background", "card_style", "shared_with"}
         return row.model_dump(include=column_names, by_alias=False)
+    if isinstance(row, RoutineRow):
+        return {"purge_at": calculate_purge_time(row)}
     return {}

@@ -185,8 +185,15 @@ def create_sync_tables() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("revision", sa.BigInteger(), nullable=False),
         sa.Column("record_json", sa.Text(), nullable=False),
+        sa.Column("purge_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(["scope_id"], ["scope.id"], ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("scope_id", "id"),
+    )
+    op.create_index(
+        "ix_routine_purge",
+        "routine",
+        ["purge_at"],
+        postgresql_where=sa.text("purge_at IS NOT NULL"),
     )
     op.create_index(
         "ix_routine_revision",

@@ -5,8 +5,16 @@ import pytest
 
 from dayleaf.app import create_app
 from dev.processes import wait_until
-from dev.sync_rows import EPOCH_TIMESTAMP, build_card, build_item, edit_row
-from tests.sync.api import pull_page, pull_rows
+from dev.sync_rows import (
+    EPOCH_TIMESTAMP,
+    build_card,
+    build_change,
+    build_item,
+    build_routine,
+    delete_row,
+    edit_row,
+)
+from tests.sync.api import pull_page, pull_rows, push_changes
 
 NOTE = build_card(conflictTexts=["A draft"])
 DELETED_NOTE = edit_row(NOTE, 1, deletedAt=EPOCH_TIMESTAMP)
@@ -22,6 +30,18 @@ async def test_card_is_purged_30_days_after_the_server_received_its_deletion(
     await purge_after_days(day_count)
 
     assert await pull_rows(signed_in_client) == [expected]
+
+
+@pytest.mark.parametrize(("day_count", "expected_text"), [(29, "Stretch"), (30, "")])
+async def test_text_of_a_deleted_routine_is_purged_after_30_days(
+    signed_in_client, profile, purge_after_days, day_count, expected_text
+):
+    routine = delete_row(build_routine(text="Stretch"), 1)
+    await push_changes(signed_in_client, build_change(profile.id, routine, entity_type="routine"))
+
+    await purge_after_days(day_count)
+
+    assert await pull_rows(signed_in_client) == [routine | {"text": expected_text}]
 
 
 async def test_erased_card_is_purged_without_delay(signed_in_client, push_card, purge_after_days):

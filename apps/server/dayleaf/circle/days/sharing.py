@@ -60,12 +60,8 @@ async def revoke_sharing_between(session: AsyncSession, *, user_id: UUID, friend
     """Remove each user from the recipients of the other's boards. Devices learn of it by pull."""
     user_ids = [user_id, friend_id]
     scope_revisions = await store.lock_scopes(session, scope_ids=user_ids)
-    keys = await session.exec(
-        select(Board.scope_id, Board.id).where(
-            col(Board.scope_id).in_(user_ids), col(Board.shared_with).bool_op("&&")(user_ids)
-        )
-    )
-    records = await store.load_records(session, keys={RowKey(*key) for key in keys})
+    condition = col(Board.scope_id).in_(user_ids) & col(Board.shared_with).bool_op("&&")(user_ids)
+    records = await store.find_records(session, Board, condition=condition)
     boards = {
         key: remove_recipients(record.row, user_ids)
         for key, record in records.items()
