@@ -1,5 +1,9 @@
 import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
-import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
+import {
+  allowScreenCaptureAsync,
+  enableAppSwitcherProtectionAsync,
+  preventScreenCaptureAsync,
+} from 'expo-screen-capture';
 import { Platform } from 'react-native';
 
 import { isSystemUiOpen } from '../system-ui/system-ui-tracker';
@@ -40,5 +44,13 @@ describe('expoDeviceSecurity', () => {
 
     expect(enableAppSwitcherProtectionAsync).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 1 : 0);
     expect(preventScreenCaptureAsync).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 0 : 1);
+  });
+
+  it('withdraws the request of a previous Android activity when it enables privacy', async () => {
+    jest.mocked(allowScreenCaptureAsync).mockClear();
+
+    await expoDeviceSecurity.setScreenPrivacy(true);
+
+    expect(allowScreenCaptureAsync).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 0 : 1);
   });
 });

@@ -7,6 +7,13 @@ import type { DeviceSecurity } from './device-security';
 
 const MAX_BLUR_INTENSITY = 1;
 
+/** The library hides the preview on Android only through FLAG_SECURE, which blocks screenshots. */
+async function setSecureFlag(isEnabled: boolean): Promise<void> {
+  // A recreated activity lacks the flag, but the library ignores a second request until this call.
+  await ScreenCapture.allowScreenCaptureAsync();
+  if (isEnabled) await ScreenCapture.preventScreenCaptureAsync();
+}
+
 export const expoDeviceSecurity: DeviceSecurity = {
   authenticateOwner: withSystemUi(async (promptMessage) => {
     if ((await getEnrolledLevelAsync()) === SecurityLevel.NONE) return 'unavailable';
@@ -14,12 +21,7 @@ export const expoDeviceSecurity: DeviceSecurity = {
     return success ? 'authenticated' : 'rejected';
   }),
   setScreenPrivacy(isEnabled) {
-    // The library hides the preview on Android only through FLAG_SECURE, which blocks screenshots.
-    if (Platform.OS === 'android') {
-      return isEnabled
-        ? ScreenCapture.preventScreenCaptureAsync()
-        : ScreenCapture.allowScreenCaptureAsync();
-    }
+    if (Platform.OS === 'android') return setSecureFlag(isEnabled);
     return isEnabled
       ? ScreenCapture.enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)
       : ScreenCapture.disableAppSwitcherProtectionAsync();
