@@ -1,8 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { addCalendarDays } from '../../src/shared/dates/local-date';
-import { launchApp, openTab, seedCards, TODAY } from '../support/app';
-import { getRadio } from '../support/history';
+import { getRadio, launchApp, openTab, seedCards, TODAY } from '../support/app';
 
 test('Journey shows its empty state instead of charts when the last 30 days have no card', async ({
   page,

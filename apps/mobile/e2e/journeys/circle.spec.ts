@@ -3,11 +3,10 @@ import { readFile } from 'node:fs/promises';
 
 import { listDates } from '../../src/shared/dates/local-date';
 import { createUser, openSecondDevice, signIn, submitSignIn } from '../support/account';
-import { getButton, launchApp, openTab, relaunchApp, seedCards } from '../support/app';
+import { getButton, getRadio, launchApp, openTab, relaunchApp, seedCards } from '../support/app';
 import { buildNote, getHeading, getNote } from '../support/board';
 import {
   createFriend,
-  getRadio,
   openCircleSegment,
   sendComment,
   shareDays,

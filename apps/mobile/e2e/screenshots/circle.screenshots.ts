@@ -7,13 +7,20 @@ import {
   pullToRefresh,
   signIn,
 } from '../support/account';
-import { getButton, launchApp, openRoute, openTab, seedCards, TODAY } from '../support/app';
+import {
+  getButton,
+  getRadio,
+  launchApp,
+  openRoute,
+  openTab,
+  seedCards,
+  TODAY,
+} from '../support/app';
 import { buildNote, getHeading } from '../support/board';
 import { buildChecklist, buildWeather, getCheckbox } from '../support/cards';
 import {
   createFriend,
   createInviteCode,
-  getRadio,
   openCircleSegment,
   respondToDay,
   sendComment,

@@ -1,5 +1,4 @@
-import { getButton, launchApp, openTab, seedCards } from '../support/app';
-import { getRadio } from '../support/history';
+import { getButton, getRadio, launchApp, openTab, seedCards } from '../support/app';
 import { loadSampleJournal } from '../support/sample-journal';
 import { captureScreen, test } from '../support/screenshots';
 

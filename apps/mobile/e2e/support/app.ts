@@ -43,6 +43,10 @@ export function getButton(scope: Page | Locator, name: string | RegExp): Locator
   return scope.getByRole('button', { name, exact: true }).last();
 }
 
+export function getRadio(page: Page, name: string | RegExp): Locator {
+  return page.getByRole('radio', { name, exact: true });
+}
+
 export async function openRoute(page: Page, path: string): Promise<void> {
   await page.evaluate((argument) => devCommands.openRoute(argument), path);
 }

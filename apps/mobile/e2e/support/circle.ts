@@ -1,10 +1,10 @@
 import type { ApiSchemas } from '@dayleaf/types';
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
 import { buildDefaultBoard } from '../../src/features/cards/storage/board-repository';
 import { createUser, type TestUser } from './account';
-import { getButton, openTab, TODAY } from './app';
+import { getButton, getRadio, openTab, TODAY } from './app';
 
 export async function createInviteCode({ api }: TestUser): Promise<string> {
   return (await api.request((http) => http.POST('/circle/invites'))).code;
@@ -58,10 +58,6 @@ export async function respondToDay(
       body: { id: randomUUID(), text },
     }),
   );
-}
-
-export function getRadio(page: Page, name: string): Locator {
-  return page.getByRole('radio', { name, exact: true });
 }
 
 export async function openCircleSegment(page: Page, name: string): Promise<void> {

@@ -1,4 +1,8 @@
-import { keepPreviousData } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import { useJournalMutation, useJournalQuery } from '../../infrastructure/journal/journal-hooks';
 import type { DateRange, LocalDate } from '../../shared/dates/local-date';
@@ -6,10 +10,10 @@ import { playHaptic } from '../../shared/feedback/haptics';
 import type { LayoutItem } from '../cards/grid/grid-layout';
 import { buildDefaultBoard, getBoard } from '../cards/storage/board-repository';
 import { saveLayout } from '../cards/storage/card-repository';
-import { listActiveDays, listFutureDates } from './calendar-repository';
-import { addMoodIfMissing } from './quick-mood-repository';
+import { listActiveDays, listFutureDates, type ActiveDay } from './calendar-repository';
+import { addMoodIfMissing, type QuickMood } from './quick-mood-repository';
 
-export function useActiveDays(range: DateRange) {
+export function useActiveDays(range: DateRange): UseQueryResult<ActiveDay[]> {
   return useJournalQuery({
     queryKey: ['board-active-days', range],
     read: (connection) => listActiveDays(connection, range),
@@ -27,18 +31,20 @@ export function useBackgroundId(date: LocalDate): string {
   return (board ?? buildDefaultBoard(date)).background;
 }
 
-export function useFutureDates(today: LocalDate) {
+export function useFutureDates(today: LocalDate): UseQueryResult<LocalDate[]> {
   return useJournalQuery({
     queryKey: ['board-future-dates', today],
     read: (connection) => listFutureDates(connection, today),
   });
 }
 
-export function useAddQuickMood() {
+export function useAddQuickMood(): UseMutationResult<void, Error, QuickMood> {
   return useJournalMutation(addMoodIfMissing, { onSuccess: () => playHaptic('success') });
 }
 
-export function useSaveLayout(date: LocalDate) {
+export function useSaveLayout(
+  date: LocalDate,
+): UseMutationResult<void, Error, readonly LayoutItem[]> {
   return useJournalMutation((writer, layout: readonly LayoutItem[]) =>
     saveLayout(writer, date, layout),
   );

@@ -1,7 +1,12 @@
 import { moodColors } from '@dayleaf/tokens';
 
 import { WeekStrip } from '../../shared/components/week-strip';
-import { addCalendarDays, getWeekRange, type LocalDate } from '../../shared/dates/local-date';
+import {
+  addCalendarDays,
+  DAYS_PER_WEEK,
+  getWeekRange,
+  type LocalDate,
+} from '../../shared/dates/local-date';
 import { useDeviceLocale } from '../../shared/locale/device-locale';
 import { useTheme } from '../../shared/theme/theme';
 import { useActiveDays } from './board-queries';
@@ -13,8 +18,8 @@ export function BoardWeekStrip({ controller }: { controller: BoardController }) 
   const week = getWeekRange(controller.date, useDeviceLocale().firstWeekday);
   // A swipe shows the adjacent weeks before the selection changes.
   const { data: activeDays } = useActiveDays({
-    startDate: addCalendarDays(week.startDate, -7),
-    endDate: addCalendarDays(week.endDate, 7),
+    startDate: addCalendarDays(week.startDate, -DAYS_PER_WEEK),
+    endDate: addCalendarDays(week.endDate, DAYS_PER_WEEK),
   });
 
   function getDotColor(date: LocalDate): string | undefined {

@@ -4,10 +4,15 @@ import type { JournalWriter } from '../../infrastructure/journal/journal-store';
 import type { LocalDate } from '../../shared/dates/local-date';
 import { addCard, listBoardCards } from '../cards/storage/card-repository';
 
+export interface QuickMood {
+  date: LocalDate;
+  level: MoodLevel;
+}
+
 /** Checks within the transaction, so that a double tap adds one card. */
 export async function addMoodIfMissing(
   writer: JournalWriter,
-  { date, level }: { date: LocalDate; level: MoodLevel },
+  { date, level }: QuickMood,
 ): Promise<void> {
   const cards = await listBoardCards(writer.connection, date);
   if (cards.some((card) => card.type === 'mood')) return;

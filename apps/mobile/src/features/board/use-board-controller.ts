@@ -9,6 +9,7 @@ export interface BoardController {
   /** The visible day. */
   date: LocalDate;
   pages: DayPages;
+  /** Also ends arrange mode, whose selected card belongs to the previous day. */
   selectDate: (date: LocalDate) => void;
   isArranging: boolean;
   selectedCardId: string | null;
@@ -24,17 +25,21 @@ export function useBoardController(initialDate: LocalDate): BoardController {
   const [requestedDate, setRequestedDate] = useState(initialDate);
   const [selectedCardId, setSelectedCardId] = useState<string | null>(null);
 
+  function selectDate(date: LocalDate): void {
+    setRequestedDate(date);
+    setSelectedCardId(null);
+  }
+
   if (initialDate !== previousInitialDate) {
     setPreviousInitialDate(initialDate);
-    setRequestedDate(initialDate);
-    setSelectedCardId(null);
+    selectDate(initialDate);
   }
 
   const pages = { today, futureDates };
   return {
     date: getPageDate(getPageIndex(requestedDate, pages), pages),
     pages,
-    selectDate: setRequestedDate,
+    selectDate,
     isArranging: selectedCardId !== null,
     selectedCardId,
     selectCard: setSelectedCardId,

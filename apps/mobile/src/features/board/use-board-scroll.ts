@@ -18,7 +18,17 @@ export interface BoardScroll {
   gridHeight: SharedValue<number>;
 }
 
-export function useBoardScroll() {
+interface BoardScrollBindings {
+  scroll: BoardScroll;
+  measureGrid: (event: LayoutChangeEvent) => void;
+  scrollViewProps: {
+    ref: BoardScroll['viewRef'];
+    onScroll: ReturnType<typeof useAnimatedScrollHandler>;
+    onLayout: (event: LayoutChangeEvent) => void;
+  };
+}
+
+export function useBoardScroll(): BoardScrollBindings {
   const viewRef = useAnimatedRef<Animated.ScrollView>();
   const offset = useSharedValue(0);
   const viewportHeight = useSharedValue(0);

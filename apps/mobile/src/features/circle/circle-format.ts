@@ -1,8 +1,11 @@
 import { formatDate, formatRelativeDate, formatTime } from '../../shared/dates/date-format';
-import { countDaysBetween, toLocalDate, type LocalDate } from '../../shared/dates/local-date';
+import {
+  countDaysBetween,
+  DAYS_PER_WEEK,
+  toLocalDate,
+  type LocalDate,
+} from '../../shared/dates/local-date';
 import type { DeviceLocale } from '../../shared/locale/device-locale';
-
-const WEEK_LENGTH = 7;
 
 /** "Mara", "Mara and Jon" or "Mara and 2 others". Hermes has no `Intl.ListFormat`. */
 export function formatNames(names: readonly string[]): string {
@@ -12,7 +15,7 @@ export function formatNames(names: readonly string[]): string {
 
 /** The weekday within the last week, as in "Mara’s Friday", and otherwise the day and month. */
 export function formatDayName(date: LocalDate, today: LocalDate, locale: DeviceLocale): string {
-  const isRecent = countDaysBetween(date, today) < WEEK_LENGTH;
+  const isRecent = countDaysBetween(date, today) < DAYS_PER_WEEK;
   return isRecent ? formatDate(date, 'weekday', locale) : formatRelativeDate(date, today, locale);
 }
 

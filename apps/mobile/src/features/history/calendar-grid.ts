@@ -1,8 +1,11 @@
 import { splitIntoChunks } from '../../shared/collections/chunk';
-import { getWeekRange, listDates, type LocalDate } from '../../shared/dates/local-date';
+import {
+  DAYS_PER_WEEK,
+  getWeekRange,
+  listDates,
+  type LocalDate,
+} from '../../shared/dates/local-date';
 import { getMonthRange, getYearMonth, type YearMonth } from '../../shared/dates/year-month';
-
-export const DAYS_PER_WEEK = 7;
 
 /** Returns whole weeks, in which a day outside `month` is null. */
 export function buildCalendarWeeks(month: YearMonth, firstWeekday: number): (LocalDate | null)[][] {

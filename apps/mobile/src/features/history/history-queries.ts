@@ -1,12 +1,13 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 
 import { findJournalRange } from '../../infrastructure/journal/date-selection';
 import { useJournalQuery } from '../../infrastructure/journal/journal-hooks';
 import { useToday } from '../../shared/dates/today-store';
 import { getYearMonth, type YearMonth } from '../../shared/dates/year-month';
-import { countActiveDaysByMonth, listHistoryDays } from './history-repository';
+import { countActiveDaysByMonth, listHistoryDays, type HistoryDay } from './history-repository';
 
-export function useHistoryDays(month: YearMonth) {
+export function useHistoryDays(month: YearMonth): UseQueryResult<HistoryDay[]> {
   return useJournalQuery({
     queryKey: ['history-days', month],
     read: (connection) => listHistoryDays(connection, month),
@@ -14,7 +15,7 @@ export function useHistoryDays(month: YearMonth) {
   });
 }
 
-export function useActiveDayCounts(year: number) {
+export function useActiveDayCounts(year: number): UseQueryResult<Record<YearMonth, number>> {
   return useJournalQuery({
     queryKey: ['active-day-counts', year],
     read: (connection) => countActiveDaysByMonth(connection, year),

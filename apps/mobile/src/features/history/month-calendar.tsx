@@ -3,11 +3,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '../../shared/components/text';
 import { formatDate } from '../../shared/dates/date-format';
-import { getWeekRange, listDates } from '../../shared/dates/local-date';
+import { DAYS_PER_WEEK, getWeekRange, listDates } from '../../shared/dates/local-date';
 import { getMonthStart, type YearMonth } from '../../shared/dates/year-month';
 import { useDeviceLocale } from '../../shared/locale/device-locale';
 import { CalendarCell } from './calendar-cell';
-import { buildCalendarWeeks, DAYS_PER_WEEK } from './calendar-grid';
+import { buildCalendarWeeks } from './calendar-grid';
 import type { HistoryDay } from './history-repository';
 
 const CELL_GAP = 4;

@@ -1,5 +1,6 @@
 import { MOOD_LEVELS, type MoodLevel } from '@dayleaf/types';
 
+import { groupItems } from '../../shared/collections/group-items';
 import { calculateSum } from '../../shared/collections/statistics';
 import type { DailySpending } from './journey-repository';
 
@@ -29,10 +30,11 @@ export function calculateCompletionPercent(doneCount: number, itemCount: number)
 
 /** Amounts in different currencies are not comparable, so the one used on most days is first. */
 export function groupByCurrency(spending: readonly DailySpending[]): CurrencySpending[] {
-  return [...new Set(spending.map((day) => day.currency))]
-    .map((currency) => {
-      const days = spending.filter((day) => day.currency === currency);
-      return { currency, days, totalHundredths: calculateSum(days.map((day) => day.hundredths)) };
-    })
+  return [...groupItems(spending, (day) => day.currency)]
+    .map(([currency, days]) => ({
+      currency,
+      days,
+      totalHundredths: calculateSum(days.map((day) => day.hundredths)),
+    }))
     .sort((first, second) => second.days.length - first.days.length);
 }

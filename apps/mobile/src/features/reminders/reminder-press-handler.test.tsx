@@ -21,6 +21,20 @@ describe('a pressed reminder', () => {
     expect(await screen.findByText('Add your first card')).toBeVisible();
   });
 
+  it('ends arrange mode', async () => {
+    const notifications = createFakeNotifications();
+    await renderApp({ services: createTestServices({ notifications }) });
+    await pressButton('Good');
+    await screen.findByRole('button', { name: 'Mood: Good' });
+    await pressButton('More');
+    await pressButton('Arrange');
+    await screen.findByRole('button', { name: 'Done' });
+
+    await act(() => notifications.pressNotification(REMINDER_ID));
+
+    expect(screen.queryByRole('button', { name: 'Done' })).toBeNull();
+  });
+
   it('asks before it closes an editor with unsaved text', async () => {
     const notifications = createFakeNotifications();
     await renderApp({

@@ -8,11 +8,10 @@ import { Touchable } from '../../shared/components/touchable';
 import { formatDate } from '../../shared/dates/date-format';
 import { getDayOfMonth } from '../../shared/dates/year-month';
 import { useDeviceLocale } from '../../shared/locale/device-locale';
-import { toHundredths } from '../../shared/money/amount';
-import { formatMoney } from '../../shared/money/money-format';
 import { openDay } from '../../shared/navigation/open-day';
 import { createStyleHook } from '../../shared/theme/theme';
 import { CARD_APPEARANCES } from '../cards/card-appearance';
+import { describeMoney } from '../cards/expense/amount-input';
 import { CardThumbnail } from '../cards/renderer/card-thumbnail';
 import { buildExcerpt, getMatchedText } from './search-excerpt';
 
@@ -32,10 +31,7 @@ export function SearchResultRow({
   const styles = useStyles();
   const locale = useDeviceLocale();
   const parts = buildExcerpt(getMatchedText(card, terms), terms);
-  const amountPrefix =
-    card.type === 'expense'
-      ? `${formatMoney(toHundredths(card.payload.amount), card.payload.currency, locale.languageTag)} · `
-      : '';
+  const amountPrefix = card.type === 'expense' ? `${describeMoney(card.payload, locale)} · ` : '';
   const plainText = amountPrefix + parts.map((part) => part.text).join('');
 
   function openResult(): void {

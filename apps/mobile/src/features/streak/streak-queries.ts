@@ -1,8 +1,10 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
 import { useJournalQuery } from '../../infrastructure/journal/journal-hooks';
 import { useToday } from '../../shared/dates/today-store';
 import { getBestStreak, getStreak } from './streak-repository';
 
-export function useStreak() {
+export function useStreak(): UseQueryResult<number> {
   const today = useToday();
   return useJournalQuery({
     queryKey: ['streak', today],
@@ -11,7 +13,7 @@ export function useStreak() {
 }
 
 /** The query's cost grows with the journal, so it runs only while `isEnabled`. */
-export function useBestStreak({ isEnabled }: { isEnabled: boolean }) {
+export function useBestStreak({ isEnabled }: { isEnabled: boolean }): UseQueryResult<number> {
   const today = useToday();
   return useJournalQuery({
     queryKey: ['best-streak', today],

@@ -62,7 +62,6 @@ export const ICON_SYMBOLS = {
   hide: { ios: 'eye.slash', material: 'visibility_off' },
   image: { ios: 'photo', material: 'image' },
   info: { ios: 'info.circle', material: 'info' },
-  key: { ios: 'key', material: 'key' },
   link: { ios: 'link', material: 'link' },
   location: { ios: 'mappin.and.ellipse', material: 'location_on' },
   locationOff: { ios: 'location.slash', material: 'location_off' },
@@ -81,7 +80,6 @@ export const ICON_SYMBOLS = {
   personAdd: { ios: 'person.badge.plus', material: 'person_add' },
   personRemove: { ios: 'person.badge.minus', material: 'person_remove' },
   photoLibrary: { ios: 'photo.on.rectangle', material: 'photo_library' },
-  play: { ios: 'play', material: 'play_arrow' },
   refresh: { ios: 'arrow.clockwise', material: 'refresh' },
   repeat: { ios: 'repeat', material: 'repeat' },
   resize: { ios: 'arrow.up.left.and.arrow.down.right', material: 'open_in_full' },
@@ -94,12 +92,7 @@ export const ICON_SYMBOLS = {
   signOut: { ios: 'rectangle.portrait.and.arrow.right', material: 'logout' },
   sparkles: { ios: 'sparkles', material: 'auto_awesome' },
   wakeup: { ios: 'sunrise', material: 'wb_twilight' },
-  weatherClear: { ios: 'sun.max', material: 'sunny' },
-  weatherCloudy: { ios: 'cloud', material: 'cloud' },
   weatherPartlyCloudy: { ios: 'cloud.sun', material: 'partly_cloudy_day' },
-  weatherRain: { ios: 'cloud.rain', material: 'rainy' },
-  weatherSnow: { ios: 'cloud.snow', material: 'weather_snowy' },
-  weatherStorm: { ios: 'cloud.bolt', material: 'thunderstorm' },
 } satisfies Record<string, IconSymbols>;
 
 export type IconName = keyof typeof ICON_SYMBOLS;

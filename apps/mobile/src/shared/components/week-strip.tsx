@@ -5,11 +5,13 @@ import { formatDate } from '../dates/date-format';
 import {
   addCalendarDays,
   countDaysBetween,
+  DAYS_PER_WEEK,
   getWeekRange,
   listDates,
   type LocalDate,
 } from '../dates/local-date';
 import { useToday } from '../dates/today-store';
+import { getDayOfMonth } from '../dates/year-month';
 import { useDeviceLocale } from '../locale/device-locale';
 import { createStyleHook } from '../theme/theme';
 import { Pager } from './pager';
@@ -17,7 +19,6 @@ import { MaxFontScaleContext, Text } from './text';
 import { Touchable } from './touchable';
 
 export const WEEK_STRIP_HEIGHT = 58;
-const WEEK_LENGTH = 7;
 const WEEK_ACTIONS = [
   { name: 'previousWeek', label: 'Previous week' },
   { name: 'nextWeek', label: 'Next week' },
@@ -59,7 +60,7 @@ function DayButton({
         {formatDate(date, 'weekdayInitial', locale)}
       </Text>
       <Text variant="bodyStrong" color={isSelected ? 'onAccent' : 'textPrimary'}>
-        {Number(date.slice(-2))}
+        {getDayOfMonth(date)}
       </Text>
       <View
         style={[
@@ -94,11 +95,11 @@ export function WeekStrip({
   const currentWeekStart = getWeekRange(today, firstWeekday).startDate;
 
   function getWeekIndex(date: LocalDate): number {
-    return Math.floor(countDaysBetween(currentWeekStart, date) / WEEK_LENGTH);
+    return Math.floor(countDaysBetween(currentWeekStart, date) / DAYS_PER_WEEK);
   }
 
   function listWeekDates(weekIndex: number): LocalDate[] {
-    return listDates(getWeekRange(addCalendarDays(today, weekIndex * WEEK_LENGTH), firstWeekday));
+    return listDates(getWeekRange(addCalendarDays(today, weekIndex * DAYS_PER_WEEK), firstWeekday));
   }
 
   function isSelectable(date: LocalDate): boolean {
@@ -108,7 +109,7 @@ export function WeekStrip({
   const selectedWeekIndex = getWeekIndex(selectedDate);
 
   function shiftWeeks(weekCount: number): void {
-    const date = addCalendarDays(selectedDate, weekCount * WEEK_LENGTH);
+    const date = addCalendarDays(selectedDate, weekCount * DAYS_PER_WEEK);
     const fallbackDate = futureDates.find(
       (futureDate) => weekCount > 0 && getWeekIndex(futureDate) > selectedWeekIndex,
     );

@@ -1,6 +1,7 @@
 import type { DeviceLocale } from '../locale/device-locale';
 import { getDateTimeFormat } from './date-time-format-cache';
-import { countDaysBetween, type LocalDate } from './local-date';
+import { countDaysBetween, DAYS_PER_WEEK, type LocalDate } from './local-date';
+import { getYear } from './year-month';
 
 const DATE_STYLES = {
   full: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
@@ -34,8 +35,9 @@ export function formatRelativeDate(
   const elapsedDayCount = countDaysBetween(date, today);
   if (elapsedDayCount === 0) return 'Today';
   if (elapsedDayCount === 1) return 'Yesterday';
-  if (elapsedDayCount > 1 && elapsedDayCount < 7) return formatDate(date, 'weekday', locale);
-  const isSameYear = date.slice(0, 4) === today.slice(0, 4);
+  if (elapsedDayCount > 1 && elapsedDayCount < DAYS_PER_WEEK)
+    return formatDate(date, 'weekday', locale);
+  const isSameYear = getYear(date) === getYear(today);
   return formatDate(date, isSameYear ? 'dayMonth' : 'dayShortMonthYear', locale);
 }
 

@@ -5,6 +5,8 @@ import { parseISO } from 'date-fns/parseISO';
 
 import { getDateTimeFormat } from './date-time-format-cache';
 
+export const DAYS_PER_WEEK = 7;
+
 /** A calendar day as `YYYY-MM-DD`. It has no time zone, and sorts as a string. */
 export type LocalDate = string;
 
@@ -40,7 +42,7 @@ export function listDates({ startDate, endDate }: DateRange): LocalDate[] {
 
 /** `firstWeekday` is 0 for Sunday through 6 for Saturday. */
 export function getWeekRange(date: LocalDate, firstWeekday: number): DateRange {
-  const dayIndex = (parseISO(date).getDay() - firstWeekday + 7) % 7;
+  const dayIndex = (parseISO(date).getDay() - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
   const startDate = addCalendarDays(date, -dayIndex);
-  return { startDate, endDate: addCalendarDays(startDate, 6) };
+  return { startDate, endDate: addCalendarDays(startDate, DAYS_PER_WEEK - 1) };
 }

@@ -1,10 +1,12 @@
 import { durations } from '@dayleaf/tokens';
+import type { ViewStyle } from 'react-native';
 import {
   useAnimatedReaction,
   useAnimatedStyle,
   useSharedValue,
   withSpring,
   withTiming,
+  type AnimatedStyle,
 } from 'react-native-reanimated';
 
 import type { LayoutItem } from '../../cards/grid/grid-layout';
@@ -17,7 +19,7 @@ const DRAG_ROTATION_DEGREES = -2;
 const DRAG_SCALE_INCREASE = 0.04;
 
 /** Returns the animated style that keeps a card at its cells, or under the pointer during a drag. */
-export function useCardMotion(card: LayoutItem, state: DragState) {
+export function useCardMotion(card: LayoutItem, state: DragState): AnimatedStyle<ViewStyle> {
   const { id } = card;
   const { gridWidth, visibleLayout, activeDrag } = state;
   const initialFrame = getFrame(card, gridWidth);

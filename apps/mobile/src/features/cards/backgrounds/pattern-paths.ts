@@ -1,6 +1,6 @@
 import type { BackgroundPatternName } from '@dayleaf/tokens';
 
-export interface PatternTile {
+interface PatternTile {
   width: number;
   height: number;
   /** Relative SVG paths, each of which starts at the tile's top left corner. */

@@ -5,7 +5,7 @@ import {
   type ColorScheme,
 } from '@dayleaf/tokens';
 
-export interface ResolvedBackground
+interface ResolvedBackground
   extends BackgroundColors, Pick<BackgroundDefinition, 'id' | 'label' | 'patternName'> {
   /** The scheme whose text colors are legible on `color`. */
   contentScheme: ColorScheme;

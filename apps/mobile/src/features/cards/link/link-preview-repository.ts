@@ -8,8 +8,9 @@ import type { JournalWriter } from '../../../infrastructure/journal/journal-stor
 import { selectCards } from '../../../infrastructure/journal/row-selection';
 import { findCard } from '../storage/card-repository';
 
-const HOUR_MS = 3_600_000;
-const RETRY_DELAYS_MS = [HOUR_MS / 12, HOUR_MS, 24 * HOUR_MS];
+const MINUTE_MS = 60_000;
+const HOUR_MS = 60 * MINUTE_MS;
+const RETRY_DELAYS_MS = [5 * MINUTE_MS, HOUR_MS, 24 * HOUR_MS];
 
 /** Returns the newest links of `userId` that have no title and are due for a request at `timestamp`. */
 export function listPendingLinks(

@@ -13,7 +13,7 @@ export const moodDraftSchema = z.object({
   level: z.literal(MOOD_LEVELS).nullable(),
   tag: z.string(),
 });
-export type MoodDraft = z.infer<typeof moodDraftSchema>;
+type MoodDraft = z.infer<typeof moodDraftSchema>;
 
 export function parseMoodDraft({ level, ...draft }: MoodDraft): ParsedDraft<'mood', MoodDraft> {
   if (level === null) return { errors: { level: 'Pick a face first.' } };

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { ParsedDraft } from '../editor/use-card-editor';
 
 export const photoDraftSchema = z.object({ mediaIds: z.array(z.uuid()) });
-export type PhotoDraft = z.infer<typeof photoDraftSchema>;
+type PhotoDraft = z.infer<typeof photoDraftSchema>;
 
 export function parsePhotoDraft(
   { mediaIds }: PhotoDraft,

@@ -12,7 +12,7 @@ export const CARD_STYLE_OPTIONS = [
 
 const PRINT_ROTATIONS = ['-1.2deg', '0.8deg', '-0.6deg', '1.2deg'];
 
-export interface CardFrameStyle {
+interface CardFrameStyle {
   corners: ViewStyle;
   /** The shadow, and anything else that belongs outside the clipped content. */
   outer: ViewStyle;

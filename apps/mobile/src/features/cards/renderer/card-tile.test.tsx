@@ -1,3 +1,4 @@
+import { QueryClient } from '@tanstack/react-query';
 import { render, screen } from 'expo-router/testing-library';
 
 import { buildCard } from '../../../../test/factories';
@@ -22,7 +23,7 @@ const CARDS = {
 
 async function renderCard(card, mode) {
   await render(
-    <AppProviders services={await createSignedInServices()}>
+    <AppProviders services={await createSignedInServices()} queryClient={new QueryClient()}>
       <CardTile
         card={{ ...card, ...CARD_SPANS.full }}
         cardStyle="leaf"

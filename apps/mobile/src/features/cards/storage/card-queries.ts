@@ -1,19 +1,24 @@
-import { keepPreviousData } from '@tanstack/react-query';
+import type { Board, Card } from '@dayleaf/types';
+import {
+  keepPreviousData,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import { useJournalMutation, useJournalQuery } from '../../../infrastructure/journal/journal-hooks';
 import type { LocalDate } from '../../../shared/dates/local-date';
 import { getBoard } from './board-repository';
-import { getBoxDay, listBoxDates } from './box-card-repository';
+import { getBoxDay, listBoxDates, type BoxDay } from './box-card-repository';
 import { listBoardCards, restoreCard } from './card-repository';
 
-export function useBoard(date: LocalDate) {
+export function useBoard(date: LocalDate): UseQueryResult<Board> {
   return useJournalQuery({
     queryKey: ['board', date],
     read: (connection) => getBoard(connection, date),
   });
 }
 
-export function useBoardCards(date: LocalDate) {
+export function useBoardCards(date: LocalDate): UseQueryResult<Card[]> {
   return useJournalQuery({
     queryKey: ['board-cards', date],
     read: (connection) => listBoardCards(connection, date),
@@ -21,7 +26,7 @@ export function useBoardCards(date: LocalDate) {
 }
 
 /** Returns the previous day until `date` has loaded, so that the board does not flash. */
-export function useBoxDay(boxId: string, date: LocalDate) {
+export function useBoxDay(boxId: string, date: LocalDate): UseQueryResult<BoxDay> {
   return useJournalQuery({
     queryKey: ['box-day', boxId, date],
     read: (connection) => getBoxDay(connection, boxId, date),
@@ -29,7 +34,7 @@ export function useBoxDay(boxId: string, date: LocalDate) {
   });
 }
 
-export function useBoxDates(boxId: string, startDate: LocalDate) {
+export function useBoxDates(boxId: string, startDate: LocalDate): UseQueryResult<LocalDate[]> {
   return useJournalQuery({
     queryKey: ['box-dates', boxId, startDate],
     read: (connection) => listBoxDates(connection, boxId, startDate),
@@ -37,6 +42,6 @@ export function useBoxDates(boxId: string, startDate: LocalDate) {
   });
 }
 
-export function useRestoreCard() {
+export function useRestoreCard(): UseMutationResult<void, Error, string> {
   return useJournalMutation(restoreCard);
 }

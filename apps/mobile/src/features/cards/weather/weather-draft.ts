@@ -17,7 +17,7 @@ export const EMPTY_WEATHER: CardPayload<'weather'> = {
 
 /** Only the fields that the user has set, so that an automatic lookup never overwrites them. */
 export const weatherDraftSchema = payloadSchemas.weather.extend({ place: z.string() }).partial();
-export type WeatherDraft = z.infer<typeof weatherDraftSchema>;
+type WeatherDraft = z.infer<typeof weatherDraftSchema>;
 
 export function parseWeatherDraft(
   draft: WeatherDraft,

@@ -38,7 +38,10 @@ interface ChartPlotProps extends SeriesStyle {
   onSelectIndex: (dayIndex: number) => void;
 }
 
-function useSelectionGesture(dayWidth: number, onSelectIndex: (dayIndex: number) => void) {
+function useSelectionGesture(
+  dayWidth: number,
+  onSelectIndex: (dayIndex: number) => void,
+): ReturnType<typeof useCompetingGestures> {
   function selectPosition({ x }: { x: number }): void {
     'worklet';
     scheduleOnRN(onSelectIndex, Math.floor(x / dayWidth));

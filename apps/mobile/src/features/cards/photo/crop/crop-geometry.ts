@@ -11,7 +11,7 @@ export interface CropSettings {
 }
 
 /** Sizes in points, at scale 1. */
-export interface CropLayout {
+interface CropLayout {
   frame: ImageSize;
   rotatedPhoto: ImageSize;
   unrotatedPhoto: ImageSize;
