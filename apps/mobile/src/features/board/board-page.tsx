@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import type { LocalDate } from '../../shared/dates/local-date';
+import { useDeferredWhileHidden } from '../../shared/react/use-deferred-while-hidden';
 import { BoardBackupNotices } from '../backup/board-backup-notices';
 import { SyncRefreshControl } from '../backup/sync-refresh-control';
 import { useBoard, useBoardCards } from '../cards/storage/card-queries';
@@ -14,6 +15,7 @@ import { useBoardScroll } from './use-board-scroll';
 
 interface BoardPageProps {
   date: LocalDate;
+  isCurrent: boolean;
   /** Null outside arrange mode. */
   selectedCardId: string | null;
   onSelectCard: (cardId: string) => void;
@@ -21,10 +23,16 @@ interface BoardPageProps {
 }
 
 /** One day's scrolling content. */
-export function BoardPage({ date, selectedCardId, onSelectCard, bottomInset }: BoardPageProps) {
+export function BoardPage({
+  date,
+  isCurrent,
+  selectedCardId,
+  onSelectCard,
+  bottomInset,
+}: BoardPageProps) {
   const gridWidth = useWindowDimensions().width - 2 * sizes.screenMargin;
   const { data: board } = useBoard(date);
-  const { data: cards } = useBoardCards(date);
+  const cards = useDeferredWhileHidden(useBoardCards(date).data, isCurrent);
   const { scroll, scrollViewProps, measureGrid } = useBoardScroll();
   const [isDragging, setIsDragging] = useState(false);
   if (!board || !cards) return null;

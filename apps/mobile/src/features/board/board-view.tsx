@@ -1,5 +1,6 @@
 import { spacing } from '@dayleaf/tokens';
 import { useIsFocused } from 'expo-router';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Pager } from '../../shared/components/pager';
@@ -37,6 +38,7 @@ interface BoardViewProps {
 export function BoardView({ controller, hasBackButton = false, bottomInset = 0 }: BoardViewProps) {
   const { date, pages, selectDate, isArranging, selectedCardId, selectCard } = controller;
   const currentIndex = getPageIndex(date, pages);
+  const [initialIndex] = useState(currentIndex);
   const backgroundId = useBackgroundId(date);
   const isFocused = useIsFocused();
   useBackButton(isArranging && isFocused, () => selectCard(null));
@@ -50,11 +52,13 @@ export function BoardView({ controller, hasBackButton = false, bottomInset = 0 }
           index={currentIndex}
           maxIndex={getLastPageIndex(pages)}
           isEnabled={!isArranging}
+          shouldPreload={currentIndex !== initialIndex}
           onIndexChange={(index) => selectDate(getPageDate(index, pages))}
           renderPage={(index) => (
             <BoardPage
               key={getPageDate(index, pages)}
               date={getPageDate(index, pages)}
+              isCurrent={index === currentIndex}
               selectedCardId={index === currentIndex ? selectedCardId : null}
               onSelectCard={selectCard}
               bottomInset={bottomInset}

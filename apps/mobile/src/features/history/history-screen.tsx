@@ -58,7 +58,9 @@ export default function HistoryScreen() {
         maxIndex={Math.max(maxIndex, monthIndex)}
         shouldPreload={days !== undefined}
         onIndexChange={selectMonthIndex}
-        renderPage={(index) => <MonthPage month={fromMonthIndex(index)} />}
+        renderPage={(index) => (
+          <MonthPage month={fromMonthIndex(index)} isCurrent={index === monthIndex} />
+        )}
       />
     </Screen>
   );

@@ -10,6 +10,7 @@ import type { LocalDate } from '../../shared/dates/local-date';
 import type { YearMonth } from '../../shared/dates/year-month';
 import { useDeviceLocale } from '../../shared/locale/device-locale';
 import { openDay } from '../../shared/navigation/open-day';
+import { useDeferredWhileHidden } from '../../shared/react/use-deferred-while-hidden';
 import { MediaImage } from '../media/media-image';
 import { useHistoryDays } from './history-queries';
 import type { HistoryDay } from './history-repository';
@@ -46,8 +47,8 @@ function PhotoTile({ photo: { mediaId, date } }: { photo: MonthPhoto }) {
 }
 
 /** The calendar of `month`, followed by its photos. */
-export function MonthPage({ month }: { month: YearMonth }) {
-  const { data: days } = useHistoryDays(month);
+export function MonthPage({ month, isCurrent }: { month: YearMonth; isCurrent: boolean }) {
+  const days = useDeferredWhileHidden(useHistoryDays(month).data, isCurrent);
   if (!days) return null;
   const photos = listPhotos(days);
   return (

@@ -8,6 +8,9 @@ import { getYearMonth } from '../../shared/dates/year-month';
 import type { SearchResults } from './search-repository';
 import { SearchResultRow } from './search-result-row';
 
+/** In points. Each keystroke renders every mounted row again, so few are kept off screen. */
+const DRAW_DISTANCE = 120;
+
 interface SearchResultListProps {
   ref: Ref<FlashListRef<Card>>;
   results: SearchResults;
@@ -37,6 +40,7 @@ export function SearchResultList({
           isLastOfMonth={!isSameMonth(item, cards[index + 1])}
         />
       )}
+      drawDistance={DRAW_DISTANCE}
       onEndReached={onEndReached}
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={{ disabled: true }}
