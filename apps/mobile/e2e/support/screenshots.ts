@@ -40,6 +40,8 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
 
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
+    // Computing a selector for each passing node takes most of the analysis time.
+    .options({ resultTypes: ['violations'] })
     .withTags(['wcag2a', 'wcag2aa'])
     .disableRules(WEB_ONLY_RULES)
     .analyze();
