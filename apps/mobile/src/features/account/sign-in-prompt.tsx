@@ -22,7 +22,7 @@ export function SignInPrompt({ message, isCompact }: SignInPromptProps) {
       title={isExpired ? 'Sign in again to use this' : 'Sign in to use this'}
       message={message}
     >
-      <Button label="Sign in" onPress={() => router.push('/sign-in')} style={{ minWidth: 132 }} />
+      <Button label="Sign in" onPress={() => router.push('/sign-in')} />
     </EmptyState>
   );
 }

@@ -1,6 +1,7 @@
 import { backgrounds } from '@dayleaf/tokens';
 import { View } from 'react-native';
 
+import { Icon } from '../../shared/components/icon';
 import { Text } from '../../shared/components/text';
 import { Touchable } from '../../shared/components/touchable';
 import { formatDate } from '../../shared/dates/date-format';
@@ -64,6 +65,11 @@ export function CalendarCell({ date, day, width }: CalendarCellProps) {
             </Text>
           </View>
           {day && <BoardMiniature cards={day.cards} width={miniatureWidth} />}
+          {!day && date === today && (
+            <View style={styles.addIcon}>
+              <Icon name="add" size={20} color="accent" />
+            </View>
+          )}
         </ColorSchemeContext>
       </View>
     </Touchable>
@@ -76,9 +82,10 @@ const useStyles = createStyleHook(({ colors }) => ({
     alignItems: 'center',
     borderRadius: CORNER_RADIUS,
     borderWidth: 1,
-    borderColor: 'transparent',
+    borderColor: colors.border,
   },
-  activeCell: { backgroundColor: colors.surface, borderColor: colors.border },
+  activeCell: { backgroundColor: colors.surface },
   todayCell: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
+  addIcon: { flex: 1, justifyContent: 'center', paddingBottom: 2 * PADDING },
   label: { height: LABEL_HEIGHT, justifyContent: 'center' },
 }));

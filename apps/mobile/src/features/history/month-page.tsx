@@ -2,8 +2,10 @@ import { leafCorners, sizes, spacing } from '@dayleaf/tokens';
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 
+import { ListGroup } from '../../shared/components/list-group';
+import { ListRow } from '../../shared/components/list-row';
+import { Logo } from '../../shared/components/logo';
 import { SectionTitle } from '../../shared/components/section-title';
-import { Text } from '../../shared/components/text';
 import { Touchable } from '../../shared/components/touchable';
 import { formatDate } from '../../shared/dates/date-format';
 import type { LocalDate } from '../../shared/dates/local-date';
@@ -65,9 +67,13 @@ export function MonthPage({ month, isCurrent }: { month: YearMonth; isCurrent: b
           <View style={styles.caption}>
             {photos.length > 0 && <SectionTitle>Photos this month</SectionTitle>}
             {days.length === 0 && (
-              <Text color="textSecondary" align="center">
-                Nothing here yet. Tap a day to fill it in.
-              </Text>
+              <ListGroup>
+                <ListRow
+                  leading={<Logo size={36} />}
+                  title="Nothing here yet"
+                  subtitle="Tap a day to fill it in."
+                />
+              </ListGroup>
             )}
           </View>
         </>

@@ -49,7 +49,7 @@ export default function RecentlyDeletedScreen() {
       {deletedCards?.length === 0 && (
         <ScreenScrollView>
           <EmptyState
-            artwork={<IconBadge icon="restore" size={88} />}
+            artwork={<IconBadge icon="restore" size={72} />}
             title="Nothing deleted"
             message={RETENTION_MESSAGE}
           />

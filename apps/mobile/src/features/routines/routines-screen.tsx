@@ -52,7 +52,7 @@ export default function RoutinesScreen() {
     <Button
       label="Add a routine"
       icon="add"
-      variant="secondary"
+      variant={routines?.length === 0 ? 'primary' : 'secondary'}
       onPress={() => router.navigate('/routine-editor')}
     />
   );
@@ -62,7 +62,7 @@ export default function RoutinesScreen() {
       <ScreenScrollView>
         {routines?.length === 0 && (
           <EmptyState
-            artwork={<IconBadge icon="repeat" size={88} />}
+            artwork={<IconBadge icon="repeat" size={72} />}
             title="Small things, every day"
             message="A routine joins your checklist each morning, ready to tick."
           >

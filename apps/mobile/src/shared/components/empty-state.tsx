@@ -25,7 +25,7 @@ export function EmptyState({ artwork, title, message, children }: EmptyStateProp
           </Text>
         )}
       </View>
-      {children}
+      {children !== undefined && <View style={styles.actions}>{children}</View>}
     </View>
   );
 }
@@ -39,4 +39,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.lg,
   },
   texts: { maxWidth: 300, gap: spacing.xs },
+  actions: { minWidth: 160, maxWidth: '100%', gap: spacing.md },
 });

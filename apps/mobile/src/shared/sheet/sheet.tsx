@@ -96,7 +96,7 @@ export function Sheet({
                 variant="heading"
                 numberOfLines={2}
                 maxFontSizeMultiplier={1.3}
-                style={styles.fill}
+                style={styles.title}
               >
                 {title}
               </Text>
@@ -142,5 +142,6 @@ const useStyles = createStyleHook(({ colors }) => ({
     paddingLeft: spacing.lg,
     paddingRight: 10,
   },
+  title: { flex: 1, paddingVertical: spacing.xs },
   footer: { gap: spacing.xs, paddingTop: spacing.md, paddingHorizontal: spacing.lg },
 }));

@@ -55,6 +55,7 @@ function BoxBoard({ box }: { box: Box }) {
       />
       <ScreenScrollView
         refreshControl={<SyncRefreshControl />}
+        style={styles.scrollView}
         contentContainerStyle={styles.content}
       >
         <BoardBackupNotices />
@@ -76,5 +77,6 @@ export default function BoxScreen() {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.xxs, paddingTop: spacing.xs },
+  scrollView: { marginTop: spacing.xs },
+  content: { gap: spacing.xxs },
 });

@@ -4,13 +4,14 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CheckIndicator } from '../../../shared/components/check-indicator';
-import { Text } from '../../../shared/components/text';
-import { useDeviceLocale } from '../../../shared/locale/device-locale';
+import { Text, useFontScale } from '../../../shared/components/text';
 import { useTheme } from '../../../shared/theme/theme';
 import { getCardColor } from '../card-appearance';
-import { describeCard } from '../card-definitions';
 import { CARD_SPANS } from '../grid/card-size';
 import { BoardGrid } from '../renderer/board-grid';
+
+/** A weather card truncates a longer `place`. */
+const MAX_VISIBLE_PLACE_LENGTH = 24;
 
 function CardSurface({ card, children }: PropsWithChildren<{ card: Card }>) {
   const backgroundColor = getCardColor(card, useTheme());
@@ -28,17 +29,18 @@ function ChecklistItemRow({ item }: { item: ChecklistItem }) {
   );
 }
 
-/** The card at its largest size, and its description, which is never truncated. */
 function EnlargedCard({ card }: { card: Card }) {
   const width = useWindowDimensions().width - 2 * spacing.lg;
-  const locale = useDeviceLocale();
+  const maxPlaceLength = MAX_VISIBLE_PLACE_LENGTH / useFontScale();
   const cards = [{ ...card, x: 0, y: 0, ...CARD_SPANS.full }];
   return (
     <>
       <BoardGrid cards={cards} cardStyle="leaf" mode="readOnly" width={width} />
-      <Text aria-hidden color="textSecondary">
-        {describeCard(card, locale)}
-      </Text>
+      {card.type === 'weather' && card.payload.place.length > maxPlaceLength && (
+        <Text aria-hidden color="textSecondary">
+          {card.payload.place}
+        </Text>
+      )}
     </>
   );
 }

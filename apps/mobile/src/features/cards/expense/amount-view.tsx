@@ -1,4 +1,4 @@
-import { spacing } from '@dayleaf/tokens';
+import { spacing, textVariants, type TextVariant } from '@dayleaf/tokens';
 import { StyleSheet, View } from 'react-native';
 
 import { FittedText } from '../../../shared/components/fitted-text';
@@ -14,6 +14,8 @@ import { describeMoney, type Money } from './amount-input';
 
 /** A wide card omits its icon rather than give each character of the amount fewer points. */
 const MIN_CHARACTER_WIDTH = 9;
+/** The other sizes put the currency on its own line below this many points per character. */
+const MIN_SINGLE_LINE_CHARACTER_WIDTH = 8.2;
 const MIN_WIDTH_FOR_PRIVACY_LABEL = 165;
 
 interface AmountViewProps extends Pick<CardViewProps<'expense'>, 'size' | 'width' | 'height'> {
@@ -27,13 +29,44 @@ interface AmountViewProps extends Pick<CardViewProps<'expense'>, 'size' | 'width
 
 type LayoutProps = AmountViewProps & { amountText: string };
 
-function SmallAmount({ amountText, icon, width }: LayoutProps) {
+interface AmountLinesProps {
+  amountText: string;
+  currency: string;
+  variant: TextVariant;
+  maxWidth: number;
+  maxHeight?: number;
+}
+
+function AmountLines({ amountText, currency, ...textProps }: AmountLinesProps) {
+  if (textProps.maxWidth / amountText.length >= MIN_SINGLE_LINE_CHARACTER_WIDTH)
+    return <FittedText {...textProps}>{amountText}</FittedText>;
+  const numberText = amountText.replace(/^\P{Nd}+|\P{Nd}+$/gu, '');
+  return (
+    <>
+      <FittedText
+        variant="overline"
+        maxWidth={textProps.maxWidth}
+        maxHeight={textVariants.overline.lineHeight}
+      >
+        {currency}
+      </FittedText>
+      <FittedText {...textProps}>{numberText}</FittedText>
+    </>
+  );
+}
+
+function SmallAmount({ amountText, money, icon, width }: LayoutProps) {
   return (
     <View style={cardLayouts.small}>
       <Icon name={icon} size={20} />
-      <FittedText variant="subheading" maxWidth={width - spacing.xs}>
-        {amountText}
-      </FittedText>
+      <View style={styles.smallLines}>
+        <AmountLines
+          amountText={amountText}
+          currency={money.currency}
+          variant="subheading"
+          maxWidth={width - spacing.xxs}
+        />
+      </View>
     </View>
   );
 }
@@ -65,7 +98,8 @@ function WideAmount({ amountText, icon, label, note, isPrivate, width, height }:
   );
 }
 
-function TallAmount({ amountText, icon, label, note, isPrivate, width, height }: LayoutProps) {
+function TallAmount(props: LayoutProps) {
+  const { amountText, money, icon, label, note, isPrivate, width, height } = props;
   const hasPrivacyLabel = width / useFontScale() >= MIN_WIDTH_FOR_PRIVACY_LABEL;
   return (
     <View style={cardLayouts.tall}>
@@ -83,13 +117,13 @@ function TallAmount({ amountText, icon, label, note, isPrivate, width, height }:
         )}
       </View>
       <View>
-        <FittedText
+        <AmountLines
+          amountText={amountText}
+          currency={money.currency}
           variant="figure"
           maxWidth={width - 2 * TALL_CARD_PADDING}
           maxHeight={height * 0.3}
-        >
-          {amountText}
-        </FittedText>
+        />
         <ClampedText variant="caption" color="textSecondary" maxHeight={height * 0.24}>
           {note ? `${label} · ${note}` : label}
         </ClampedText>
@@ -108,6 +142,7 @@ export function AmountView(props: AmountViewProps) {
 }
 
 const styles = StyleSheet.create({
+  smallLines: { alignItems: 'center' },
   column: { flex: 1 },
   labelRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
   label: { flexShrink: 1 },

@@ -1,5 +1,5 @@
 import { leafCorners, spacing } from '@dayleaf/tokens';
-import { countCodePoints, TEXT_LIMITS } from '@dayleaf/types';
+import { countCodePoints, sanitizeText, TEXT_LIMITS } from '@dayleaf/types';
 import { useWindowDimensions, View } from 'react-native';
 
 import { FieldError } from '../../../shared/components/field-error';
@@ -24,7 +24,7 @@ export function NoteEditor({ session }: CardEditorProps<'note'>) {
     parseDraft: parseNoteDraft,
     getInitialSize: getNoteSize,
   });
-  const length = countCodePoints(editor.draft.text);
+  const length = countCodePoints(sanitizeText(editor.draft.text));
 
   return (
     <CardEditorSheet editor={editor} title="Note">

@@ -18,11 +18,13 @@ export function TimeView({ card, size, width, height }: CardViewProps<TimeCardTy
   const timeText = formatLocalTime(card.payload.time, useDeviceLocale());
   const [, digits = timeText, dayPeriod] = DAY_PERIOD_PATTERN.exec(timeText) ?? [];
   const iconSize = Math.round(Math.min(height * 0.54, width * 0.26));
-  const textWidth = width - iconSize - spacing.sm - 2 * spacing.xs;
+  const paddingLeft = size === 'full' ? spacing.lg : spacing.sm;
+  const gap = size === 'full' ? spacing.md : spacing.xs;
+  const textWidth = width - iconSize - paddingLeft - 2 * gap;
   const dayPeriodWidth = dayPeriod === undefined ? 0 : textWidth * DAY_PERIOD_WIDTH_RATIO;
 
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, { gap, paddingLeft }]}>
       <CardIcon icon={CARD_APPEARANCES[card.type].icon} size={iconSize} />
       <View style={{ width: textWidth }}>
         <View style={styles.time}>
@@ -48,12 +50,6 @@ export function TimeView({ card, size, width, height }: CardViewProps<TimeCardTy
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    paddingLeft: spacing.sm,
-  },
+  card: { flex: 1, flexDirection: 'row', alignItems: 'center' },
   time: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xxs },
 });

@@ -22,8 +22,13 @@ interface LayoutProps {
 function SmallNotice({ place }: LayoutProps) {
   return (
     <View aria-hidden style={[cardLayouts.small, styles.inert]}>
-      <Icon name="cloudOff" color="textSecondary" />
-      <Text variant="caption" numberOfLines={1} style={cardLayouts.smallLabel}>
+      <View style={styles.smallRow}>
+        <Icon name="cloudOff" color="textSecondary" />
+        <Text variant="subheading" color="textSecondary" allowFontScaling={false}>
+          –°
+        </Text>
+      </View>
+      <Text variant="captionStrong" numberOfLines={1} style={cardLayouts.smallLabel}>
         {place}
       </Text>
     </View>
@@ -94,6 +99,7 @@ export function UnavailableConditions({ card, size, height, mode }: CardViewProp
 
 const styles = StyleSheet.create({
   inert: { pointerEvents: 'none' },
+  smallRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
   wide: {
     flex: 1,
     flexDirection: 'row',

@@ -26,7 +26,9 @@ export function FeedItem({ day }: { day: FeedDay }) {
   const dateLabel = formatRelativeDate(date, useToday(), useDeviceLocale());
   const cards = buildSharedCards(day);
   const previewCards = cards.filter(({ y, h }) => y + h <= PREVIEW_ROW_COUNT);
-  const cardCountLabel = formatCount(cards.length, 'card');
+  const hasCards = cards.length > 0;
+  const cardCountLabel = hasCards ? formatCount(cards.length, 'card') : 'No cards';
+  const isPreviewComplete = hasCards && previewCards.length === cards.length;
 
   return (
     <Touchable
@@ -47,12 +49,12 @@ export function FeedItem({ day }: { day: FeedDay }) {
               {owner.displayName}
             </Text>
             <Text variant="caption" color="textSecondary">
-              {previewCards.length < cards.length ? `${dateLabel} · ${cardCountLabel}` : dateLabel}
+              {isPreviewComplete ? dateLabel : `${dateLabel} · ${cardCountLabel}`}
             </Text>
           </View>
           <Icon name="chevronRight" size={20} />
         </View>
-        <SharedBoard cards={previewCards} cardStyle={day.cardStyle} width={width} />
+        {hasCards && <SharedBoard cards={previewCards} cardStyle={day.cardStyle} width={width} />}
         {(reactions.length > 0 || commentCount > 0) && (
           <View style={[styles.row, styles.footer]}>
             <View style={styles.fill}>

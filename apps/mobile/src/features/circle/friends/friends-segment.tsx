@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../../shared/components/banner';
 import { Button } from '../../../shared/components/button';
 import { EmptyState } from '../../../shared/components/empty-state';
-import { IconBadge } from '../../../shared/components/icon-badge';
 import { ListGroup } from '../../../shared/components/list-group';
 import { ScreenScrollView } from '../../../shared/components/screen-scroll-view';
 import { SyncRefreshControl } from '../../backup/sync-refresh-control';
@@ -17,6 +16,7 @@ import { useCreateInvite } from '../invites/invite-queries';
 import { PendingInvite } from '../invites/pending-invite';
 import { useCircle } from './friend-queries';
 import { BlockedUserRow, FriendRow } from './friend-rows';
+import { FriendsArtwork } from './friends-artwork';
 
 const SKELETON_HEIGHTS = [64, 64, 64];
 
@@ -56,7 +56,7 @@ function FriendList({ circle }: { circle: Circle }) {
   if (circle.friends.length === 0) {
     return (
       <EmptyState
-        artwork={<IconBadge icon="people" size={72} />}
+        artwork={<FriendsArtwork />}
         title="No friends yet"
         message={`There’s room for ${circle.maxFriendCount}. Each code lets one friend in.`}
       >

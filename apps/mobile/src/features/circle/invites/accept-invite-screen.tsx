@@ -4,8 +4,10 @@ import { useRef } from 'react';
 import { useApiClient } from '../../../infrastructure/session/session-hooks';
 import { Avatar } from '../../../shared/components/avatar';
 import { Button } from '../../../shared/components/button';
-import { EmptyState } from '../../../shared/components/empty-state';
 import { FieldError } from '../../../shared/components/field-error';
+import { IconBadge } from '../../../shared/components/icon-badge';
+import { ListGroup } from '../../../shared/components/list-group';
+import { ListRow } from '../../../shared/components/list-row';
 import { showToast } from '../../../shared/feedback/feedback';
 import { playHaptic } from '../../../shared/feedback/haptics';
 import { navigateBack } from '../../../shared/navigation/navigate-back';
@@ -14,6 +16,9 @@ import { useSheetController } from '../../../shared/sheet/use-sheet-controller';
 import { SignInPrompt } from '../../account/sign-in-prompt';
 import { InviteCodeField } from '../../invite-codes/invite-code-field';
 import { useInviteForm } from './use-invite-form';
+
+/** A longer `displayName` would be truncated in the sheet's title. */
+const MAX_TITLE_NAME_LENGTH = 18;
 
 function AcceptInviteSheet({ linkCode }: { linkCode: string }) {
   const isSignedIn = useApiClient() !== null;
@@ -37,10 +42,12 @@ function AcceptInviteSheet({ linkCode }: { linkCode: string }) {
     );
   }
   if (form.inviter) {
+    const { id, displayName } = form.inviter;
+    const possessive = displayName.length > MAX_TITLE_NAME_LENGTH ? 'their' : `${displayName}’s`;
     return (
       <Sheet
         controller={sheet}
-        title="You’re invited"
+        title={`Join ${possessive} circle?`}
         footer={
           <>
             <FieldError message={form.error} />
@@ -49,13 +56,18 @@ function AcceptInviteSheet({ linkCode }: { linkCode: string }) {
           </>
         }
       >
-        <EmptyState
-          artwork={
-            <Avatar userId={form.inviter.id} displayName={form.inviter.displayName} size={56} />
-          }
-          title={`Join ${form.inviter.displayName}’s circle?`}
-          message="You’ll each see only the days that the other chooses to share."
-        />
+        <ListGroup>
+          <ListRow
+            leading={<Avatar userId={id} displayName={displayName} size={40} />}
+            title={displayName}
+            subtitle="Invited you"
+          />
+          <ListRow
+            leading={<IconBadge icon="lock" />}
+            title="Your journal stays private"
+            subtitle="You’ll each see only the days that the other chooses to share."
+          />
+        </ListGroup>
       </Sheet>
     );
   }

@@ -1,30 +1,16 @@
-import { leafCorners, spacing } from '@dayleaf/tokens';
 import type { ComponentProps } from 'react';
-import { View } from 'react-native';
 
-import { Text } from '../../../shared/components/text';
-import { createStyleHook } from '../../../shared/theme/theme';
+import { ListGroup } from '../../../shared/components/list-group';
+import { ListRow } from '../../../shared/components/list-row';
+import { Logo } from '../../../shared/components/logo';
 import { BoardGrid } from '../../cards/renderer/board-grid';
 
 /** A friend's cards. A shared day has none if it is empty or holds only expenses. */
 export function SharedBoard(props: Omit<ComponentProps<typeof BoardGrid>, 'mode'>) {
-  const styles = useStyles();
   if (props.cards.length > 0) return <BoardGrid mode="readOnly" {...props} />;
   return (
-    <View style={styles.placeholder}>
-      <Text variant="prose" color="textSecondary" align="center">
-        Nothing on this day yet
-      </Text>
-    </View>
+    <ListGroup>
+      <ListRow leading={<Logo size={36} />} title="A quiet day" subtitle="No cards to show." />
+    </ListGroup>
   );
 }
-
-const useStyles = createStyleHook(({ colors }) => ({
-  placeholder: {
-    ...leafCorners,
-    padding: spacing.xl,
-    borderWidth: 1,
-    borderStyle: 'dashed',
-    borderColor: colors.borderStrong,
-  },
-}));

@@ -35,7 +35,7 @@ export function RefusalStep({ error, onPickFile }: { error: Error; onPickFile: (
         message={message}
       >
         <Button label="Choose another file" variant="secondary" onPress={onPickFile} />
-        <Text variant="caption" color="textSecondary">
+        <Text variant="caption" color="textSecondary" align="center">
           Your journal hasn’t changed.
         </Text>
       </EmptyState>
