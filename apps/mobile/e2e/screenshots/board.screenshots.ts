@@ -2,7 +2,9 @@ import type { MoodLevel } from '@dayleaf/types';
 import { expect, type Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
-import { getButton, launchApp, seedCards, type SeedCard } from '../support/app';
+import { MAX_CARDS_PER_BOARD } from '../../src/features/cards/storage/board-capacity';
+import { addCalendarDays } from '../../src/shared/dates/local-date';
+import { getButton, launchApp, openRoute, seedCards, type SeedCard } from '../support/app';
 import { buildNote, getNote, longPressCard } from '../support/board';
 import { seedPhotoCard } from '../support/sample-journal';
 import { captureScreen, test } from '../support/screenshots';
@@ -45,6 +47,9 @@ async function seedWeek(page: Page): Promise<void> {
     buildNote('Rain all day.', { date: '2027-01-06' }),
     buildMood(2, null, { date: '2027-01-05' }),
     buildMood(3, null, { date: '2027-01-04' }),
+    ...Array.from({ length: 7 }, (_, index) =>
+      buildMood(4, null, { date: addCalendarDays('2026-12-28', index) }),
+    ),
     buildNote('Made it to the top for sunrise', { date: '2026-01-08' }),
   ]);
   await seedPhotoCard(page, { pictures: ['coffee'], size: 'small' });
@@ -74,11 +79,29 @@ test('today, arrange mode and other days', async ({ page }) => {
   await getButton(page, 'Go to Wednesday 6 January').click();
   await captureScreen(page, 'today-earlier-day');
 
-  await page.evaluate(() => devCommands.openRoute('/day/2027-01-06'));
+  await openRoute(page, '/day/2027-01-06');
   await captureScreen(page, 'day');
 
   await getButton(page, 'More').click();
   await captureScreen(page, 'day-menu');
+});
+
+test('the streak, a full day and an unknown link', async ({ page }) => {
+  await launchApp(page);
+  const notes = Array.from({ length: MAX_CARDS_PER_BOARD }, () =>
+    buildNote(NOTE_TEXT, { size: 'small' }),
+  );
+  await seedCards(page, notes);
+  await getButton(page, 'Add card').click();
+  await captureScreen(page, 'card-picker-board-full');
+  await getButton(page, 'Close').click();
+
+  await getButton(page, '1 day streak').click();
+  await captureScreen(page, 'streak-dialog');
+  await page.getByRole('alertdialog').getByRole('button').click();
+
+  await openRoute(page, '/unknown');
+  await captureScreen(page, 'not-found');
 });
 
 test('mood card and editor', async ({ page }) => {

@@ -16,6 +16,7 @@ const IMAGE = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 40 30">
   <path d="M20 19q-7 4 0 6t-4 5h12q4-5-3-7t-3-4z" fill="#DAE8EF"/></svg>`;
 
 const CONTENTS: Record<string, CardContent> = {
+  'note-longest': { type: 'note', payload: { text: `${LONG_TEXT}. `.repeat(6).trim() } },
   checklist: buildChecklist(['Stretch', 'Water the plants', 'Read 10 pages', 'Call Grandma'], 2),
   'checklist-longest': buildChecklist(Array<string>(50).fill(LONG_TEXT), 48),
   expense: {
@@ -42,7 +43,7 @@ const CONTENTS: Record<string, CardContent> = {
   'weather-retry': buildWeather({ lat: 43.26, lon: -2.93 }),
 };
 
-for (const type of ['checklist', 'expense', 'link', 'weather']) {
+for (const type of ['note', 'checklist', 'expense', 'link', 'weather']) {
   test(`${type} card at every size`, async ({ page }) => {
     await page.route(IMAGE_URL, (route) =>
       route.fulfill({ contentType: 'image/svg+xml', body: IMAGE }),

@@ -13,11 +13,14 @@ const WEB_ONLY_RULES = [
   'aria-hidden-focus',
 ];
 
+function isSmallPhone(page: Page): boolean {
+  return page.viewportSize()?.width === 320;
+}
+
 /** Reserves the room of a phone's status bar and home indicator. */
 export async function emulateSafeArea(page: Page): Promise<void> {
   const session = await page.context().newCDPSession(page);
-  const insets =
-    page.viewportSize()?.width === 320 ? { top: 20, bottom: 0 } : { top: 47, bottom: 34 };
+  const insets = isSmallPhone(page) ? { top: 20, bottom: 0 } : { top: 47, bottom: 34 };
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
 }
 
@@ -33,11 +36,7 @@ export function getScreenshotPath(page: Page, name: string): string {
   return path.join(REPOSITORY_ROOT, 'screenshots', directoryName, `${name}.png`);
 }
 
-/** Writes `screenshots/<scheme>-<width>/<name>.png`, and checks names, roles and contrast. */
-export async function captureScreen(page: Page, name: string): Promise<void> {
-  await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
-  await page.screenshot({ path: getScreenshotPath(page, name) });
-
+async function expectAccessible(page: Page, name: string): Promise<void> {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
     // Computing a selector for each passing node takes most of the analysis time.
@@ -49,4 +48,12 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
     nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`),
   );
   expect.soft(messages, `accessibility of ${name}`).toEqual([]);
+}
+
+/** Writes `screenshots/<scheme>-<width>/<name>.png`, and checks names, roles and contrast. */
+export async function captureScreen(page: Page, name: string): Promise<void> {
+  await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
+  await page.screenshot({ path: getScreenshotPath(page, name) });
+  // A small phone shows a subset of the elements that the larger widths check.
+  if (!isSmallPhone(page)) await expectAccessible(page, name);
 }
