@@ -1,4 +1,6 @@
-import { router, useLocalSearchParams, type Href } from 'expo-router';
+import { router, type Href } from 'expo-router';
+
+import { useStringParam } from '../../shared/navigation/use-string-param';
 
 export function buildBoxHref(boxId: string): Href {
   return { pathname: '/box/[boxId]', params: { boxId } };
@@ -13,6 +15,5 @@ export function returnToBoxList(): void {
 }
 
 export function useBoxIdParam(): string {
-  const { boxId } = useLocalSearchParams();
-  return typeof boxId === 'string' ? boxId : '';
+  return useStringParam('boxId');
 }

@@ -7,6 +7,7 @@ import type { InviteCodeField } from './invite-code-field';
 interface PreviewMutation {
   mutate: (code: string) => void;
   reset: () => void;
+  isPending: boolean;
   error: Error | null;
 }
 
@@ -19,7 +20,7 @@ interface InviteCodeForm {
 /** Validates a code and requests its preview. A `linkCode` is previewed as soon as the user is signed in. */
 export function useInviteCodeForm(
   linkCode: string,
-  { mutate: requestPreview, reset: resetPreview, error }: PreviewMutation,
+  { mutate: requestPreview, reset: resetPreview, isPending, error }: PreviewMutation,
   describeError: (error: Error) => string,
 ): InviteCodeForm {
   const [input, setInput] = useState(linkCode);
@@ -44,7 +45,7 @@ export function useInviteCodeForm(
       },
       onSubmit: () => {
         setHasSubmitted(true);
-        if (!getInviteCodeError(input)) requestPreview(code);
+        if (!isPending && !getInviteCodeError(input)) requestPreview(code);
       },
     },
   };

@@ -1,11 +1,11 @@
 import type { ApiSchemas } from '@dayleaf/types';
-import { useLocalSearchParams } from 'expo-router';
 
 import { useApiClient } from '../../../infrastructure/session/session-hooks';
 import { Banner } from '../../../shared/components/banner';
 import { Button } from '../../../shared/components/button';
 import { ListGroup } from '../../../shared/components/list-group';
 import { ListRow } from '../../../shared/components/list-row';
+import { useStringParam } from '../../../shared/navigation/use-string-param';
 import { Sheet } from '../../../shared/sheet/sheet';
 import { formatCount } from '../../../shared/text/format-count';
 import { SignInPrompt } from '../../account/sign-in-prompt';
@@ -94,7 +94,6 @@ function JoinBoxSheet({ linkCode }: { linkCode: string }) {
 }
 
 export default function JoinBoxScreen() {
-  const { code } = useLocalSearchParams();
-  const linkCode = typeof code === 'string' ? code : '';
+  const linkCode = useStringParam('code');
   return <JoinBoxSheet key={linkCode} linkCode={linkCode} />;
 }

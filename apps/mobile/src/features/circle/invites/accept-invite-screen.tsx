@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { useRef } from 'react';
 
 import { useApiClient } from '../../../infrastructure/session/session-hooks';
@@ -11,11 +11,15 @@ import { ListRow } from '../../../shared/components/list-row';
 import { showToast } from '../../../shared/feedback/feedback';
 import { playHaptic } from '../../../shared/feedback/haptics';
 import { navigateBack } from '../../../shared/navigation/navigate-back';
+import { useStringParam } from '../../../shared/navigation/use-string-param';
 import { Sheet } from '../../../shared/sheet/sheet';
 import { useSheetController } from '../../../shared/sheet/use-sheet-controller';
 import { SignInPrompt } from '../../account/sign-in-prompt';
 import { InviteCodeField } from '../../invite-codes/invite-code-field';
-import { useInviteForm } from './use-invite-form';
+import { useInviteCodeForm } from '../../invite-codes/use-invite-code-form';
+import type { UserSummary } from '../circle-types';
+import { describeInviteError } from './invite-messages';
+import { useAcceptInvite, usePreviewInvite } from './invite-queries';
 
 /** A longer `displayName` would be truncated in the sheet's title. */
 const MAX_TITLE_NAME_LENGTH = 18;
@@ -27,12 +31,16 @@ function AcceptInviteSheet({ linkCode }: { linkCode: string }) {
     if (isAcceptedRef.current) router.dismissTo('/circle?segment=friends');
     else navigateBack();
   });
-  const form = useInviteForm(linkCode, ({ displayName }) => {
+  const preview = usePreviewInvite();
+  const acceptance = useAcceptInvite();
+  const { code, field } = useInviteCodeForm(linkCode, preview, describeInviteError);
+
+  function finishAcceptance({ inviter }: { inviter: UserSummary }): void {
     isAcceptedRef.current = true;
     playHaptic('success');
-    showToast({ message: `You and ${displayName} are now friends.` });
+    showToast({ message: `You and ${inviter.displayName} are now friends.` });
     sheet.close();
-  });
+  }
 
   if (!isSignedIn) {
     return (
@@ -41,8 +49,8 @@ function AcceptInviteSheet({ linkCode }: { linkCode: string }) {
       </Sheet>
     );
   }
-  if (form.inviter) {
-    const { id, displayName } = form.inviter;
+  if (preview.data) {
+    const { id, displayName } = preview.data.inviter;
     const possessive = displayName.length > MAX_TITLE_NAME_LENGTH ? 'their' : `${displayName}’s`;
     return (
       <Sheet
@@ -50,8 +58,14 @@ function AcceptInviteSheet({ linkCode }: { linkCode: string }) {
         title={`Join ${possessive} circle?`}
         footer={
           <>
-            <FieldError message={form.error} />
-            <Button label="Accept" isBusy={form.isBusy} onPress={form.acceptInvite} />
+            <FieldError
+              message={acceptance.error ? describeInviteError(acceptance.error) : undefined}
+            />
+            <Button
+              label="Accept"
+              isBusy={acceptance.isPending}
+              onPress={() => acceptance.mutate(code, { onSuccess: finishAcceptance })}
+            />
             <Button label="Not now" variant="neutral" onPress={sheet.close} />
           </>
         }
@@ -75,20 +89,14 @@ function AcceptInviteSheet({ linkCode }: { linkCode: string }) {
     <Sheet
       controller={sheet}
       title="A friend’s code"
-      footer={<Button label="Continue" isBusy={form.isBusy} onPress={form.previewInvite} />}
+      footer={<Button label="Continue" isBusy={preview.isPending} onPress={field.onSubmit} />}
     >
-      <InviteCodeField
-        value={form.input}
-        error={form.error}
-        onChange={form.changeInput}
-        onSubmit={form.previewInvite}
-      />
+      <InviteCodeField {...field} />
     </Sheet>
   );
 }
 
 export default function AcceptInviteScreen() {
-  const { code } = useLocalSearchParams();
-  const linkCode = typeof code === 'string' ? code : '';
+  const linkCode = useStringParam('code');
   return <AcceptInviteSheet key={linkCode} linkCode={linkCode} />;
 }
