@@ -16,7 +16,7 @@ test('a signed-out user buys Pro at the photo limit, continues the card and keep
   await getButton(page, 'Library').click();
   await getButton(page, 'See Pro').click();
 
-  await getButton(page, SUBSCRIBE_LABEL).click();
+  await getButton(page, 'Sign in to get Pro').click();
   await submitSignIn(page, user);
   await getButton(page, SUBSCRIBE_LABEL).click();
 

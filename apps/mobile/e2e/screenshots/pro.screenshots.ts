@@ -3,7 +3,12 @@ import { expect, type Page } from '@playwright/test';
 import { signIn } from '../support/account';
 import { getButton, launchApp, openRoute, relaunchApp } from '../support/app';
 import { API_URL } from '../support/environment';
-import { setProStatus, setStoreResponse, SUBSCRIBE_LABEL } from '../support/pro';
+import {
+  getRealTimeOptions,
+  setProStatus,
+  setStoreResponse,
+  SUBSCRIBE_LABEL,
+} from '../support/pro';
 import { captureScreen, test } from '../support/screenshots';
 
 async function captureState(page: Page, name: string, expectedText: string): Promise<void> {
@@ -14,7 +19,7 @@ async function captureState(page: Page, name: string, expectedText: string): Pro
 test('the offer and each store response', async ({ page }) => {
   await launchApp(page);
   await openRoute(page, '/pro');
-  await captureState(page, 'signed-out', 'sign in first');
+  await captureState(page, 'signed-out', 'Sign in to get Pro');
   await signIn(page);
   await captureState(page, 'offer', SUBSCRIBE_LABEL);
 
@@ -32,13 +37,20 @@ test('the offer and each store response', async ({ page }) => {
     await captureState(page, `purchase-${response}`, expectedText);
   }
 
-  await setStoreResponse(page, 'unavailable');
-  await relaunchApp(page, '/pro');
-  await captureState(page, 'unavailable', 'store isn’t available');
+  const priceStates = [
+    ['unresponsive', 'price-loading', 'More room for your days'],
+    ['unreachable', 'price-failure', 'price couldn’t be loaded'],
+    ['unavailable', 'unavailable', 'store isn’t available'],
+  ] as const;
+  for (const [response, name, expectedText] of priceStates) {
+    await setStoreResponse(page, response);
+    await relaunchApp(page, '/pro');
+    await captureState(page, name, expectedText);
+  }
 });
 
 test('a purchase and each subscription status', async ({ page }) => {
-  await launchApp(page);
+  await launchApp(page, getRealTimeOptions());
   await signIn(page);
   await openRoute(page, '/settings');
   await getButton(page, 'Get Pro').click();
@@ -62,6 +74,7 @@ test('a purchase and each subscription status', async ({ page }) => {
   const states = [
     ['lapsed', 'lapsed', 'Your Pro has ended'],
     ['past_due', 'past-due', 'Update it by'],
+    ['on_hold', 'on-hold', 'Pro is paused'],
     ['canceled', 'not-renewing', 'won’t renew'],
   ] as const;
   for (const [state, name, expectedText] of states) {

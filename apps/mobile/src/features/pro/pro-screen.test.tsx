@@ -104,11 +104,21 @@ describe('a purchase', () => {
     await renderApp({ services: createTestServices(), initialUrl: '/settings' });
     await pressButton('Get Pro');
 
-    await pressButton(SUBSCRIBE_LABEL);
+    await pressButton('Sign in to get Pro');
     await pressButton('Sign in with Google');
     await pressButton(SUBSCRIBE_LABEL);
 
     expect(await screen.findByRole('button', { name: 'Manage Pro' })).toBeOnTheScreen();
+  });
+
+  it('requests no price while signed out', async () => {
+    const billing = createFakeBilling();
+    const getOffer = jest.spyOn(billing, 'getOffer');
+
+    await renderApp({ services: createTestServices({ billing }), initialUrl: '/pro' });
+    await expectText('Sign in to get Pro');
+
+    expect(getOffer).not.toHaveBeenCalled();
   });
 
   it('is offered after a retry when the price failed to load', async () => {

@@ -1,4 +1,5 @@
 import { sizes, spacing, textVariants } from '@dayleaf/tokens';
+import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { useApiClient } from '../../infrastructure/session/session-hooks';
@@ -11,9 +12,8 @@ import { STORE_NOTICES } from './store-notices';
 import type { Checkout } from './use-checkout';
 
 /** The store's price and the renewal terms. */
-export function SubscribeSection({ checkout }: { checkout: Checkout }) {
+function StoreOffer({ checkout }: { checkout: Checkout }) {
   const { data: offer, isPending, isError, refetch } = useOffer();
-  const isSignedIn = useApiClient() !== null;
   const { notice, runningAction, startAction } = checkout;
 
   if (isPending)
@@ -45,7 +45,19 @@ export function SubscribeSection({ checkout }: { checkout: Checkout }) {
       />
       <Text variant="caption" color="textSecondary" align="center">
         Renews each {offer.period} until you cancel in your store account.
-        {!isSignedIn && ' You’ll sign in first, so Pro works on all your phones.'}
+      </Text>
+    </View>
+  );
+}
+
+/** Loading the price is a network request, so a signed-out user sees no offer yet. */
+export function SubscribeSection({ checkout }: { checkout: Checkout }) {
+  if (useApiClient()) return <StoreOffer checkout={checkout} />;
+  return (
+    <View style={{ gap: spacing.sm }}>
+      <Button label="Sign in to get Pro" onPress={() => router.navigate('/sign-in')} />
+      <Text variant="caption" color="textSecondary" align="center">
+        Pro works on all your phones. You’ll see the price before you buy.
       </Text>
     </View>
   );
