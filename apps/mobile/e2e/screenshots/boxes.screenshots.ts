@@ -1,10 +1,11 @@
 import { MOOD_LEVELS, type CardContent, type MoodLevel } from '@dayleaf/types';
 import { expect, type Page } from '@playwright/test';
 
-import { createUser, signIn, type TestUser } from '../support/account';
+import { createUser, signIn } from '../support/account';
 import { getButton, launchApp, openRoute } from '../support/app';
 import {
   BOX_LIST_PATH,
+  BOX_NAME,
   buildBoxCard,
   createBox,
   openBox,
@@ -15,9 +16,11 @@ import {
 } from '../support/boxes';
 import { buildChecklist, buildWeather } from '../support/cards';
 import { API_URL } from '../support/environment';
+import { createProUser, getRealTimeOptions } from '../support/pro';
 import { storeSamplePhotos } from '../support/sample-journal';
 import { captureScreen, test } from '../support/screenshots';
 
+const OTHER_BOX_NAMES = ['Home', 'Sisters', 'Book club', 'Running'];
 const MEMBER_NAMES = [
   'Alexandra Etxeberria-Goikoetxea de Souza',
   'Mara',
@@ -38,12 +41,6 @@ function buildDay(level: MoodLevel, place: string, wakeupTime: string): CardCont
 
 function buildSpending(amount: string): CardContent {
   return { type: 'spending', payload: { amount, currency: 'EUR' } };
-}
-
-async function activatePro(user: TestUser): Promise<void> {
-  await user.api.request((http) =>
-    http.POST('/billing/receipts', { body: { store: 'apple', receipt: `dev:active:${user.id}` } }),
-  );
 }
 
 async function captureSheet(page: Page, buttonName: string | RegExp, name: string): Promise<void> {
@@ -144,11 +141,10 @@ test.describe('with a 12-hour clock', () => {
 });
 
 test('eight members and five boxes', async ({ page }) => {
-  const alex = await createUser();
+  const alex = await createProUser();
   const members = await Promise.all(MEMBER_NAMES.map((name) => createUser(name)));
-  await activatePro(alex);
   const box = await createBox(alex, members, 'The long weekend at the house by the sea');
-  for (const name of ['Home', 'Sisters', 'Book club', 'Running']) await createBox(alex, [], name);
+  for (const name of OTHER_BOX_NAMES) await createBox(alex, [], name);
   for (const [index, member] of [alex, ...members.slice(0, -1)].entries()) {
     const level = MOOD_LEVELS.at(-1 - (index % 4)) ?? 3;
     await seedBoxCards(box, member, [
@@ -161,9 +157,6 @@ test('eight members and five boxes', async ({ page }) => {
   await openRoute(page, BOX_LIST_PATH);
   await expect(page.getByText('28 cards today')).toBeVisible();
   await captureScreen(page, 'boxes');
-  await getButton(page, 'Start a box').click();
-  await captureScreen(page, 'boxes-pro-limit');
-  await getButton(page, 'OK').click();
 
   await openBox(page, box);
   await captureScreen(page, 'box-eight-members');
@@ -191,6 +184,18 @@ test('eight members and five boxes', async ({ page }) => {
   await getButton(page, 'Get a new code').click();
   await getButton(page, 'New code').waitFor();
   await captureScreen(page, 'box-renew-dialog');
+});
+
+test('the box limit of Pro', async ({ page }) => {
+  const user = await createProUser();
+  for (const name of [BOX_NAME, ...OTHER_BOX_NAMES]) await createBox(user, [], name);
+  await launchApp(page, getRealTimeOptions());
+  await signIn(page, user);
+  await openRoute(page, BOX_LIST_PATH);
+
+  await getButton(page, 'Start a box').click();
+  await expect(page.getByText('No room for another box')).toBeVisible();
+  await captureScreen(page, 'boxes-pro-limit');
 });
 
 test('joining', async ({ page }) => {

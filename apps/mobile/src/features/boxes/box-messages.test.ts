@@ -24,10 +24,13 @@ describe('describeLeaveEffect', () => {
     expect(describeLeaveEffect(buildBox(['Alex']))).toContain('will be deleted');
   });
 
-  it('names the next owner only when the owner leaves', () => {
+  it('names the next owner when the owner leaves', () => {
     expect(describeLeaveEffect(buildBox(['Alex', 'Jon', 'Mara']))).toContain(
       'Jon becomes the owner',
     );
+  });
+
+  it('names no next owner when another member leaves', () => {
     expect(describeLeaveEffect(buildBox(['Jon', 'Alex']))).not.toContain('owner');
   });
 });

@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 
 import { TEST_DATE } from '../../../test/factories';
 import { buildErrorResponse, createFakeApiServer } from '../../../test/fakes/fake-api-server';
+import { createFakeSocket } from '../../../test/fakes/fake-socket';
 import { pressButton, renderApp } from '../../../test/render-app';
 import { createSignedInServices } from '../../../test/signed-in-services';
 import { createTestServices } from '../../../test/test-services';
@@ -26,11 +27,14 @@ const SHARED_DAY = {
   comments: [],
 };
 
-async function openFriendDay() {
+async function openFriendDay(overrides = {}) {
   const server = createFakeApiServer();
   server.routes[`GET ${DAY_PATH}`] = (_request, user) =>
     Response.json({ ...SHARED_DAY, reactions: [{ user, emoji: '👏' }] });
-  await renderApp({ services: await createSignedInServices({ server }), initialUrl: DAY_ROUTE });
+  await renderApp({
+    services: await createSignedInServices({ server, ...overrides }),
+    initialUrl: DAY_ROUTE,
+  });
   await screen.findByLabelText('Note: Swam');
   return server;
 }
@@ -98,6 +102,16 @@ describe('circle', () => {
 
     await screen.findByText('This day is no longer shared');
     expect(screen.queryByLabelText('Note: Swam')).toBeNull();
+  });
+
+  it('closes an open day as soon as its owner makes it private', async () => {
+    const { openSocket, emitEvent } = createFakeSocket();
+    const server = await openFriendDay({ openSocket });
+    server.routes[`GET ${DAY_PATH}`] = () => buildErrorResponse(404, 'day_not_found');
+
+    await act(() => emitEvent('day:changed', undefined));
+
+    expect(await screen.findByText('This day is no longer shared')).toBeOnTheScreen();
   });
 
   it('deletes the stored friend list at sign-out', async () => {

@@ -26,6 +26,10 @@ function removeCard(card) {
   return fixture.store.write((writer) => deleteCard(writer, card));
 }
 
+async function fillDayWithNotes() {
+  for (let index = 0; index < MAX_CARDS_PER_BOARD; index += 1) await fixture.saveCard(NOTE);
+}
+
 describe('saveBoxCard', () => {
   it('queues one change in the box scope, authored by the linked account', async () => {
     await fixture.saveCard(NOTE);
@@ -58,10 +62,15 @@ describe('saveBoxCard', () => {
     expect((await readDay()).sharedCards).toMatchObject([{ w: 4, h: 2 }]);
   });
 
-  it('limits only the shared cards of a day', async () => {
-    for (let index = 0; index < MAX_CARDS_PER_BOARD; index += 1) await fixture.saveCard(NOTE);
+  it('refuses the 41st shared card of a day', async () => {
+    await fillDayWithNotes();
 
     await expect(fixture.saveCard(NOTE)).rejects.toMatchObject({ userMessage: BOARD_FULL_MESSAGE });
+  });
+
+  it('accepts a personal card on a day with 40 shared cards', async () => {
+    await fillDayWithNotes();
+
     await expect(fixture.saveCard(BEDTIME)).resolves.toMatchObject(BEDTIME);
   });
 });
