@@ -114,6 +114,19 @@ describe('circle', () => {
     expect(await screen.findByText('This day is no longer shared')).toBeOnTheScreen();
   });
 
+  it('closes the detail of a card that its owner deletes', async () => {
+    const { openSocket, emitEvent } = createFakeSocket();
+    const server = await openFriendDay({ openSocket });
+    await pressButton('Note: Swam');
+    await screen.findByRole('button', { name: 'Close' });
+    server.routes[`GET ${DAY_PATH}`] = () =>
+      Response.json({ ...SHARED_DAY, cards: [], reactions: [] });
+
+    await act(() => emitEvent('day:changed', undefined));
+
+    await waitFor(() => expect(screen.queryAllByText('Swam')).toEqual([]));
+  });
+
   it('deletes the stored friend list at sign-out', async () => {
     const server = createFakeApiServer();
     server.routes['GET /circle'] = () => Response.json(CIRCLE);

@@ -13,7 +13,7 @@ import { showMenu } from '../../../shared/feedback/feedback';
 import { useDeviceLocale } from '../../../shared/locale/device-locale';
 import { navigateBack } from '../../../shared/navigation/navigate-back';
 import { DecoratedScreenLayout } from '../../cards/backgrounds/decorated-screen-layout';
-import { openCardDetail } from '../../cards/detail/open-card-detail';
+import { useOpenCardDetail } from '../../cards/detail/use-open-card-detail';
 import { QueryFallback, StaleDataBanner } from '../../server-query/query-fallback';
 import { formatDayName } from '../circle-format';
 import type { DayKey, UserSummary } from '../circle-types';
@@ -53,6 +53,8 @@ export function FriendDay({ day }: { day: DayKey }) {
   const width = useWindowDimensions().width - 2 * sizes.screenMargin;
   const query = useFriendDay(day);
   const sharedDay = query.data;
+  const cards = sharedDay ? buildSharedCards(sharedDay) : [];
+  const openCardDetail = useOpenCardDetail(cards);
 
   if (!sharedDay) {
     return (
@@ -74,7 +76,7 @@ export function FriendDay({ day }: { day: DayKey }) {
       <ThreadLayout day={day} comments={sharedDay.comments}>
         <StaleDataBanner query={query} />
         <SharedBoard
-          cards={buildSharedCards(sharedDay)}
+          cards={cards}
           cardStyle={sharedDay.cardStyle}
           width={width}
           onPressCard={openCardDetail}
