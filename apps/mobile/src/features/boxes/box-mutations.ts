@@ -1,4 +1,5 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import type { ApiSchemas } from '@dayleaf/types';
+import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 
 import { getApiErrorCode } from '../../infrastructure/api/api-error';
 import { useServerMutation } from '../../infrastructure/api/server-hooks';
@@ -14,6 +15,11 @@ import { returnToBoxList } from './box-routes';
 import { useBoxLimit } from './use-box-limit';
 
 type LocalUpdate = (connection: Connection, accountId: string) => Promise<void>;
+
+interface MutationCallbacks<Result> {
+  onSuccess: (result: Result) => Promise<void>;
+  onError: (error: Error) => void;
+}
 
 function showErrorToast(error: Error): void {
   showToast({ severity: 'danger', message: describeBoxError(error) });
@@ -40,7 +46,7 @@ function useStoreResponse(): (response: BoxResponse) => Promise<void> {
 }
 
 /** A form shows its mutation's `error` itself, so only the plan's limit needs a dialog. */
-function useFormCallbacks() {
+function useFormCallbacks(): MutationCallbacks<BoxResponse> {
   const { showLimitPrompt } = useBoxLimit();
   return {
     onSuccess: useStoreResponse(),
@@ -50,7 +56,7 @@ function useFormCallbacks() {
   };
 }
 
-function useExitCallbacks(box: Box, message: string) {
+function useExitCallbacks(box: Box, message: string): MutationCallbacks<unknown> {
   const { files } = useServices();
   const applyUpdate = useApplyUpdate();
   return {
@@ -64,32 +70,36 @@ function useExitCallbacks(box: Box, message: string) {
   };
 }
 
-function buildBoxParams(box: Box) {
+function buildBoxParams(box: Box): { path: { box_id: string } } {
   return { path: { box_id: box.id } };
 }
 
-export function useCreateBox() {
+export function useCreateBox(): UseMutationResult<BoxResponse, Error, string> {
   return useServerMutation(
     (api, name: string) => api.request((http) => http.POST('/boxes', { body: { name } })),
     useFormCallbacks(),
   );
 }
 
-export function usePreviewBox() {
+export function usePreviewBox(): UseMutationResult<
+  ApiSchemas['BoxPreviewResponse'],
+  Error,
+  string
+> {
   return useServerMutation(
     (api, code: string) => api.request((http) => http.POST('/boxes/preview', { body: { code } })),
     { onError: undefined },
   );
 }
 
-export function useJoinBox() {
+export function useJoinBox(): UseMutationResult<BoxResponse, Error, string> {
   return useServerMutation(
     (api, code: string) => api.request((http) => http.POST('/boxes/join', { body: { code } })),
     useFormCallbacks(),
   );
 }
 
-export function useRenameBox(box: Box) {
+export function useRenameBox(box: Box): UseMutationResult<BoxResponse, Error, string> {
   return useServerMutation(
     (api, name: string) =>
       api.request((http) =>
@@ -99,7 +109,7 @@ export function useRenameBox(box: Box) {
   );
 }
 
-export function useRenewBoxCode(box: Box) {
+export function useRenewBoxCode(box: Box): UseMutationResult<BoxResponse, Error, void> {
   return useServerMutation(
     (api) =>
       api.request((http) => http.POST('/boxes/{box_id}/code', { params: buildBoxParams(box) })),
@@ -107,7 +117,7 @@ export function useRenewBoxCode(box: Box) {
   );
 }
 
-export function useRemoveBoxMember(box: Box) {
+export function useRemoveBoxMember(box: Box): UseMutationResult<unknown, Error, string> {
   const queryClient = useQueryClient();
   return useServerMutation(
     (api, memberId: string) =>
@@ -123,7 +133,7 @@ export function useRemoveBoxMember(box: Box) {
   );
 }
 
-export function useLeaveBox(box: Box) {
+export function useLeaveBox(box: Box): UseMutationResult<unknown, Error, void> {
   return useServerMutation(
     (api) =>
       api.request((http) => http.POST('/boxes/{box_id}/leave', { params: buildBoxParams(box) })),
@@ -131,14 +141,14 @@ export function useLeaveBox(box: Box) {
   );
 }
 
-export function useDeleteBox(box: Box) {
+export function useDeleteBox(box: Box): UseMutationResult<unknown, Error, void> {
   return useServerMutation(
     (api) => api.request((http) => http.DELETE('/boxes/{box_id}', { params: buildBoxParams(box) })),
     useExitCallbacks(box, 'Box deleted'),
   );
 }
 
-export function useDismissFormerBox() {
+export function useDismissFormerBox(): UseMutationResult<void, Error, string> {
   const writeBoxes = useBoxWrite();
   return useMutation({
     mutationFn: (boxId: string) => writeBoxes((connection) => deleteStoredBox(connection, boxId)),

@@ -5,6 +5,7 @@ import type { LocalDate } from '../../shared/dates/local-date';
 export type Circle = ApiSchemas['CircleResponse'];
 export type Friend = ApiSchemas['FriendResponse'];
 export type Invite = ApiSchemas['InviteResponse'];
+export type InviterResponse = ApiSchemas['InviterResponse'];
 export type UserSummary = ApiSchemas['UserSummary'];
 export type FeedDay = ApiSchemas['FeedDay'];
 export type SharedDay = ApiSchemas['SharedDayResponse'];

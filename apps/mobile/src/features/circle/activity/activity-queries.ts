@@ -1,4 +1,4 @@
-import { useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { useQueryClient, type QueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 
@@ -29,7 +29,7 @@ export function addUnseenActivity(queryClient: QueryClient, activity: Activity):
   void queryClient.invalidateQueries({ queryKey: circleKeys.activity, fetchStatus: 'fetching' });
 }
 
-export function useMarkActivitiesSeen() {
+export function useMarkActivitiesSeen(): UseMutationResult<unknown, Error, string[]> {
   const queryClient = useQueryClient();
   return useServerMutation(
     (api, activityIds: string[]) =>

@@ -1,4 +1,5 @@
 import type { ApiSchemas } from '@dayleaf/types';
+import type { UseMutationResult } from '@tanstack/react-query';
 
 import { useServerMutation } from '../../../infrastructure/api/server-hooks';
 import { circleKeys, useInvalidation } from '../circle-cache';
@@ -7,7 +8,9 @@ import { buildDayPath } from '../day-key';
 import { isDayNotFoundError } from '../shared-day/shared-day-queries';
 
 /** A repeated `id` adds no second comment. The caller displays a failure. */
-export function useAddComment(day: DayKey) {
+export function useAddComment(
+  day: DayKey,
+): UseMutationResult<unknown, Error, ApiSchemas['CommentRequest']> {
   const reloadDays = useInvalidation(circleKeys.days);
   return useServerMutation(
     (api, body: ApiSchemas['CommentRequest']) =>
@@ -24,7 +27,7 @@ export function useAddComment(day: DayKey) {
   );
 }
 
-export function useDeleteComment(day: DayKey) {
+export function useDeleteComment(day: DayKey): UseMutationResult<unknown, Error, string> {
   return useServerMutation(
     (api, commentId: string) =>
       api.request((http) =>

@@ -1,12 +1,13 @@
 import type { ApiSchemas } from '@dayleaf/types';
-import { skipToken, useInfiniteQuery } from '@tanstack/react-query';
+import { skipToken, useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 
 import { useApiClient } from '../../../infrastructure/session/session-hooks';
 import { circleKeys } from '../circle-cache';
+import type { FeedDay } from '../circle-types';
 
 /** The days shared with the user, newest first. It reloads whenever its screen regains focus. */
-export function useFeed() {
+export function useFeed(): UseInfiniteQueryResult<FeedDay[]> {
   const api = useApiClient();
   return useInfiniteQuery({
     queryKey: circleKeys.feed,

@@ -1,4 +1,4 @@
-import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useQueryClient, type UseQueryResult, type UseMutationResult } from '@tanstack/react-query';
 
 import { useServerMutation, useServerQuery } from '../../../infrastructure/api/server-hooks';
 import { useJournalQuery, useJournalStore } from '../../../infrastructure/journal/journal-hooks';
@@ -54,7 +54,7 @@ export function useCircle(): { circle: Circle | null; query: UseQueryResult<Circ
   return { circle: query.data ?? cachedCircle ?? null, query };
 }
 
-export function useRemoveFriend() {
+export function useRemoveFriend(): UseMutationResult<unknown, Error, string> {
   return useServerMutation(
     (api, userId: string) =>
       api.request((http) =>
@@ -64,7 +64,7 @@ export function useRemoveFriend() {
   );
 }
 
-export function useBlockUser() {
+export function useBlockUser(): UseMutationResult<unknown, Error, string> {
   return useServerMutation(
     (api, userId: string) =>
       api.request((http) =>
@@ -74,7 +74,7 @@ export function useBlockUser() {
   );
 }
 
-export function useUnblockUser() {
+export function useUnblockUser(): UseMutationResult<unknown, Error, string> {
   return useServerMutation(
     (api, userId: string) =>
       api.request((http) =>

@@ -17,7 +17,7 @@ import { useSheetController } from '../../../shared/sheet/use-sheet-controller';
 import { SignInPrompt } from '../../account/sign-in-prompt';
 import { InviteCodeField } from '../../invite-codes/invite-code-field';
 import { useInviteCodeForm } from '../../invite-codes/use-invite-code-form';
-import type { UserSummary } from '../circle-types';
+import type { InviterResponse } from '../circle-types';
 import { describeInviteError } from './invite-messages';
 import { useAcceptInvite, usePreviewInvite } from './invite-queries';
 
@@ -35,7 +35,7 @@ function AcceptInviteSheet({ linkCode }: { linkCode: string }) {
   const acceptance = useAcceptInvite();
   const { code, field } = useInviteCodeForm(linkCode, preview, describeInviteError);
 
-  function finishAcceptance({ inviter }: { inviter: UserSummary }): void {
+  function finishAcceptance({ inviter }: InviterResponse): void {
     isAcceptedRef.current = true;
     playHaptic('success');
     showToast({ message: `You and ${inviter.displayName} are now friends.` });

@@ -1,10 +1,13 @@
+import type { UseMutationResult } from '@tanstack/react-query';
+
 import { describeApiError } from '../../../infrastructure/api/api-error';
 import { useServerMutation } from '../../../infrastructure/api/server-hooks';
 import { showToast } from '../../../shared/feedback/feedback';
 import { circleKeys, useInvalidation } from '../circle-cache';
+import type { Invite, InviterResponse } from '../circle-types';
 import { describeInviteError } from './invite-messages';
 
-export function useCreateInvite() {
+export function useCreateInvite(): UseMutationResult<Invite, Error, void> {
   return useServerMutation((api) => api.request((http) => http.POST('/circle/invites')), {
     onSuccess: useInvalidation(circleKeys.friends),
     onError: (error) => showToast({ severity: 'danger', message: describeInviteError(error) }),
@@ -13,7 +16,7 @@ export function useCreateInvite() {
 
 const REVOCATION_ERROR_MESSAGES = { invite_not_found: 'That invite was already used or revoked.' };
 
-export function useRevokeInvite() {
+export function useRevokeInvite(): UseMutationResult<unknown, Error, string> {
   return useServerMutation(
     (api, inviteId: string) =>
       api.request((http) =>
@@ -31,7 +34,7 @@ export function useRevokeInvite() {
 }
 
 /** Resolves with the inviter without using the code. The caller displays a failure. */
-export function usePreviewInvite() {
+export function usePreviewInvite(): UseMutationResult<InviterResponse, Error, string> {
   return useServerMutation(
     (api, code: string) =>
       api.request((http) => http.POST('/circle/invites/preview', { body: { code } })),
@@ -40,7 +43,7 @@ export function usePreviewInvite() {
 }
 
 /** The caller displays a failure. */
-export function useAcceptInvite() {
+export function useAcceptInvite(): UseMutationResult<InviterResponse, Error, string> {
   return useServerMutation(
     (api, code: string) =>
       api.request((http) => http.POST('/circle/invites/accept', { body: { code } })),

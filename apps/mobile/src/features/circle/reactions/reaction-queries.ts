@@ -1,3 +1,5 @@
+import type { UseMutationResult } from '@tanstack/react-query';
+
 import { useServerMutation } from '../../../infrastructure/api/server-hooks';
 import { circleKeys, useInvalidation } from '../circle-cache';
 import type { DayKey, Reaction } from '../circle-types';
@@ -6,7 +8,9 @@ import { buildDayPath } from '../day-key';
 const REACTION_PATH = '/circle/days/{owner_id}/{date}/reaction';
 
 /** Replaces the user's reaction to `day`. Null withdraws it. */
-export function useSetReaction(day: DayKey) {
+export function useSetReaction(
+  day: DayKey,
+): UseMutationResult<unknown, Error, Reaction['emoji'] | null> {
   const params = { path: buildDayPath(day) };
   return useServerMutation(
     (api, emoji: Reaction['emoji'] | null) =>
