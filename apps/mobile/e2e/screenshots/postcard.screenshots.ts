@@ -1,5 +1,4 @@
 import type { Page } from '@playwright/test';
-import { randomUUID } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 
 import { getButton, launchApp, openRoute, seedCards, type SeedCard } from '../support/app';
