@@ -3,13 +3,14 @@ from http import HTTPStatus
 from fastapi import APIRouter
 
 from dayleaf.accounts import deletion, service, sessions
-from dayleaf.accounts.dependencies import AuthenticatedProfile, SessionToken
+from dayleaf.accounts.dependencies import AuthenticatedCaller, AuthenticatedProfile, SessionToken
 from dayleaf.accounts.schemas import (
     ProfileResponse,
     ProfileUpdateRequest,
     SignInRequest,
     SignInResponse,
 )
+from dayleaf.boxes.queries import list_boxes
 from dayleaf.database import DatabaseSession
 from dayleaf.dependencies import AppMediaStorage, AppServices, AppSettings
 from dayleaf.realtime.dependencies import AppPublisher
@@ -46,10 +47,16 @@ async def get_profile(profile: AuthenticatedProfile) -> ProfileResponse:
 
 @router.patch("/profile")
 async def update_profile(
-    body: ProfileUpdateRequest, session: DatabaseSession, profile: AuthenticatedProfile
+    body: ProfileUpdateRequest,
+    session: DatabaseSession,
+    profile: AuthenticatedProfile,
+    publisher: AppPublisher,
 ) -> ProfileResponse:
     profile.display_name = body.display_name
+    boxes = await list_boxes(session, user_id=profile.id)
     await session.commit()
+    for box in boxes:
+        await publisher.publish_box_changed(box.id, box.member_ids)
     return ProfileResponse.model_validate(profile)
 
 
@@ -57,12 +64,14 @@ async def update_profile(
 async def delete_account(
     session: DatabaseSession,
     storage: AppMediaStorage,
-    profile: AuthenticatedProfile,
+    caller: AuthenticatedCaller,
     publisher: AppPublisher,
 ) -> None:
-    result = await deletion.delete_account(session, storage, user_id=profile.id)
+    result = await deletion.delete_account(session, storage, user_id=caller.user_id)
     await session.commit()
-    await publisher.disconnect_user(profile.id)
+    # The refusal of their pull tells the user's other devices that backup has ended.
+    await publisher.publish_sync_available([caller.user_id], origin_session_id=caller.session_id)
+    await publisher.disconnect_user(caller.user_id)
     await publisher.publish_sync_available(result.friend_ids)
     for box_id, member_ids in result.box_member_ids.items():
         await publisher.publish_box_changed(box_id, member_ids)

@@ -44,13 +44,14 @@ async def test_sign_out_disconnects_only_that_session(
     assert await other_socket.drain_events() == []
 
 
-async def test_account_deletion_disconnects_the_other_devices(
+async def test_account_deletion_asks_the_other_devices_to_pull_before_disconnecting(
     signed_in_client, profile, create_client, connect_device
 ):
     other_socket = await connect_device(await create_client(profile))
 
     await signed_in_client.delete("/account")
 
+    assert await other_socket.receive_event() == ("sync:available",)
     assert await other_socket.receive_event() == SERVER_DISCONNECT
 
 

@@ -93,6 +93,14 @@ async def test_member_is_notified_of_a_box_change(box, connect_device, method, p
     ]
 
 
+async def test_member_is_notified_of_a_new_display_name(box, connect_device):
+    socket = await connect_device(box.member.client)
+
+    await box.owner.client.patch("/profile", json={"displayName": "Alexa"})
+
+    assert await socket.receive_event() == ("box:changed", {"boxId": str(box.id)})
+
+
 async def test_member_is_notified_of_a_join(box, signed_in_client, connect_device):
     socket = await connect_device(box.member.client)
 
