@@ -11,6 +11,17 @@ function buildTexts(length: number): string[] {
   return Array.from({ length }, (_, index) => `Task ${index + 1}`);
 }
 
+test('a new item takes the focus without a page error', async ({ page }) => {
+  await launchApp(page);
+  await seedCards(page, [{ content: buildChecklist(['Milk']), size: 'square' }]);
+  await getButton(page, /^Checklist: /).click();
+
+  await getButton(page, 'Add an item').click();
+
+  await expect(getItemInput(page, 2)).toBeFocused();
+  expect(await page.pageErrors()).toEqual([]);
+});
+
 test('dragging a handle reorders the items', async ({ page }) => {
   await launchApp(page);
   await seedCards(page, [{ content: buildChecklist(['Milk', 'Eggs', 'Rice']), size: 'square' }]);

@@ -46,7 +46,8 @@ export function SheetScrollView({ children }: PropsWithChildren) {
         collapsable={false}
         onFocus={({ target }) => {
           focusedElementRef.current = typeof target === 'object' ? target : null;
-          scrollToFocusedElement();
+          // An input with `autoFocus` cannot be measured until it has finished mounting.
+          requestAnimationFrame(scrollToFocusedElement);
         }}
         onBlur={() => {
           focusedElementRef.current = null;
