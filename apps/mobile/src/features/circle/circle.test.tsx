@@ -57,6 +57,13 @@ describe('circle', () => {
     },
   );
 
+  it('opens today instead of the share sheet of a future day', async () => {
+    await renderApp({ initialUrl: '/share-day?date=2999-01-01' });
+
+    expect(await screen.findByText('Add your first card')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Postcard' })).toBeNull();
+  });
+
   it('keeps a failed comment in the field and resends it with the same id', async () => {
     const server = await openFriendDay();
     const requestBodies: unknown[] = [];

@@ -1,6 +1,6 @@
 import { spacing } from '@dayleaf/tokens';
 import type { Board } from '@dayleaf/types';
-import { router } from 'expo-router';
+import { Redirect, router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,7 +14,7 @@ import { useDeviceLocale } from '../../../shared/locale/device-locale';
 import { useDateParam } from '../../../shared/navigation/use-date-param';
 import { Sheet } from '../../../shared/sheet/sheet';
 import { SignInPrompt } from '../../account/sign-in-prompt';
-import { useBoard } from '../../cards/storage/card-queries';
+import { useBoard, useBoardCards } from '../../cards/storage/card-queries';
 import { QueryFallback } from '../../server-query/query-fallback';
 import { formatDayName } from '../circle-format';
 import { useCircle } from '../friends/friend-queries';
@@ -94,8 +94,14 @@ function ShareDaySheet({ board }: { board: Board }) {
 }
 
 export default function ShareDayScreen() {
-  const { data: board } = useBoard(useDateParam());
-  return board ? <ShareDaySheet key={board.date} board={board} /> : null;
+  const date = useDateParam();
+  const today = useToday();
+  const { data: board } = useBoard(date);
+  const { data: cards } = useBoardCards(date);
+  if (!board || !cards) return null;
+  // Saving recipients creates the board, which a link must not do for a future day.
+  if (date > today && cards.length === 0) return <Redirect href="/" />;
+  return <ShareDaySheet key={date} board={board} />;
 }
 
 const styles = StyleSheet.create({
