@@ -1,11 +1,19 @@
 import { signIn } from '../support/account';
-import { getButton, launchApp, openNewCardEditor, relaunchApp, saveEditor } from '../support/app';
+import {
+  getButton,
+  launchApp,
+  openNewCardEditor,
+  openRoute,
+  relaunchApp,
+  saveEditor,
+} from '../support/app';
 import { getCheckbox, getItemInput, typeAmount } from '../support/cards';
 import { captureScreen, test } from '../support/screenshots';
 
 test('checklist editor and routines', async ({ page }) => {
   await launchApp(page);
-  await page.evaluate(() => devCommands.openRoute('/settings/routines'));
+  await openRoute(page, '/settings/routines');
+  await getButton(page, 'Add a routine').waitFor();
   await captureScreen(page, 'routines-empty');
   await getButton(page, 'Back').click();
 
@@ -33,7 +41,8 @@ test('checklist editor and routines', async ({ page }) => {
 
 test('expense editor and currencies', async ({ page }) => {
   await launchApp(page);
-  await page.evaluate(() => devCommands.openRoute('/settings/currency'));
+  await openRoute(page, '/settings/currency');
+  await page.getByText('Pound Sterling').waitFor();
   await captureScreen(page, 'default-currency');
   await page.getByRole('radio', { name: 'Euro, EUR' }).click();
 

@@ -46,6 +46,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     ...leafCorners,
     flex: 1,
     paddingLeft: spacing.sm,
+    paddingRight: spacing.xxs,
     paddingVertical: spacing.sm,
     borderWidth: 1,
     borderColor: colors.cardBorder,

@@ -38,5 +38,5 @@ export function PageFrame({ viewportSize, captureRef, children }: PageFrameProps
 
 const useStyles = createStyleHook(({ colors }) => ({
   viewport: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
-  shadow: { boxShadow: `0 0 0 1px ${colors.border}, 0 4px 14px ${colors.shadow}` },
+  shadow: { boxShadow: `0 0 0 1px ${colors.borderStrong}, 0 4px 14px ${colors.shadow}` },
 }));

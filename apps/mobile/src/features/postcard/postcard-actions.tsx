@@ -36,10 +36,7 @@ export function PostcardActions({ pageIndex, pageCount, capturePage }: PostcardA
   return (
     <>
       {saveMutation.data === 'denied' && (
-        <PermissionBanner
-          icon="photoLibrary"
-          message="Allow Dayleaf to add photos, then save again."
-        />
+        <PermissionBanner icon="photoLibrary" message="Saving to Photos is off for Dayleaf." />
       )}
       <View style={styles.buttons}>
         <Button

@@ -18,7 +18,7 @@ import { ReminderPreview } from './reminder-preview';
 import { useNotificationPermission, useRequestNotificationPermission } from './reminder-queries';
 
 const DEFAULT_REMINDER_TIME = '21:00';
-const BLOCKED_MESSAGE = 'Notifications are off for Dayleaf, so the reminder can’t reach you.';
+const BLOCKED_MESSAGE = 'Notifications are off for Dayleaf.';
 
 function ReminderForm({ reminderTime }: { reminderTime: string | null }) {
   const { TimePicker } = useServices();

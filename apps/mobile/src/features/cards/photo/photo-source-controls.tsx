@@ -12,13 +12,13 @@ const SOURCE_OPTIONS = [
     source: 'library',
     label: 'Library',
     icon: 'photoLibrary',
-    deniedMessage: 'To choose photos, allow Dayleaf to use them in Settings.',
+    deniedMessage: 'Photo access is off for Dayleaf.',
   },
   {
     source: 'camera',
     label: 'Camera',
     icon: 'camera',
-    deniedMessage: 'To take photos, allow Dayleaf to use the camera in Settings.',
+    deniedMessage: 'The camera is off for Dayleaf.',
   },
 ] as const;
 
