@@ -2,7 +2,7 @@ import type { CardContent } from '@dayleaf/types';
 
 import { addCalendarDays } from '../../src/shared/dates/local-date';
 import { signIn } from '../support/account';
-import { launchApp, seedCards, TODAY } from '../support/app';
+import { getButton, launchApp, seedCards, TODAY } from '../support/app';
 import { buildChecklist, buildWeather } from '../support/cards';
 import { captureScreen, test } from '../support/screenshots';
 
@@ -57,6 +57,8 @@ for (const type of ['note', 'checklist', 'expense', 'link', 'weather']) {
         page,
         SIZES.map((size) => ({ content, size, date })),
       );
+      await getButton(page, `${index + 1} day streak`).waitFor();
+      await getButton(page, new RegExp(`^${type}: `, 'i')).waitFor();
       await captureScreen(page, `sizes-${name}`);
       await page.clock.fastForward('24:00:00');
     }
@@ -70,5 +72,6 @@ test('every weather drawing', async ({ page }) => {
     page,
     codes.map((code) => ({ content: buildWeather({ code }), size: 'small' })),
   );
+  await getButton(page, /^Weather: /).waitFor();
   await captureScreen(page, 'weather-drawings');
 });

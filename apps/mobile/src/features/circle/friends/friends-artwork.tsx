@@ -5,7 +5,7 @@ import { useTheme } from '../../../shared/theme/theme';
 import { MoodFace } from '../../cards/mood/mood-face';
 
 const FACES = [
-  { level: 3, size: 44, rotate: '-8deg' },
+  { level: 4, size: 44, rotate: '-8deg' },
   { level: 5, size: 64, rotate: '0deg' },
   { level: 4, size: 44, rotate: '8deg' },
 ] as const;
@@ -16,7 +16,7 @@ export function FriendsArtwork() {
     <View style={styles.row}>
       {FACES.map(({ level, size, rotate }) => (
         <View
-          key={level}
+          key={rotate}
           style={[styles.card, { backgroundColor: cardColors[level], transform: [{ rotate }] }]}
         >
           <MoodFace level={level} size={size} />

@@ -17,7 +17,7 @@ import { getX, getY } from './chart-paths';
 import type { Series } from './chart-series';
 import { SeriesPaths, type SeriesStyle } from './series-paths';
 
-const HEIGHT = 96;
+const HEIGHT = 84;
 /** Room for the marker of a selected first or last day. */
 const OVERFLOW = 6;
 const TICK_HEIGHT = 20;
