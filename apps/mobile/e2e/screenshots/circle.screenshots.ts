@@ -96,7 +96,9 @@ test('friends and invites', async ({ page, context }) => {
   await launchApp(page);
   await signIn(page, user);
   await openCircleSegment(page, 'Friends');
-  await captureAfterPress(page, 'New invite', 'friends');
+  await getButton(page, 'New invite').click();
+  await expect(page.getByTestId('invite-code')).toBeVisible();
+  await captureScreen(page, 'friends');
   await captureAfterPress(page, 'Code options', 'invite-menu');
   await getButton(page, 'Revoke invite').click();
   await getButton(page, 'Revoke').click();

@@ -26,7 +26,11 @@ export const circleKeys = {
 /** Returns a function that reloads the queries under `queryKey`. */
 export function useInvalidation(queryKey: QueryKey): () => Promise<void> {
   const queryClient = useQueryClient();
-  return () => queryClient.invalidateQueries({ queryKey });
+  return async () => {
+    // Invalidation reuses a running first request, whose response can predate the mutation.
+    await queryClient.cancelQueries({ queryKey, predicate: ({ state }) => !state.data });
+    await queryClient.invalidateQueries({ queryKey });
+  };
 }
 
 /** Drops days from the cached feed, which would otherwise show them until a reload succeeds. */
