@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { addTestCard, createTestStore } from '../../../test/test-store';
 import { deriveRoutineCardId } from '../../infrastructure/journal/derived-ids';
-import { toggleItem } from '../cards/checklist/checklist-repository';
+import { deleteChecklistIfEmpty, toggleItem } from '../cards/checklist/checklist-repository';
 import { deleteCard, findCard, listBoardCards, updateCard } from '../cards/storage/card-repository';
 import { buildDefaultRoutineCard, buildGeneratedRoutineCard } from './routine-card';
 import { generateRoutineItems } from './routine-generation';
@@ -93,11 +93,25 @@ describe('generateRoutineItems', () => {
     expect(await generateTexts(store, TOMORROW)).toEqual(['Stretch', 'Read']);
   });
 
+  it('adds a new routine to a card that was deleted with its last item', async () => {
+    const store = await createStoreWithRoutines([STRETCH]);
+    const card = await generateCard(store);
+    await store.write(async (writer) => {
+      await updateCard(writer, card, { payload: { ...card.payload, items: [] } });
+      await deleteChecklistIfEmpty(writer, card.id);
+    });
+
+    await store.write((writer) => startRoutines(writer, [READ]));
+
+    expect(await generateTexts(store)).toEqual(['Read']);
+  });
+
   it('does not restore a deleted card', async () => {
     const store = await createStoreWithRoutines([STRETCH]);
     const card = await generateCard(store);
 
     await store.write((writer) => deleteCard(writer, card));
+    await store.write((writer) => startRoutines(writer, [READ]));
 
     expect(await generateCard(store)).toBeUndefined();
   });

@@ -1,4 +1,4 @@
-import type { Routine } from '@dayleaf/types';
+import type { Card, Routine } from '@dayleaf/types';
 
 import { deriveRoutineCardId } from '../../infrastructure/journal/derived-ids';
 import type { JournalWriter } from '../../infrastructure/journal/journal-store';
@@ -10,17 +10,37 @@ import { findCard, listBoardCards } from '../cards/storage/card-repository';
 import { appendRoutineItems, buildDefaultRoutineCard } from './routine-card';
 import { listRoutines } from './routine-repository';
 
-async function createRoutineCard(
+/** Stores `card` at the first free cells. Has no effect on a full board. */
+async function addToBoard(
+  writer: JournalWriter,
+  before: Card<'checklist'>,
+  card: Card<'checklist'>,
+): Promise<void> {
+  const boardCards = await listBoardCards(writer.connection, card.date);
+  if (boardCards.length >= MAX_CARDS_PER_BOARD) return;
+  await createBoardIfMissing(writer, card.date);
+  const after = { ...card, ...findFreeRect(boardCards, card) };
+  await writer.applyChanges([{ entityType: 'card', before, after }]);
+}
+
+function createRoutineCard(
   writer: JournalWriter,
   date: LocalDate,
   routines: readonly Routine[],
 ): Promise<void> {
-  const boardCards = await listBoardCards(writer.connection, date);
-  if (boardCards.length >= MAX_CARDS_PER_BOARD) return;
-  await createBoardIfMissing(writer, date);
   const before = buildDefaultRoutineCard(date);
-  const after = { ...appendRoutineItems(before, routines), ...findFreeRect(boardCards, before) };
-  await writer.applyChanges([{ entityType: 'card', before, after }]);
+  return addToBoard(writer, before, appendRoutineItems(before, routines));
+}
+
+/** Removing its last item deletes a card. One that the user deleted with its items stays deleted. */
+async function restoreEmptiedCard(
+  writer: JournalWriter,
+  before: Card<'checklist'>,
+  routines: readonly Routine[],
+): Promise<void> {
+  if (before.payload.items.length > 0) return;
+  const restoredCard = { ...before, updatedAt: writer.timestamp, deletedAt: null };
+  await addToBoard(writer, before, appendRoutineItems(restoredCard, routines));
 }
 
 /** Adds an item for each routine that is due on `date` and has not been applied to it yet. */
@@ -31,12 +51,13 @@ export async function generateRoutineItems(writer: JournalWriter, date: LocalDat
 
   const card = await findCard(writer.connection, deriveRoutineCardId(date));
   if (!card) return createRoutineCard(writer, date, dueRoutines);
-  if (card.type !== 'checklist' || card.deletedAt !== null) return;
+  if (card.type !== 'checklist') return;
 
   const pendingRoutines = dueRoutines.filter(
     ({ id }) => !card.payload.appliedRoutineIds.includes(id),
   );
   if (pendingRoutines.length === 0) return;
+  if (card.deletedAt !== null) return restoreEmptiedCard(writer, card, pendingRoutines);
   const after = appendRoutineItems(card, pendingRoutines);
   await writer.applyChanges([{ entityType: 'card', before: card, after }]);
 }
