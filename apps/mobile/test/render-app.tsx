@@ -1,10 +1,10 @@
-import { QueryClient } from '@tanstack/react-query';
 import { userEvent } from '@testing-library/react-native';
 import { renderRouter, screen } from 'expo-router/testing-library';
 import path from 'node:path';
 import type { PropsWithChildren } from 'react';
 
 import { AppProviders } from '../src/application/app-providers';
+import { createQueryClient } from '../src/application/query-client';
 import type { Services } from '../src/infrastructure/services';
 import { useFeedbackStore } from '../src/shared/feedback/feedback';
 import { createTestServices } from './test-services';
@@ -18,9 +18,7 @@ export async function renderApp({
 }: { services?: Services; initialUrl?: string } = {}): Promise<void> {
   useFeedbackStore.setState(useFeedbackStore.getInitialState());
   // A finite gcTime starts a timer that would keep Jest from exiting.
-  const queryClient = new QueryClient({
-    defaultOptions: { queries: { gcTime: Infinity }, mutations: { gcTime: Infinity } },
-  });
+  const queryClient = createQueryClient({ gcTime: Infinity });
   function Providers({ children }: PropsWithChildren) {
     return (
       <AppProviders services={services} queryClient={queryClient}>

@@ -45,7 +45,6 @@ export function StartupProvider({ children }: PropsWithChildren) {
   } = useQuery({
     queryKey: ['startup'],
     queryFn: () => startApp(services, queryClient),
-    networkMode: 'always',
     staleTime: 'static',
     retry: false,
   });

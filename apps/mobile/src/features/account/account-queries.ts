@@ -25,8 +25,6 @@ export function useAccountMutation<Input = void, Result = void>(
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (input: Input) => action({ store, session, files, updatePreferences }, input),
-    // The default networkMode, 'online', would wait silently while the device is offline.
-    networkMode: 'always',
     onSettled() {
       void queryClient.resetQueries({ queryKey: [SERVER_QUERY_KEY] });
       void invalidateJournalQueries(queryClient);

@@ -34,7 +34,6 @@ export function AppLockRow() {
   const isEnabled = usePreferences((preferences) => preferences.isAppLockEnabled);
   const { mutate: setEnabled, isPending } = useMutation({
     mutationFn: (shouldEnable: boolean) => setAppLockEnabled(deviceSecurity, shouldEnable),
-    networkMode: 'always',
     onError: () =>
       showToast({ severity: 'danger', message: 'Couldn’t check that it’s you. Try again.' }),
   });

@@ -44,7 +44,6 @@ export function useCancelableTask<Input, Result>(
         if (controller.signal.aborted) throw new TaskCanceledError();
       });
     },
-    networkMode: 'always',
     // The input and the result can hold a whole journal.
     gcTime: 0,
   });

@@ -152,8 +152,6 @@ export function useDismissFormerBox(): UseMutationResult<void, Error, string> {
   const writeBoxes = useBoxWrite();
   return useMutation({
     mutationFn: (boxId: string) => writeBoxes((connection) => deleteStoredBox(connection, boxId)),
-    // The default networkMode, 'online', would pause this SQLite write while offline.
-    networkMode: 'always',
     onError: (error) => showToast({ severity: 'danger', message: describeWriteError(error) }),
   });
 }

@@ -42,7 +42,6 @@ function usePhotoFile({
       return findUri() ?? null;
     },
     initialData: findUri,
-    networkMode: 'always',
     refetchOnReconnect: true,
     gcTime: 0,
     staleTime: ({ state }) => (state.data ? Infinity : 0),

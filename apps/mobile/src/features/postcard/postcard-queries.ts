@@ -21,7 +21,6 @@ export function useSharePostcard(capturePage: CapturePage): UseMutationResult<vo
   const { sharing } = useServices();
   return useMutation({
     mutationFn: async (pageIndex) => sharing.shareFile(await capturePage(pageIndex), 'image/png'),
-    networkMode: 'always',
     onError: () =>
       showToast({ severity: 'danger', message: 'Couldn’t share the postcard. Try again.' }),
   });
@@ -43,7 +42,6 @@ export function useSavePostcard(
 
   return useMutation({
     mutationFn: savePages,
-    networkMode: 'always',
     onSuccess(result) {
       if (result === 'denied') return;
       playHaptic('success');

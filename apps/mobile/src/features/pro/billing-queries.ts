@@ -63,8 +63,6 @@ export function useOffer(): UseQueryResult<Offer | null> {
   return useQuery({
     queryKey: OFFER_QUERY_KEY,
     queryFn: () => billing.getOffer(),
-    // The default networkMode, 'online', would leave the price loading while the device is offline.
-    networkMode: 'always',
     refetchOnReconnect: true,
     retry: false,
   });
@@ -89,7 +87,5 @@ export function useStoreMutation(): UseMutationResult<StoreResult, Error, StoreA
       if (result.outcome === 'verified') await applySubscription(result.subscription);
       return result;
     },
-    // The default networkMode, 'online', would start the purchase later, on reconnect.
-    networkMode: 'always',
   });
 }

@@ -30,7 +30,6 @@ export function useNotificationPermission(): NotificationPermission | undefined 
   const { data: permission, refetch } = useQuery({
     queryKey: PERMISSION_QUERY_KEY,
     queryFn: () => notifications.getPermission(),
-    networkMode: 'always',
   });
   useOnForeground(() => void refetch());
   return permission;
@@ -45,7 +44,6 @@ export function useRequestNotificationPermission(): UseMutationResult<
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: () => notifications.requestPermission(),
-    networkMode: 'always',
     onSuccess: (permission) => queryClient.setQueryData(PERMISSION_QUERY_KEY, permission),
   });
 }

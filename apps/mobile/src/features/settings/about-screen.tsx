@@ -46,7 +46,6 @@ export default function AboutScreen() {
           />
         </ListGroup>
         <ListGroup title="With thanks">
-          <ListRow title="Open-Meteo" subtitle="Weather data, CC BY 4.0" />
           <ListRow
             title="Newsreader, Inter and DM Mono"
             subtitle="Typefaces, SIL Open Font License"

@@ -40,8 +40,6 @@ export function useServerMutation<Input = void, Result = void>(
   const session = useSession();
   return useMutation({
     mutationFn: (input: Input) => request(requireApiClient(session), input),
-    // The default networkMode, 'online', would wait silently while the device is offline.
-    networkMode: 'always',
     onError: (error) => showToast({ severity: 'danger', message: describeApiError(error) }),
     ...options,
   });

@@ -40,8 +40,6 @@ export function useJournalQuery<Data>({
   return useQuery({
     queryKey: [JOURNAL_QUERY_KEY, ...queryKey],
     queryFn: () => store.read(read),
-    // The default networkMode, 'online', would pause the query while the device is offline.
-    networkMode: 'always',
     staleTime: Infinity,
     retry: false,
     throwOnError: true,
@@ -57,7 +55,6 @@ export function useJournalMutation<Input = void, Result = void>(
   const store = useJournalStore();
   return useMutation({
     mutationFn: (input: Input) => store.write((writer) => write(writer, input)),
-    networkMode: 'always',
     onError: (error) => showToast({ severity: 'danger', message: describeWriteError(error) }),
     ...options,
   });

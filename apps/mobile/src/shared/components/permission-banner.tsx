@@ -4,7 +4,7 @@ import { showToast } from '../feedback/feedback';
 import { Banner } from './banner';
 import type { IconName } from './icon-symbols';
 
-export function openSystemSettings(): void {
+function openSystemSettings(): void {
   openSettings().catch(() =>
     showToast({ message: 'Open your phone’s settings and choose Dayleaf.' }),
   );

@@ -25,7 +25,6 @@ export function useLinkPreviewJob(): void {
       if (api && userId && isOnline)
         await runLinkPreviewJob({ store, api, userId, timestamp: new Date().toISOString() });
     },
-    networkMode: 'always',
     // Mutations of one scope run in sequence, so no link is requested twice at once.
     scope: { id: 'link-previews' },
   });

@@ -31,7 +31,6 @@ export function CameraModal({ onCapture, onClose }: CameraModalProps) {
   const [isFlashOn, setIsFlashOn] = useState(false);
   const { mutate, isPending, isError } = useMutation({
     mutationFn: (handle: CameraHandle) => handle.takePhoto(),
-    networkMode: 'always',
   });
 
   function takePhoto(): void {

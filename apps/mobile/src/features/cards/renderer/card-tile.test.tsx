@@ -1,9 +1,9 @@
-import { QueryClient } from '@tanstack/react-query';
 import { render, screen } from 'expo-router/testing-library';
 
 import { buildCard } from '../../../../test/factories';
 import { createSignedInServices } from '../../../../test/signed-in-services';
 import { AppProviders } from '../../../application/app-providers';
+import { createQueryClient } from '../../../application/query-client';
 import { DEFAULT_ROW_TIMESTAMP } from '../../../infrastructure/journal/row-change';
 import { buildItem } from '../checklist/checklist-draft';
 import { CARD_SPANS } from '../grid/card-size';
@@ -23,7 +23,10 @@ const CARDS = {
 
 async function renderCard(card, mode) {
   await render(
-    <AppProviders services={await createSignedInServices()} queryClient={new QueryClient()}>
+    <AppProviders
+      services={await createSignedInServices()}
+      queryClient={createQueryClient({ gcTime: Infinity })}
+    >
       <CardTile
         card={{ ...card, ...CARD_SPANS.full }}
         cardStyle="leaf"

@@ -25,7 +25,6 @@ export function useWeatherLookup(date: LocalDate): WeatherLookup {
   const permissionQuery = useQuery({
     queryKey: ['location-permission'],
     queryFn: location.getPermission,
-    networkMode: 'always',
     staleTime: 0,
   });
 
@@ -47,7 +46,7 @@ export function useWeatherLookup(date: LocalDate): WeatherLookup {
     return error;
   }
 
-  const lookup = useMutation({ mutationFn: lookUpWeather, networkMode: 'always' });
+  const lookup = useMutation({ mutationFn: lookUpWeather });
   return {
     isPending: lookup.isPending,
     isPermissionDenied: permissionQuery.data === 'denied',

@@ -26,7 +26,7 @@ const SECTIONS: readonly LegalSection[] = [
   {
     heading: 'Weather and links',
     paragraphs: [
-      'If you allow it, a weather card uses your approximate position. Your phone’s map service names the place, and Dayleaf’s server asks Open-Meteo for the conditions without saying who you are.',
+      'If you allow it, a weather card uses your approximate position. Your phone’s map service names the place, and Dayleaf’s server asks a weather service for the conditions without saying who you are.',
       'When you’re signed in, the server visits a link you save to find its title and picture. Your phone loads the picture from the site that hosts it.',
     ],
   },

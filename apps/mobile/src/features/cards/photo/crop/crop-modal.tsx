@@ -39,7 +39,6 @@ export function CropModal({ mediaId, onCrop, onClose }: CropModalProps) {
   const [rotationDegrees, setRotationDegrees] = useState(0);
   const { mutate, isPending, error } = useMutation({
     mutationFn: (edits: ImageEdits) => storeEditedCopy(dependencies, mediaId, edits),
-    networkMode: 'always',
   });
 
   function applyCrop(): void {
