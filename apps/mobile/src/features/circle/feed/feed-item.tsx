@@ -1,4 +1,5 @@
 import { sizes, spacing } from '@dayleaf/tokens';
+import type { Card } from '@dayleaf/types';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Avatar } from '../../../shared/components/avatar';
@@ -10,6 +11,7 @@ import { formatRelativeDate } from '../../../shared/dates/date-format';
 import { useToday } from '../../../shared/dates/today-store';
 import { useDeviceLocale } from '../../../shared/locale/device-locale';
 import { formatCount } from '../../../shared/text/format-count';
+import { CARD_SPANS } from '../../cards/grid/card-size';
 import type { FeedDay } from '../circle-types';
 import { openSharedDay } from '../day-key';
 import { ReactionSummary } from '../reactions/reaction-summary';
@@ -20,12 +22,21 @@ const PREVIEW_ROW_COUNT = 2;
 /** The screen margin, and the panel's padding and border. */
 const PREVIEW_INSET = sizes.screenMargin + spacing.sm + 1;
 
+/** A square card that starts in the last row is shown as a wide one, so that it leaves no gap. */
+function selectPreviewCards(cards: readonly Card[]): Card[] {
+  return cards.flatMap((card) => {
+    if (card.y + card.h <= PREVIEW_ROW_COUNT) return card;
+    const canShrink = card.y < PREVIEW_ROW_COUNT && card.w === CARD_SPANS.wide.w;
+    return canShrink ? { ...card, ...CARD_SPANS.wide } : [];
+  });
+}
+
 export function FeedItem({ day }: { day: FeedDay }) {
   const { owner, date, reactions, commentCount } = day;
   const width = useWindowDimensions().width - 2 * PREVIEW_INSET;
   const dateLabel = formatRelativeDate(date, useToday(), useDeviceLocale());
   const cards = buildSharedCards(day);
-  const previewCards = cards.filter(({ y, h }) => y + h <= PREVIEW_ROW_COUNT);
+  const previewCards = selectPreviewCards(cards);
   const hasCards = cards.length > 0;
   const cardCountLabel = hasCards ? formatCount(cards.length, 'card') : 'No cards';
   const isPreviewComplete = hasCards && previewCards.length === cards.length;
