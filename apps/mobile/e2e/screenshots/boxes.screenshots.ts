@@ -106,6 +106,7 @@ test.describe('with a 12-hour clock', () => {
     await pushBoxCard(alex, box, buildBoxCard(box, alex, { type: 'photo', payload: { mediaIds } }));
     await openBox(page, box);
     await expect(getButton(page, /^You, Photo/)).toBeVisible();
+    await expect(page.getByText('1 waiting')).toBeHidden();
     await captureScreen(page, 'box-two-members');
 
     await captureSheet(page, /^You, Spending/, 'box-spending-editor');
