@@ -1,6 +1,6 @@
 import { describeApiError } from '../../infrastructure/api/api-error';
 import { formatCount } from '../../shared/text/format-count';
-import { formatInviteCode } from '../invite-codes/invite-code';
+import { CODE_RATE_LIMIT_MESSAGE, formatInviteCode } from '../invite-codes/invite-code';
 import { listOtherMembers, MAX_MEMBER_COUNT } from './box-members';
 import type { Box } from './box-repository';
 
@@ -12,7 +12,7 @@ const BOX_ERROR_MESSAGES = {
   box_limit_reached: 'You’re in as many boxes as your plan holds.',
   box_not_found: 'You’re no longer in this box.',
   box_owner_required: 'Only the owner of this box can do that.',
-  rate_limited: 'Too many tries for now. Wait a while, then try again.',
+  rate_limited: CODE_RATE_LIMIT_MESSAGE,
 };
 
 export function describeBoxError(error: unknown): string {

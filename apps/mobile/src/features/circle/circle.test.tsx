@@ -131,7 +131,7 @@ describe('circle', () => {
 
     await act(() => emitEvent('day:changed', undefined));
 
-    await waitFor(() => expect(screen.queryAllByText('Swam')).toEqual([]));
+    await waitFor(() => expect(screen.queryAllByText('Swam').length).toBe(0));
   });
 
   it('deletes the stored friend list at sign-out', async () => {

@@ -2,7 +2,7 @@ import { describeApiError } from '../../../infrastructure/api/api-error';
 import { countDaysBetween, toLocalDate, type LocalDate } from '../../../shared/dates/local-date';
 import type { DeviceLocale } from '../../../shared/locale/device-locale';
 import { formatCount } from '../../../shared/text/format-count';
-import { formatInviteCode } from '../../invite-codes/invite-code';
+import { CODE_RATE_LIMIT_MESSAGE, formatInviteCode } from '../../invite-codes/invite-code';
 
 export const INVITE_ERROR_MESSAGES = {
   invite_not_found: 'We can’t find that code. Check it, or ask your friend for a new one.',
@@ -14,7 +14,7 @@ export const INVITE_ERROR_MESSAGES = {
   circle_full: 'Your circle is full. Remove a friend to make room.',
   inviter_circle_full: 'Your friend’s circle is full. They need to make room first.',
   too_many_invites: 'You have a lot of invites waiting. Send or revoke one of those.',
-  rate_limited: 'Too many tries for now. Wait a while, then try again.',
+  rate_limited: CODE_RATE_LIMIT_MESSAGE,
 };
 
 export function describeInviteError(error: unknown): string {
