@@ -57,7 +57,7 @@ export function SubscribeSection({ checkout }: { checkout: Checkout }) {
     <View style={{ gap: spacing.sm }}>
       <Button label="Sign in to get Pro" onPress={() => router.navigate('/sign-in')} />
       <Text variant="caption" color="textSecondary" align="center">
-        Pro works on all your phones. You’ll see the price before you buy.
+        You’ll see the price before you buy.
       </Text>
     </View>
   );
