@@ -134,6 +134,22 @@ describe('circle', () => {
     await waitFor(() => expect(screen.queryAllByText('Swam').length).toBe(0));
   });
 
+  it('shows an invite that is created while the friend list first loads', async () => {
+    const invite = { id: randomUUID(), code: 'K7PM4XQD', expiresAt: '2099-01-01T10:00:00Z' };
+    const server = createFakeApiServer();
+    server.routes['GET /circle'] = () => new Promise(jest.fn());
+    server.routes['POST /circle/invites'] = () => {
+      server.routes['GET /circle'] = () => Response.json({ ...CIRCLE, pendingInvites: [invite] });
+      return Response.json(invite);
+    };
+    const services = await createSignedInServices({ server });
+    await renderApp({ services, initialUrl: '/circle?segment=friends' });
+
+    await pressButton('New invite');
+
+    expect(await screen.findByText('K7PM-4XQD')).toBeOnTheScreen();
+  });
+
   it('deletes the stored friend list at sign-out', async () => {
     const server = createFakeApiServer();
     server.routes['GET /circle'] = () => Response.json(CIRCLE);
