@@ -85,6 +85,7 @@ test('list states and a new box', async ({ page, context }) => {
   await captureScreen(page, 'boxes-free-limit');
   await getButton(page, 'Not now').click();
   await openRoute(page, '/box/unknown');
+  await expect(getButton(page, 'Back to boxes')).toBeVisible();
   await captureScreen(page, 'box-not-found');
 });
 

@@ -45,7 +45,7 @@ function AcceptInviteSheet({ linkCode }: { linkCode: string }) {
   if (!isSignedIn) {
     return (
       <Sheet controller={sheet} title="You’re invited">
-        <SignInPrompt isCompact message="Your friend’s invite will be waiting right here." />
+        <SignInPrompt isCompact message="Your invite will be waiting right here." />
       </Sheet>
     );
   }
