@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // Name prefixes of the packages that ship syntax which Jest must transform.
 const UNTRANSPILED_PACKAGES = [
   'react-native',
@@ -37,7 +39,9 @@ const platformProjects = ['ios', 'android'].map((platform) => ({
 }));
 
 module.exports = {
-  // The first render of a test file loads the whole app.
-  testTimeout: 120_000,
+  // The first render of a test file loads the whole app, which an empty cache must first transform.
+  testTimeout: 300_000,
+  // The default leaves one core unused, which doubles the time on two cores.
+  maxWorkers: Math.min(availableParallelism(), 6),
   projects: [logicProject, ...platformProjects],
 };

@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 
 import {
   API_PORT,
@@ -12,6 +13,7 @@ import {
 export default defineConfig({
   testMatch: '**/*.spec.ts',
   fullyParallel: true,
+  workers: Math.min(availableParallelism(), 4),
   forbidOnly: true,
   reporter: 'list',
   timeout: 90_000,

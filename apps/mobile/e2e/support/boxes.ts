@@ -12,7 +12,7 @@ import { getButton, launchApp, openRoute, TODAY } from './app';
 export const BOX_NAME = 'Flat 4B';
 export const BOX_LIST_PATH = '/circle?segment=boxes';
 
-export async function joinBox(user: TestUser, box: BoxResponse): Promise<void> {
+async function joinBox(user: TestUser, box: BoxResponse): Promise<void> {
   await user.api.request((http) => http.POST('/boxes/join', { body: { code: box.joinCode } }));
 }
 

@@ -1,5 +1,10 @@
 import type { FileStorage } from '../../src/infrastructure/files/file-storage';
 
+interface BlobFileStorage extends FileStorage {
+  /** Returns the paths of the files directly inside `directoryPath`. */
+  listFiles(directoryPath: string): string[];
+}
+
 interface BlobFileStorageOptions {
   blobsByPath?: Map<string, Blob>;
   createUri?: (path: string, blob: Blob | undefined) => string;
@@ -15,7 +20,7 @@ export function createBlobFileStorage({
   createUri = (path) => `file:///documents/${path}`,
   readUri = async (uri) => new Blob([uri]),
   persistChange,
-}: BlobFileStorageOptions = {}): FileStorage {
+}: BlobFileStorageOptions = {}): BlobFileStorage {
   function getBlob(path: string): Blob {
     const blob = blobsByPath.get(path);
     if (!blob) throw new Error(`no file at path=${path}`);

@@ -39,13 +39,6 @@ export const expoFileStorage: FileStorage = {
   writeFile: (path, bytes) => writeAtomically(path, (file) => file.write(bytes)),
   copyFromUri: (sourceUri, path) =>
     writeAtomically(path, (file) => new File(sourceUri).copy(file, { overwrite: true })),
-  listFiles(directoryPath) {
-    const directory = new Directory(Paths.document, directoryPath);
-    const entries = directory.exists ? directory.list() : [];
-    return entries
-      .filter((entry) => entry instanceof File)
-      .map((file) => `${directoryPath}/${file.name}`);
-  },
   deleteFile: (path) => deleteIfExists(getFile(path)),
   deleteDirectory: (directoryPath) => deleteIfExists(new Directory(Paths.document, directoryPath)),
   async deleteAllFiles() {

@@ -11,8 +11,6 @@ export interface FileStorage {
   readFile(path: string): Promise<Uint8Array<ArrayBuffer>>;
   writeFile(path: string, bytes: Uint8Array<ArrayBuffer>): Promise<void>;
   copyFromUri(sourceUri: string, path: string): Promise<void>;
-  /** Returns the paths of the files directly inside `directoryPath`. */
-  listFiles(directoryPath: string): string[];
   /** Does nothing if the file does not exist. */
   deleteFile(path: string): Promise<void>;
   /** Does nothing if the directory does not exist. */
