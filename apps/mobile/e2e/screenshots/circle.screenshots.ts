@@ -118,6 +118,7 @@ test('friends and invites', async ({ page, context }) => {
   for (let index = 0; index < 12; index++) await createFriend(user, `Friend ${index + 1}`);
   await getButton(page, 'Accept').click();
   await page.getByText(/^Your circle is full/).scrollIntoViewIfNeeded();
+  await expect(page.getByText(/are now friends/)).toBeHidden();
   await captureScreen(page, 'friends-full');
 
   await context.setOffline(true);
@@ -174,6 +175,8 @@ test('the feed and a friend’s day', async ({ page }) => {
   await openTab(page, 'Circle');
   await expect(page.getByTestId('photo').first()).toBeVisible();
   await captureScreen(page, 'feed');
+  await captureAfterPress(page, /^Mara, Yesterday/, 'shared-day-empty');
+  await getButton(page, 'Back').click();
 
   await getButton(page, /^Mara, Today/).click();
   await getRadio(page, 'Laugh').click();

@@ -39,12 +39,13 @@ function useFormattedEndDate(): string | null {
 }
 
 function PlanHeading({ title, message }: PlanSummary) {
-  const isTall = useWindowDimensions().height >= MIN_HEIGHT_FOR_LOGO;
+  const extraHeight = useWindowDimensions().height - MIN_HEIGHT_FOR_LOGO;
+  const isTall = extraHeight >= 0;
   const maxWidth = MAX_TITLE_WIDTH * useFontScale();
   return (
     <View style={styles.heading}>
       {isTall && (
-        <View style={styles.logo}>
+        <View style={[styles.logo, { marginTop: extraHeight / 3 }]}>
           <Logo size={60} />
         </View>
       )}

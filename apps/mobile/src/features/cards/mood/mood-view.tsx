@@ -24,7 +24,7 @@ const LAYOUTS: Record<CardSize, MoodLayout> = {
     tagVariant: 'caption',
     gap: spacing.xxs,
   },
-  wide: { faceRatio: 0.6, labelVariant: 'subheading', tagVariant: 'body', gap: spacing.xs },
+  wide: { faceRatio: 0.54, labelVariant: 'subheading', tagVariant: 'body', gap: spacing.xs },
   square: { faceRatio: 0.5, labelVariant: 'title', tagVariant: 'subheading', gap: spacing.sm },
   full: { faceRatio: 0.62, labelVariant: 'screenTitle', tagVariant: 'title', gap: spacing.lg },
 };
@@ -64,6 +64,6 @@ const styles = StyleSheet.create({
   card: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   horizontalCard: { flexDirection: 'row', paddingHorizontal: spacing.xxs },
   // Aligns the face with the icons of the wide cards above and below it.
-  wideCard: { justifyContent: 'flex-start', paddingLeft: spacing.xs },
+  wideCard: { justifyContent: 'flex-start', paddingLeft: spacing.sm },
   texts: { flexShrink: 1, maxWidth: '100%' },
 });
