@@ -1,7 +1,7 @@
 import { MOOD_LEVELS, type CardContent, type MoodLevel } from '@dayleaf/types';
 import { expect, type Page } from '@playwright/test';
 
-import { createUser, signIn } from '../support/account';
+import { createUser, pullToRefresh, signIn } from '../support/account';
 import { getButton, launchApp, openRoute } from '../support/app';
 import {
   BOX_LIST_PATH,
@@ -107,7 +107,10 @@ test.describe('with a 12-hour clock', () => {
     await pushBoxCard(alex, box, buildBoxCard(box, alex, { type: 'photo', payload: { mediaIds } }));
     await openBox(page, box);
     await expect(getButton(page, /^You, Photo/)).toBeVisible();
+    // The card bypassed the editor, so nothing has requested the upload of its photo.
+    await pullToRefresh(page);
     await expect(page.getByText('1 waiting')).toBeHidden();
+    await expect(page.getByRole('progressbar')).toBeHidden();
     await captureScreen(page, 'box-two-members');
 
     await captureSheet(page, /^You, Spending/, 'box-spending-editor');

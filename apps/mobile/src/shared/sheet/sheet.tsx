@@ -142,6 +142,6 @@ const useStyles = createStyleHook(({ colors }) => ({
     paddingLeft: spacing.lg,
     paddingRight: 10,
   },
-  title: { flex: 1, paddingVertical: spacing.xs },
+  title: { flex: 1, marginVertical: spacing.xs },
   footer: { gap: spacing.xs, paddingTop: spacing.md, paddingHorizontal: spacing.lg },
 }));
