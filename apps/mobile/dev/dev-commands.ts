@@ -1,4 +1,5 @@
 import type { Card } from '@dayleaf/types';
+import { sql } from 'drizzle-orm';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 
@@ -28,6 +29,10 @@ function createDevCommands(dependencies: MediaDependencies) {
       return store.write(async (writer) => {
         for (const card of cards) await addCard(writer, { ...card, id: writer.createUuid() });
       });
+    },
+    /** For causing storage failures, such as `PRAGMA query_only = ON`. */
+    async runStatement(statement: string): Promise<void> {
+      await store.read((connection) => connection.run(sql.raw(statement)));
     },
     listCards(): Promise<Card[]> {
       return store.read((connection) => selectCards(connection, { where: isLiveJournalCard }));

@@ -2,7 +2,7 @@ import { MOOD_LEVELS, type CardContent, type MoodLevel } from '@dayleaf/types';
 import { expect, type Page } from '@playwright/test';
 
 import { createUser, signIn } from '../support/account';
-import { getButton, launchApp, openRoute, relaunchApp } from '../support/app';
+import { getButton, launchApp, openRoute } from '../support/app';
 import {
   BOX_LIST_PATH,
   BOX_NAME,
@@ -104,10 +104,8 @@ test.describe('with a 12-hour clock', () => {
     await launchApp(page);
     await signIn(page, alex);
     const mediaIds = await storeSamplePhotos(page, ['coffee']);
-    await pushBoxCard(alex, box, buildBoxCard(box, alex, { type: 'photo', payload: { mediaIds } }));
-    // The card bypassed the editor. A launch processes the upload queue.
     const upload = page.waitForResponse((response) => response.url().includes('/media'));
-    await relaunchApp(page);
+    await pushBoxCard(alex, box, buildBoxCard(box, alex, { type: 'photo', payload: { mediaIds } }));
     await openBox(page, box);
     await expect(getButton(page, /^You, Photo/)).toBeVisible();
     await upload;

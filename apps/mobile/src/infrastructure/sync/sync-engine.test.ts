@@ -28,6 +28,14 @@ describe('sync engine', () => {
     expect(fixture.server.requestLog).toEqual(['POST /sync/push', 'GET /sync/pull']);
   });
 
+  it('increments photoCardVersion for a photo card from a socket event', async () => {
+    const row = buildCard('photo');
+
+    await fixture.device.engine.applyRecord({ entityType: 'card', revision: 1, row });
+
+    expect(fixture.device.engine.status.getState().photoCardVersion).toBe(1);
+  });
+
   it('answers all requests that arrive during a sync with one more sync', async () => {
     await Promise.all([fixture.runSync(), fixture.runSync(), fixture.runSync()]);
 

@@ -95,9 +95,15 @@ export class SyncEngine {
         storeRecords(connection, [record]),
       );
       this.options.onRowsChanged();
+      if (record.entityType === 'card' && record.row.type === 'photo')
+        this.incrementPhotoCardVersion();
     } catch {
       await this.requestSync();
     }
+  }
+
+  private incrementPhotoCardVersion(): void {
+    this.status.setState((status) => ({ photoCardVersion: status.photoCardVersion + 1 }));
   }
 
   private async runLoop(): Promise<void> {
@@ -166,8 +172,7 @@ export class SyncEngine {
       }
     } finally {
       // Once, not per page: each increase makes the photo queues list what they have to transfer.
-      if (hasPhotoCards)
-        this.status.setState((status) => ({ photoCardVersion: status.photoCardVersion + 1 }));
+      if (hasPhotoCards) this.incrementPhotoCardVersion();
     }
   }
 
