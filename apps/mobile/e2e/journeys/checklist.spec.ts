@@ -1,7 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { getButton, launchApp, saveEditor, seedCards } from '../support/app';
-import { waitUntilStationary } from '../support/board';
+import { getButton, launchApp, saveEditor, seedCards, waitUntilSheetOpens } from '../support/app';
 import { buildChecklist, getItemInput } from '../support/cards';
 import { getCenter, startTouch } from '../support/touch';
 
@@ -26,6 +25,7 @@ test('dragging a handle reorders the items', async ({ page }) => {
   await launchApp(page);
   await seedCards(page, [{ content: buildChecklist(['Milk', 'Eggs', 'Rice']), size: 'square' }]);
   await getButton(page, /^Checklist: /).click();
+  await waitUntilSheetOpens(page);
 
   await page.getByLabel('Reorder Milk').dragTo(page.getByLabel('Reorder Rice'), { steps: 12 });
   await expect(getItemInput(page, 3)).toHaveValue('Milk');
@@ -39,7 +39,7 @@ test('an item held at the bottom edge scrolls to the end of a long list', async 
   await seedCards(page, [{ content: buildChecklist(buildTexts(25)) }]);
   await getButton(page, /^Checklist: /).click();
   const handle = page.getByLabel('Reorder Task 1', { exact: true });
-  await waitUntilStationary(handle);
+  await waitUntilSheetOpens(page);
 
   const touch = await startTouch(page, await getCenter(handle));
   // The distance up to the activation of the gesture does not count toward its translation.

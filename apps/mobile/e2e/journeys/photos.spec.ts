@@ -1,8 +1,14 @@
 import { expect, test } from '@playwright/test';
 
 import { openSecondDevice, signIn } from '../support/account';
-import { getButton, launchApp, relaunchApp, saveEditor, TODAY } from '../support/app';
-import { waitUntilStationary } from '../support/board';
+import {
+  getButton,
+  launchApp,
+  relaunchApp,
+  saveEditor,
+  TODAY,
+  waitUntilSheetOpens,
+} from '../support/app';
 import { API_URL } from '../support/environment';
 import {
   addExifPhoto,
@@ -78,7 +84,7 @@ test('a thumbnail held at the edge scrolls to the end of the strip', async ({ pa
   await getButton(page, 'Photo: 8 photos').click();
   const firstThumbnail = page.getByRole('radio', { name: 'Photo 1' });
   const lastThumbnail = page.getByRole('radio', { name: 'Photo 8' });
-  await waitUntilStationary(firstThumbnail);
+  await waitUntilSheetOpens(page);
 
   const touch = await startTouch(page, await getCenter(firstThumbnail));
   await page.clock.runFor(LONG_PRESS_MS);

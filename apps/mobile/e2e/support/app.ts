@@ -61,6 +61,11 @@ export async function openNewCardEditor(page: Page, typeLabel: string): Promise<
   await expect(getButton(page, 'Save')).toBeVisible();
 }
 
+/** A raw touch needs final positions, and a sheet also stands still before its animation starts. */
+export async function waitUntilSheetOpens(page: Page): Promise<void> {
+  await expect(page.getByRole('dialog')).toHaveCSS('transform', 'matrix(1, 0, 0, 1, 0, 0)');
+}
+
 export async function saveEditor(page: Page): Promise<void> {
   await getButton(page, 'Save').click();
   await expect(page.getByRole('dialog')).toHaveCount(0);
