@@ -11,6 +11,8 @@ from dayleaf.accounts.schemas import (
     SignInResponse,
 )
 from dayleaf.boxes.queries import list_boxes
+from dayleaf.circle.days.viewers import load_author_viewer_ids
+from dayleaf.circle.friends.service import list_friends
 from dayleaf.database import DatabaseSession
 from dayleaf.dependencies import AppMediaStorage, AppServices, AppSettings
 from dayleaf.realtime.dependencies import AppPublisher
@@ -54,7 +56,10 @@ async def update_profile(
 ) -> ProfileResponse:
     profile.display_name = body.display_name
     boxes = await list_boxes(session, user_id=profile.id)
+    friends = await list_friends(session, user_id=profile.id)
+    viewer_ids = await load_author_viewer_ids(session, author_id=profile.id)
     await session.commit()
+    await publisher.publish_day_changed(viewer_ids | {friend.id for friend in friends})
     for box in boxes:
         await publisher.publish_box_changed(box.id, box.member_ids)
     return ProfileResponse.model_validate(profile)
@@ -67,11 +72,13 @@ async def delete_account(
     caller: AuthenticatedCaller,
     publisher: AppPublisher,
 ) -> None:
+    viewer_ids = await load_author_viewer_ids(session, author_id=caller.user_id)
     result = await deletion.delete_account(session, storage, user_id=caller.user_id)
     await session.commit()
     # The refusal of their pull tells the user's other devices that backup has ended.
     await publisher.publish_sync_available([caller.user_id], origin_session_id=caller.session_id)
     await publisher.disconnect_user(caller.user_id)
     await publisher.publish_sync_available(result.friend_ids)
+    await publisher.publish_day_changed(viewer_ids)
     for box_id, member_ids in result.box_member_ids.items():
         await publisher.publish_box_changed(box_id, member_ids)

@@ -25,7 +25,7 @@ class EventPublisher:
         await self._emit("sync:available", None, list(map(build_user_room, user_ids)), skipped_room)
 
     async def publish_day_changed(self, user_ids: Iterable[UUID]) -> None:
-        """Announce that a day shared with `user_ids` was edited or is no longer shared."""
+        """Announce a change to a shared day, a response or a name that `user_ids` see."""
         await self._emit("day:changed", None, list(map(build_user_room, user_ids)))
 
     async def publish_box_changed(self, box_id: UUID, user_ids: Collection[UUID]) -> None:

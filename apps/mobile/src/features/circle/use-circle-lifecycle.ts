@@ -42,13 +42,13 @@ function useCachedCircleCleanup(): void {
 export function useCircleLifecycle(): void {
   const reloadAll = useInvalidation(circleKeys.all);
   const reloadFriends = useInvalidation(circleKeys.friends);
-  const reloadDays = useInvalidation(circleKeys.days);
 
   useCircleQuery();
   usePushMessages();
   useCachedCircleCleanup();
   useSocketEvent('connect', () => void reloadAll());
-  useSocketEvent('day:changed', () => void reloadDays());
+  // A deleted comment also ends its activity, and a new name also shows in the friend list.
+  useSocketEvent('day:changed', () => void reloadAll());
   // This is the only event that the server sends when a friendship ends.
   useSocketEvent('sync:available', () => void reloadFriends());
 }

@@ -62,9 +62,10 @@ async def build_comment_activities(
 
 async def delete_comment(
     session: AsyncSession, *, day: DayKey, comment_id: UUID, user_id: UUID
-) -> None:
+) -> Comment:
     await require_day_access(session, day=day, viewer_id=user_id)
     comment = await load_comment(session, day=day, comment_id=comment_id)
     if user_id not in (comment.author_id, day.owner_id):
         raise CommentDeletionForbiddenError(comment_id=comment_id)
     await session.delete(comment)
+    return comment

@@ -3,7 +3,7 @@ from http import HTTPStatus
 from fastapi import APIRouter
 
 from dayleaf.accounts.dependencies import AuthenticatedProfile
-from dayleaf.circle.activity.service import commit_with_activities
+from dayleaf.circle.days.events import commit_response_change
 from dayleaf.circle.days.keys import PathDayKey
 from dayleaf.circle.reactions import service
 from dayleaf.circle.reactions.schemas import ReactionRequest
@@ -22,12 +22,17 @@ async def set_reaction(
     publisher: AppPublisher,
 ) -> None:
     activities = await service.set_reaction(session, day=day, user_id=profile.id, emoji=body.emoji)
-    await commit_with_activities(session, publisher, activities=activities)
+    await commit_response_change(
+        session, publisher, day=day, author_id=profile.id, activities=activities
+    )
 
 
 @router.delete("", status_code=HTTPStatus.NO_CONTENT)
 async def delete_reaction(
-    day: PathDayKey, session: DatabaseSession, profile: AuthenticatedProfile
+    day: PathDayKey,
+    session: DatabaseSession,
+    profile: AuthenticatedProfile,
+    publisher: AppPublisher,
 ) -> None:
     await service.delete_reaction(session, day=day, user_id=profile.id)
-    await session.commit()
+    await commit_response_change(session, publisher, day=day, author_id=profile.id, activities=[])
