@@ -1,5 +1,5 @@
 import { colorsByScheme } from '@dayleaf/tokens';
-import { expect, test, type Download } from '@playwright/test';
+import { expect, test, type Download, type Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 import { PNG } from 'pngjs';
 
@@ -18,9 +18,8 @@ async function inspectPage(download: Download): Promise<{ hasNote: boolean; hasP
   };
 }
 
-test('saving all pages includes the photo of a page that was never shown', async ({ page }) => {
-  const downloads: Download[] = [];
-  page.on('download', (download) => downloads.push(download));
+/** Two pages of notes, then a page with a photo. */
+async function openThreePagePostcard(page: Page): Promise<void> {
   await launchApp(page);
   const mediaIds = await storeSamplePhotos(page, ['coast']);
   await seedCards(page, [
@@ -28,6 +27,24 @@ test('saving all pages includes the photo of a page that was never shown', async
     { size: 'full', content: { type: 'photo', payload: { mediaIds } } },
   ]);
   await openRoute(page, '/postcard');
+}
+
+test('Share names the visible page and sends it', async ({ page }) => {
+  await openThreePagePostcard(page);
+  await getButton(page, 'Next page').click();
+  await expect(getButton(page, 'Share page 2')).toBeVisible();
+  await getButton(page, 'Next page').click();
+
+  const download = page.waitForEvent('download', { timeout: 60_000 });
+  await getButton(page, 'Share page 3').click();
+
+  expect(await inspectPage(await download)).toEqual({ hasNote: false, hasPhoto: true });
+});
+
+test('saving all pages includes the photo of a page that was never shown', async ({ page }) => {
+  const downloads: Download[] = [];
+  page.on('download', (download) => downloads.push(download));
+  await openThreePagePostcard(page);
 
   await getButton(page, 'Save to Photos').click();
   await getButton(page, 'All 3 pages').click();

@@ -4,6 +4,8 @@ import type { PNG } from 'pngjs';
 
 import { getButton } from './app';
 
+export const SHARE_BUTTON_NAME = /^Share( page \d+)?$/;
+
 type Rgb = [red: number, green: number, blue: number];
 
 export function createColorMatcher(hexColor: string): (color: Rgb) => boolean {
@@ -17,7 +19,10 @@ export function isBlue([red, , blue]: Rgb): boolean {
 }
 
 /** Presses a button of the open postcard screen, and resolves with the exported file's bytes. */
-export async function exportPostcard(page: Page, buttonName = 'Share'): Promise<Buffer> {
+export async function exportPostcard(
+  page: Page,
+  buttonName: string | RegExp = SHARE_BUTTON_NAME,
+): Promise<Buffer> {
   const [download] = await Promise.all([
     page.waitForEvent('download'),
     getButton(page, buttonName).click(),

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../shared/components/button';
 import { PermissionBanner } from '../../shared/components/permission-banner';
+import { Text } from '../../shared/components/text';
 import { showMenu } from '../../shared/feedback/feedback';
 import { useSavePostcard, useSharePostcard } from './postcard-queries';
 import type { CapturePage } from './use-page-capture';
@@ -38,6 +39,12 @@ export function PostcardActions({ pageIndex, pageCount, capturePage }: PostcardA
       {saveMutation.data === 'denied' && (
         <PermissionBanner icon="photoLibrary" message="Saving to Photos is off for Dayleaf." />
       )}
+      {pageCount > 1 && (
+        // expo-sharing takes one file per call.
+        <Text variant="caption" color="textSecondary" align="center">
+          To send all pages together, save them to Photos.
+        </Text>
+      )}
       <View style={styles.buttons}>
         <Button
           label="Save to Photos"
@@ -49,7 +56,7 @@ export function PostcardActions({ pageIndex, pageCount, capturePage }: PostcardA
           style={styles.button}
         />
         <Button
-          label="Share"
+          label={pageCount > 1 ? `Share page ${pageIndex + 1}` : 'Share'}
           icon="share"
           disabled={pageCount === 0 || saveMutation.isPending}
           isBusy={shareMutation.isPending}
