@@ -75,6 +75,18 @@ describe('saveBoxCard', () => {
   });
 });
 
+describe('restoreCard', () => {
+  it('refuses a shared card whose day has filled up since its deletion', async () => {
+    const card = await fixture.saveCard(NOTE);
+    await removeCard(card);
+    await fillDayWithNotes();
+
+    const restoration = fixture.store.write((writer) => restoreCard(writer, card.id));
+
+    await expect(restoration).rejects.toMatchObject({ userMessage: BOARD_FULL_MESSAGE });
+  });
+});
+
 describe('getBoxDay', () => {
   it('packs shared cards oldest first, apart from personal cards', async () => {
     const first = await fixture.saveCard(NOTE);

@@ -10,7 +10,7 @@ import type { LocalDate } from '../../../shared/dates/local-date';
 import { isPersonalCardType } from '../card-types';
 import { CARD_SPANS } from '../grid/card-size';
 import { packItems } from '../grid/grid-layout';
-import { assertBoardHasCapacity } from './board-capacity';
+import { assertBoxDayHasCapacity } from './board-capacity';
 import { findCard, type NewCard } from './card-repository';
 
 export interface BoxDay {
@@ -69,9 +69,7 @@ export async function saveBoxCard(writer: JournalWriter, input: BoxCardInput): P
 
   // The derived id of a new personal card can belong to a deleted row, or to another device's.
   const before = input.before ?? (await findCard(connection, id));
-  const isPersonal = isPersonalCardType(content.type);
-  if (!before && !isPersonal)
-    assertBoardHasCapacity(date, (await getBoxDay(connection, boxId, date)).sharedCards.length);
+  if (!before) await assertBoxDayHasCapacity(connection, boxId, { date, type: content.type });
 
   const after: Card = {
     id,
@@ -81,7 +79,7 @@ export async function saveBoxCard(writer: JournalWriter, input: BoxCardInput): P
     date,
     x: 0,
     y: 0,
-    ...CARD_SPANS[isPersonal ? 'wide' : size],
+    ...CARD_SPANS[isPersonalCardType(content.type) ? 'wide' : size],
     ...content,
     conflictTexts: before?.conflictTexts ?? [],
     createdAt: before?.createdAt ?? timestamp,

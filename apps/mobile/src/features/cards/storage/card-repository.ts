@@ -16,7 +16,7 @@ import {
   resolveLayout,
   type LayoutItem,
 } from '../grid/grid-layout';
-import { assertBoardHasCapacity } from './board-capacity';
+import { assertBoardHasCapacity, assertBoxDayHasCapacity } from './board-capacity';
 import { createBoardIfMissing } from './board-repository';
 
 type CardEdits = Partial<Pick<Card, 'x' | 'y' | 'w' | 'h' | 'conflictTexts' | 'deletedAt'>>;
@@ -116,7 +116,10 @@ export async function restoreCard(writer: JournalWriter, cardId: string): Promis
   const card = await findCard(writer.connection, cardId);
   if (!card?.deletedAt) return;
   const changes = [buildCardChange(writer, card, { deletedAt: null })];
-  if (card.boxId !== null) return writer.applyChanges(changes);
+  if (card.boxId !== null) {
+    await assertBoxDayHasCapacity(writer.connection, card.boxId, card);
+    return writer.applyChanges(changes);
+  }
   const boardCards = await listBoardCards(writer.connection, card.date);
   assertBoardHasCapacity(card.date, boardCards.length);
   await writer.applyChanges(changes);
