@@ -44,6 +44,30 @@ describe('checklist editor', () => {
   });
 });
 
+describe('saving a checklist without its last item', () => {
+  beforeEach(async () => {
+    await typeFirstItem('Milk');
+    await pressButton('Save');
+    await waitFor(() => expect(screen.queryByLabelText('Item 1')).toBeNull());
+    await pressButton(/^Checklist: /);
+    await pressButton('Remove Milk');
+    await pressButton('Save');
+    await waitFor(() => expect(screen.getByText('Add your first card')).toBeVisible());
+  });
+
+  it('offers Undo, which restores the item', async () => {
+    await pressButton('Undo');
+
+    expect(await screen.findByRole('checkbox', { name: 'Milk' })).toBeOnTheScreen();
+  });
+
+  it('lists the card in Recently deleted', async () => {
+    await act(() => router.push('/settings/recently-deleted'));
+
+    expect(await screen.findByRole('button', { name: /^Restore .*Milk/ })).toBeOnTheScreen();
+  });
+});
+
 describe('removing the item of a routine', () => {
   it.each([
     ['Only today', 'Every day'],

@@ -1,10 +1,11 @@
-import type { ChecklistItem } from '@dayleaf/types';
+import type { Card, ChecklistItem } from '@dayleaf/types';
 import { useState } from 'react';
 
 import { useServices } from '../../../infrastructure/services';
 import { addCalendarDays } from '../../../shared/dates/local-date';
 import { useToday } from '../../../shared/dates/today-store';
 import { showDialog } from '../../../shared/feedback/feedback';
+import { isRoutineCard } from '../../routines/routine-card';
 import { useRoutines } from '../../routines/routine-queries';
 import type { EditorSession } from '../editor/editor-session';
 import { useCardEditor, type CardEditor } from '../editor/use-card-editor';
@@ -46,6 +47,11 @@ function askForRemovalScope(isToday: boolean): Promise<'item' | 'routine' | null
   });
 }
 
+/** Such a card is emptied before its deletion, so that a routine added later that day can reuse it. */
+function hasOnlyGeneratedItems(card: Card): boolean {
+  return isRoutineCard(card) && card.payload.items.every(({ routineId }) => routineId !== null);
+}
+
 export function useChecklistEditor(session: EditorSession<'checklist'>): ChecklistEditorState {
   const { card, target } = session;
   const { createUuid } = useServices();
@@ -60,6 +66,7 @@ export function useChecklistEditor(session: EditorSession<'checklist'>): Checkli
     initialDraft: { items: card?.payload.items ?? [buildItem(newItemId)], repeatChanges: {} },
     parseDraft: (draft) => parseChecklistDraft(draft, card?.payload),
     getInitialSize: getChecklistSize,
+    isDeletion: ({ items }) => items.length === 0 && card !== null && !hasOnlyGeneratedItems(card),
     saveRelatedRows: async (writer, draft) => {
       await saveRepeatChanges(writer, draft, startDate);
       await deleteChecklistIfEmpty(writer, target.cardId);

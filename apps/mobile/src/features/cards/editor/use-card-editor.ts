@@ -35,6 +35,8 @@ interface CardEditorOptions<Type extends CardType, Draft> {
   getInitialSize: (payload: CardPayload<Type>) => CardSize;
   /** Input is on its way into the draft, so closing must ask first. */
   hasPendingInput?: boolean;
+  /** Whether saving `payload` deletes the card instead, which keeps its content restorable. */
+  isDeletion?: (payload: CardPayload<Type>) => boolean;
   /** Writes related rows in the transaction that saves the card. */
   saveRelatedRows?: (writer: JournalWriter, draft: Draft) => Promise<void>;
 }
@@ -57,9 +59,10 @@ export interface CardEditor<Draft> {
 export function useCardEditor<Type extends CardType, Draft extends object>(
   options: CardEditorOptions<Type, Draft>,
 ): CardEditor<Draft> {
-  const { session, draftSchema, parseDraft, getInitialSize, saveRelatedRows } = options;
+  const { session, draftSchema, parseDraft, getInitialSize, isDeletion, saveRelatedRows } = options;
   const { target, card } = session;
   const sheet = useSheetController();
+  const restoreMutation = useRestoreCard();
   const [initialDraft] = useState(options.initialDraft);
   const [draft, setDraft] = useState(
     () => draftSchema.safeParse(session.storedDraft).data ?? initialDraft,
@@ -81,30 +84,32 @@ export function useCardEditor<Type extends CardType, Draft extends object>(
     const content = { type: target.type, payload } as CardContent;
     const { cardId: id, date, boxId } = target;
     const input = { id, date, content, size: getInitialSize(payload) };
-    if (boxId !== null) await saveBoxCard(writer, { ...input, boxId, before: card });
+    if (card && isDeletion?.(payload)) await deleteCard(writer, card);
+    else if (boxId !== null) await saveBoxCard(writer, { ...input, boxId, before: card });
     else if (card) await updateCard<Type>(writer, card, { payload });
     else await addCard(writer, input);
     await saveRelatedRows?.(writer, draft);
     await deleteDraft(writer.connection, target.cardId);
   }
 
+  function finishSave(): void {
+    playHaptic('success');
+    closeEditor();
+  }
+
+  function finishDeletion(): void {
+    closeEditor();
+    showToast({
+      message: 'Card deleted',
+      action: { label: 'Undo', onPress: () => restoreMutation.mutate(target.cardId) },
+    });
+  }
+
   const saveMutation = useJournalMutation(writeCard, {
     onError: (error) => setWriteErrorMessage(describeWriteError(error)),
-    onSuccess: () => {
-      playHaptic('success');
-      closeEditor();
-    },
+    onSuccess: (_result, payload) => (isDeletion?.(payload) ? finishDeletion() : finishSave()),
   });
-  const restoreMutation = useRestoreCard();
-  const deleteMutation = useJournalMutation(deleteCard, {
-    onSuccess: () => {
-      closeEditor();
-      showToast({
-        message: 'Card deleted',
-        action: { label: 'Undo', onPress: () => restoreMutation.mutate(target.cardId) },
-      });
-    },
-  });
+  const deleteMutation = useJournalMutation(deleteCard, { onSuccess: finishDeletion });
 
   function saveCard(): void {
     if (isClosing || saveMutation.isPending) return;
