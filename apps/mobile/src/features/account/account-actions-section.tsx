@@ -4,14 +4,20 @@ import { ActivityIndicator } from 'react-native';
 import { describeApiError } from '../../infrastructure/api/api-error';
 import { useJournalStore } from '../../infrastructure/journal/journal-hooks';
 import { describeWriteError } from '../../infrastructure/journal/write-error';
+import { useSessionState } from '../../infrastructure/session/session-hooks';
 import { ListGroup } from '../../shared/components/list-group';
 import { ListRow } from '../../shared/components/list-row';
 import { showToast } from '../../shared/feedback/feedback';
 import { useTheme } from '../../shared/theme/theme';
 import { readPendingCounts } from '../backup/pending-counts';
 import { deleteAccount, signOut } from './account-actions';
-import { askForAccountDeletion, askForSignOutMode } from './account-dialogs';
+import {
+  askForAccountDeletion,
+  askForSignOutMode,
+  askToSignInBeforeDeletion,
+} from './account-dialogs';
 import { useAccountMutation } from './account-queries';
+import { buildBackupMessages, UNVERIFIED_BACKUP_MESSAGES } from './backup-messages';
 
 function returnToToday(message: string): void {
   router.dismissTo('/');
@@ -20,6 +26,7 @@ function returnToToday(message: string): void {
 
 export function AccountActionsSection() {
   const store = useJournalStore();
+  const isExpired = useSessionState(({ status }) => status === 'expired');
   const { colors } = useTheme();
   const signOutMutation = useAccountMutation(signOut, {
     onSuccess: () => returnToToday('You’re signed out.'),
@@ -33,12 +40,18 @@ export function AccountActionsSection() {
   const spinner = <ActivityIndicator aria-label="Please wait" color={colors.accent} />;
 
   async function requestSignOut(): Promise<void> {
-    const mode = await askForSignOutMode(await store.read(readPendingCounts));
+    const mode = await askForSignOutMode(
+      isExpired
+        ? UNVERIFIED_BACKUP_MESSAGES
+        : buildBackupMessages(await store.read(readPendingCounts)),
+    );
     if (mode) signOutMutation.mutate(mode);
   }
 
   async function requestDeletion(): Promise<void> {
-    const selection = await askForAccountDeletion();
+    const selection = await (isExpired ? askToSignInBeforeDeletion() : askForAccountDeletion());
+    if (selection === 'signIn') router.push('/sign-in');
+    if (selection === 'signOut') await requestSignOut();
     if (selection === 'export') router.push('/settings/export');
     if (selection === 'delete') deleteMutation.mutate();
   }

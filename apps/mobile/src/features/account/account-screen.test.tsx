@@ -84,3 +84,28 @@ describe('account screen', () => {
     await waitFor(() => expect(socket.token).toBeNull());
   });
 });
+
+describe('after another device has deleted the account', () => {
+  beforeEach(async () => {
+    const server = createFakeApiServer();
+    const { openSocket, emitEvent } = createFakeSocket();
+    await renderSignedIn({ server, openSocket, requestIdToken: async () => 'New account' });
+    server.revokeSessions();
+    await act(() => emitEvent('sync:available', undefined));
+    await screen.findByText('Sign in again');
+  });
+
+  it('shows no time of a last backup', () => {
+    expect(screen.queryByText(/^Last backup/)).toBeNull();
+  });
+
+  it.each([
+    ['at sign-out', ['Sign out', 'Clear it from this phone']],
+    ['at the next sign-in', ['Sign in', 'Sign in with Google', 'Start without it']],
+    ['from Delete account', ['Delete account and data', 'Sign out', 'Clear it from this phone']],
+  ])('warns that clearing the journal %s can erase its only copy', async (_route, buttonNames) => {
+    for (const buttonName of buttonNames) await pressButton(buttonName);
+
+    expect(await screen.findByText(/may be the only copy/)).toBeOnTheScreen();
+  });
+});

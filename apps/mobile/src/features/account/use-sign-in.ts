@@ -3,7 +3,6 @@ import type { UseMutationResult } from '@tanstack/react-query';
 import { createApiClient } from '../../infrastructure/api/api-client';
 import { useServices } from '../../infrastructure/services';
 import { findAccountLink } from '../../infrastructure/sync/account-link';
-import { readPendingCounts } from '../backup/pending-counts';
 import {
   completeSignIn,
   revokeSession,
@@ -15,10 +14,9 @@ import { useAccountMutation } from './account-queries';
 
 /** Resolves with false if the journal belongs to another account and the user cancels. */
 async function prepareJournal(dependencies: AccountDependencies, userId: string): Promise<boolean> {
-  const { store } = dependencies;
-  const link = await store.read(findAccountLink);
+  const link = await dependencies.store.read(findAccountLink);
   if (!link || link.userId === userId) return true;
-  const mode = await askForAccountSwitchMode(await store.read(readPendingCounts));
+  const mode = await askForAccountSwitchMode();
   if (mode) await signOut(dependencies, mode);
   return mode !== null;
 }

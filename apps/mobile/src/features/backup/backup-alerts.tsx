@@ -16,7 +16,7 @@ export function BackupAlerts() {
         <Banner
           severity="warning"
           icon="cloudOff"
-          message="Sign in again to keep backing up."
+          message="Sign in again to back up this phone’s journal."
           action={{ label: 'Sign in', onPress: () => router.push('/sign-in') }}
         />
       )}

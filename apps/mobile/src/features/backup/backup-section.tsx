@@ -7,14 +7,16 @@ import { toLocalDate } from '../../shared/dates/local-date';
 import { useToday } from '../../shared/dates/today-store';
 import { useDeviceLocale } from '../../shared/locale/device-locale';
 import { usePlanLimits } from '../pro/use-plan-limits';
-import { useBackupStatus } from './backup-queries';
+import { useBackupFailure, useBackupStatus } from './backup-queries';
 import { useManualSync } from './use-manual-sync';
 
 function useLastSyncText(): string | undefined {
   const lastSyncedAt = useSyncStatus((status) => status.lastSyncedAt);
   const today = useToday();
   const locale = useDeviceLocale();
-  if (lastSyncedAt === null) return undefined;
+  const failure = useBackupFailure();
+  // A session also expires when the account and its backup are deleted.
+  if (lastSyncedAt === null || failure === 'expired') return undefined;
   const date = toLocalDate(new Date(lastSyncedAt), locale.timeZone);
   return `Last backup: ${formatRelativeDate(date, today, locale)}, ${formatTime(lastSyncedAt, locale)}`;
 }
