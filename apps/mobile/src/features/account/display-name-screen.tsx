@@ -1,8 +1,8 @@
 import { TEXT_LIMITS } from '@dayleaf/types';
-import { Redirect } from 'expo-router';
 
 import { describeApiError } from '../../infrastructure/api/api-error';
 import { useAccount } from '../../infrastructure/session/session-hooks';
+import { TodayRedirect } from '../../shared/navigation/today-redirect';
 import { useSheetController } from '../../shared/sheet/use-sheet-controller';
 import { NameSheet } from '../name-sheet/name-sheet';
 import { useUpdateDisplayName } from './profile-queries';
@@ -27,5 +27,5 @@ function DisplayNameSheet({ savedName }: { savedName: string }) {
 
 export default function DisplayNameScreen() {
   const account = useAccount();
-  return account ? <DisplayNameSheet savedName={account.displayName} /> : <Redirect href="/" />;
+  return account ? <DisplayNameSheet savedName={account.displayName} /> : <TodayRedirect />;
 }

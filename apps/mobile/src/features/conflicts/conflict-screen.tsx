@@ -1,8 +1,9 @@
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 
 import { useJournalMutation, useJournalQuery } from '../../infrastructure/journal/journal-hooks';
 import { Button } from '../../shared/components/button';
 import { playHaptic } from '../../shared/feedback/haptics';
+import { TodayRedirect } from '../../shared/navigation/today-redirect';
 import { Sheet } from '../../shared/sheet/sheet';
 import { useSheetController } from '../../shared/sheet/use-sheet-controller';
 import { findCard } from '../cards/storage/card-repository';
@@ -62,5 +63,5 @@ export default function ConflictScreen() {
   });
   if (card === undefined) return null;
   const hasConflict = card !== null && isTextCard(card) && card.conflictTexts.length > 0;
-  return hasConflict ? <ConflictSheet card={card} /> : <Redirect href="/" />;
+  return hasConflict ? <ConflictSheet card={card} /> : <TodayRedirect />;
 }

@@ -1,13 +1,11 @@
 import { sizes, spacing } from '@dayleaf/tokens';
 import type { Board, Card } from '@dayleaf/types';
-import { Redirect } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Button } from '../../shared/components/button';
 import { NavigationHeader } from '../../shared/components/navigation-header';
 import { ScreenScrollView } from '../../shared/components/screen-scroll-view';
-import { useToday } from '../../shared/dates/today-store';
 import { playHaptic } from '../../shared/feedback/haptics';
 import { navigateBack } from '../../shared/navigation/navigate-back';
 import { useDateParam } from '../../shared/navigation/use-date-param';
@@ -15,6 +13,7 @@ import { ColorSchemeContext, useTheme } from '../../shared/theme/theme';
 import { DecoratedScreenLayout } from '../cards/backgrounds/decorated-screen-layout';
 import { BoardGrid } from '../cards/renderer/board-grid';
 import { useBoard, useBoardCards } from '../cards/storage/card-queries';
+import { FutureDateGuard } from '../future-dates/future-date-guard';
 import { showUpgradePrompt } from '../pro/upgrade-prompt';
 import { usePlanLimits } from '../pro/use-plan-limits';
 import { BlankCardGrid } from './blank-card-grid';
@@ -77,13 +76,13 @@ function DecorationEditor({ board, cards }: { board: Board; cards: readonly Card
 
 export default function DecorateScreen() {
   const date = useDateParam();
-  const today = useToday();
   const { data: board } = useBoard(date);
   const { data: cards } = useBoardCards(date);
-  if (!board || !cards) return null;
-  // A link must not create a board for a future day.
-  if (date > today && cards.length === 0) return <Redirect href="/" />;
-  return <DecorationEditor board={board} cards={cards} />;
+  return (
+    <FutureDateGuard date={date}>
+      {board && cards && <DecorationEditor board={board} cards={cards} />}
+    </FutureDateGuard>
+  );
 }
 
 const styles = StyleSheet.create({

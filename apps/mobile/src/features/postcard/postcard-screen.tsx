@@ -16,6 +16,7 @@ import { Toggle } from '../../shared/components/toggle';
 import { useDateParam } from '../../shared/navigation/use-date-param';
 import { openCardPicker } from '../cards/picker/open-card-picker';
 import { useBoard, useBoardCards } from '../cards/storage/card-queries';
+import { FutureDateGuard } from '../future-dates/future-date-guard';
 import { PostcardActions } from './postcard-actions';
 import type { Postcard } from './postcard-page';
 import { isExpenseCard, paginateCards } from './postcard-pagination';
@@ -78,23 +79,25 @@ export default function PostcardScreen() {
   const { data: cards } = useBoardCards(date);
   const { data: consecutiveDayCount = 0 } = useConsecutiveDayCount(date);
   return (
-    <Screen>
-      <NavigationHeader title="Postcard" exitButton="close" />
-      {cards?.length === 0 && (
-        <ScreenScrollView>
-          <EmptyState
-            artwork={<IconBadge icon="image" size={72} />}
-            title="Nothing to send yet"
-            message="One card is enough for a postcard."
-          >
-            <Button label="Add a card" icon="add" onPress={() => openCardPicker(date)} />
-          </EmptyState>
-        </ScreenScrollView>
-      )}
-      {board && cards && cards.length > 0 && (
-        <PostcardComposer board={board} cards={cards} consecutiveDayCount={consecutiveDayCount} />
-      )}
-    </Screen>
+    <FutureDateGuard date={date}>
+      <Screen>
+        <NavigationHeader title="Postcard" exitButton="close" />
+        {cards?.length === 0 && (
+          <ScreenScrollView>
+            <EmptyState
+              artwork={<IconBadge icon="image" size={72} />}
+              title="Nothing to send yet"
+              message="One card is enough for a postcard."
+            >
+              <Button label="Add a card" icon="add" onPress={() => openCardPicker(date)} />
+            </EmptyState>
+          </ScreenScrollView>
+        )}
+        {board && cards && cards.length > 0 && (
+          <PostcardComposer board={board} cards={cards} consecutiveDayCount={consecutiveDayCount} />
+        )}
+      </Screen>
+    </FutureDateGuard>
   );
 }
 

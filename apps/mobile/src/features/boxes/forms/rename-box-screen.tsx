@@ -1,5 +1,4 @@
-import { Redirect } from 'expo-router';
-
+import { TodayRedirect } from '../../../shared/navigation/today-redirect';
 import { useSheetController } from '../../../shared/sheet/use-sheet-controller';
 import { useRenameBox } from '../box-mutations';
 import { useStoredBox } from '../box-queries';
@@ -24,5 +23,5 @@ function RenameBoxSheet({ box }: { box: Box }) {
 export default function RenameBoxScreen() {
   const box = useStoredBox(useBoxIdParam());
   if (box === undefined) return null;
-  return box ? <RenameBoxSheet box={box} /> : <Redirect href="/" />;
+  return box ? <RenameBoxSheet box={box} /> : <TodayRedirect />;
 }

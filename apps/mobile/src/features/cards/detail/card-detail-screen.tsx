@@ -1,7 +1,7 @@
 import type { Card } from '@dayleaf/types';
-import { Redirect } from 'expo-router';
 
 import { Button } from '../../../shared/components/button';
+import { TodayRedirect } from '../../../shared/navigation/today-redirect';
 import { Sheet } from '../../../shared/sheet/sheet';
 import { useSheetController } from '../../../shared/sheet/use-sheet-controller';
 import { CARD_APPEARANCES } from '../card-appearance';
@@ -24,5 +24,5 @@ function CardDetailSheet({ card }: { card: Card }) {
 
 export default function CardDetailScreen() {
   const card = useCardDetailStore((state) => state.card);
-  return card ? <CardDetailSheet card={card} /> : <Redirect href="/" />;
+  return card ? <CardDetailSheet card={card} /> : <TodayRedirect />;
 }

@@ -1,8 +1,9 @@
 import type { CardType } from '@dayleaf/types';
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 
 import { useJournalQuery } from '../../../infrastructure/journal/journal-hooks';
 import { useToday } from '../../../shared/dates/today-store';
+import { TodayRedirect } from '../../../shared/navigation/today-redirect';
 import type { CardEditorProps } from '../card-definition';
 import { getCardDefinition } from '../card-definitions';
 import { loadEditorSession } from './editor-session';
@@ -23,10 +24,10 @@ function EditorLoader({ target }: { target: EditorTarget }) {
     gcTime: 0,
   });
   if (session === undefined) return null;
-  return session ? <TypedEditor session={session} /> : <Redirect href="/" />;
+  return session ? <TypedEditor session={session} /> : <TodayRedirect />;
 }
 
 export default function CardEditorScreen() {
   const { data: target } = editorTargetSchema.safeParse(useLocalSearchParams());
-  return target ? <EditorLoader key={target.cardId} target={target} /> : <Redirect href="/" />;
+  return target ? <EditorLoader key={target.cardId} target={target} /> : <TodayRedirect />;
 }

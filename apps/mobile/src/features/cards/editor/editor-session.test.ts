@@ -46,6 +46,7 @@ describe('loadEditorSession', () => {
 
   it.each([
     ['a personal card with a random id', { type: 'mood' }],
+    ['a box card on a future date', { type: 'note', date: '2999-01-01' }],
     ['an expense in a box', { type: 'expense' }],
     ['spending in the journal', { type: 'spending', boxId: null }],
     ['a card in an unknown box', { type: 'note', boxId: randomUUID() }],

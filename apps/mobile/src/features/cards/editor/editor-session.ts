@@ -5,8 +5,8 @@ import { derivePersonalCardId } from '../../../infrastructure/journal/derived-id
 import { findAccountLink } from '../../../infrastructure/sync/account-link';
 import type { LocalDate } from '../../../shared/dates/local-date';
 import { findBox } from '../../boxes/box-repository';
+import { isDateAvailable } from '../../future-dates/date-availability';
 import { isPersonalCardType, JOURNAL_CARD_TYPES, SHARED_CARD_TYPES } from '../card-types';
-import { findBoard } from '../storage/board-repository';
 import { findCard } from '../storage/card-repository';
 import { findDraft } from './draft-repository';
 import type { EditorTarget } from './editor-target';
@@ -20,15 +20,6 @@ export interface EditorSession<Type extends CardType = CardType> {
   storedDraft: unknown;
 }
 
-async function isValidJournalTarget(
-  connection: Connection,
-  { type, date }: EditorTarget,
-  today: LocalDate,
-): Promise<boolean> {
-  if (!JOURNAL_CARD_TYPES.includes(type)) return false;
-  return date <= today || (await findBoard(connection, date)) !== null;
-}
-
 async function isValidBoxTarget(
   connection: Connection,
   { cardId, type, date }: EditorTarget,
@@ -40,13 +31,14 @@ async function isValidBoxTarget(
   return cardId === derivePersonalCardId({ boxId, authorId: box.accountId, date, type });
 }
 
-function canCreateCard(
+async function canCreateCard(
   connection: Connection,
   target: EditorTarget,
   today: LocalDate,
 ): Promise<boolean> {
+  if (!(await isDateAvailable(connection, target, today))) return false;
   return target.boxId === null
-    ? isValidJournalTarget(connection, target, today)
+    ? JOURNAL_CARD_TYPES.includes(target.type)
     : isValidBoxTarget(connection, target, target.boxId);
 }
 

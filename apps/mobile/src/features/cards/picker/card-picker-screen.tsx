@@ -1,5 +1,5 @@
 import { sizes, spacing } from '@dayleaf/tokens';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Banner } from '../../../shared/components/banner';
@@ -8,8 +8,10 @@ import type { LocalDate } from '../../../shared/dates/local-date';
 import { useToday } from '../../../shared/dates/today-store';
 import { useDeviceLocale } from '../../../shared/locale/device-locale';
 import { useDateParam } from '../../../shared/navigation/use-date-param';
+import { useStringParam } from '../../../shared/navigation/use-string-param';
 import { Sheet } from '../../../shared/sheet/sheet';
 import { useSheetController } from '../../../shared/sheet/use-sheet-controller';
+import { FutureDateGuard } from '../../future-dates/future-date-guard';
 import { JOURNAL_CARD_TYPES, SHARED_CARD_TYPES } from '../card-types';
 import { useBuildNewCardHref } from '../editor/editor-target';
 import { getSpanLength } from '../grid/grid-metrics';
@@ -68,9 +70,16 @@ function BoxCardPicker({ date, boxId }: { date: LocalDate; boxId: string }) {
 
 export default function CardPickerScreen() {
   const date = useDateParam();
-  const { boxId } = useLocalSearchParams();
-  if (typeof boxId === 'string') return <BoxCardPicker date={date} boxId={boxId} />;
-  return <JournalCardPicker date={date} />;
+  const boxId = useStringParam('boxId') || null;
+  return (
+    <FutureDateGuard date={date} boxId={boxId}>
+      {boxId === null ? (
+        <JournalCardPicker date={date} />
+      ) : (
+        <BoxCardPicker date={date} boxId={boxId} />
+      )}
+    </FutureDateGuard>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -5,6 +5,7 @@ import { NavigationHeader } from '../../../shared/components/navigation-header';
 import { Screen } from '../../../shared/components/screen';
 import { ScreenScrollView } from '../../../shared/components/screen-scroll-view';
 import { SignInPrompt } from '../../account/sign-in-prompt';
+import { FutureDateGuard } from '../../future-dates/future-date-guard';
 import { dayKeySchema } from '../day-key';
 import { FriendDay } from './friend-day';
 import { OwnDay } from './own-day';
@@ -25,6 +26,11 @@ export default function SharedDayScreen() {
       </Screen>
     );
   }
-  const Day = day.ownerId === userId ? OwnDay : FriendDay;
-  return <Day key={`${day.ownerId}/${day.date}`} day={day} />;
+  // A friend in a later time zone can share a date that is still in the future here.
+  if (day.ownerId !== userId) return <FriendDay key={`${day.ownerId}/${day.date}`} day={day} />;
+  return (
+    <FutureDateGuard date={day.date}>
+      <OwnDay key={day.date} day={day} />
+    </FutureDateGuard>
+  );
 }

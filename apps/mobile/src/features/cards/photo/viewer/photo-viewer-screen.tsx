@@ -1,5 +1,5 @@
 import { spacing } from '@dayleaf/tokens';
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
@@ -7,6 +7,7 @@ import { z } from 'zod';
 import { IconButton } from '../../../../shared/components/icon-button';
 import { useAnnouncement } from '../../../../shared/feedback/use-announcement';
 import { navigateBack } from '../../../../shared/navigation/navigate-back';
+import { TodayRedirect } from '../../../../shared/navigation/today-redirect';
 import { FullScreenLayout } from '../full-screen-layout';
 import { MeasuredArea } from '../measured-area';
 import { PhotoPager } from './photo-pager';
@@ -62,7 +63,7 @@ function PhotoViewer({ mediaIds, ownerId, initialIndex }: z.infer<typeof paramsS
 
 export default function PhotoViewerScreen() {
   const { data: params } = paramsSchema.safeParse(useLocalSearchParams());
-  return params ? <PhotoViewer {...params} /> : <Redirect href="/" />;
+  return params ? <PhotoViewer {...params} /> : <TodayRedirect />;
 }
 
 const styles = StyleSheet.create({
