@@ -6,6 +6,7 @@ import { useTodayController } from '../../features/board/today-controller-provid
 import { ADD_BUTTON_SIZE, AddCardButton } from '../../features/cards/picker/add-card-button';
 import { ActivityMark } from '../../features/circle/activity/activity-mark';
 import { useUnseenActivities } from '../../features/circle/activity/activity-queries';
+import { BottomBar } from '../../shared/components/bottom-bar';
 import { Icon } from '../../shared/components/icon';
 import { Text } from '../../shared/components/text';
 import { Touchable } from '../../shared/components/touchable';
@@ -70,7 +71,7 @@ export function TabBar({ activeRouteName }: { activeRouteName: string | undefine
   }
 
   return (
-    <View style={[styles.container, { paddingBottom: insets.bottom }]}>
+    <BottomBar style={[styles.container, { paddingBottom: insets.bottom }]}>
       <TabBarBackground height={TAB_HEIGHT + insets.bottom} />
       <View role="tablist" style={styles.tabs}>
         {TABS.map((tab, index) => (
@@ -85,7 +86,7 @@ export function TabBar({ activeRouteName }: { activeRouteName: string | undefine
         ))}
       </View>
       <AddCardButton date={isTodayTabActive ? visibleDate : today} style={styles.addButton} />
-    </View>
+    </BottomBar>
   );
 }
 

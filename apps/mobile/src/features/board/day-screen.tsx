@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { BottomBar } from '../../shared/components/bottom-bar';
 import { useDateParam } from '../../shared/navigation/use-date-param';
 import { ADD_BUTTON_SIZE, AddCardButton } from '../cards/picker/add-card-button';
 import { BoardView } from './board-view';
@@ -23,15 +24,14 @@ export default function DayScreen() {
         bottomInset={buttonOffset + ADD_BUTTON_SIZE}
       />
       {!controller.isArranging && (
-        <AddCardButton
-          date={controller.date}
-          style={[styles.addButton, { bottom: buttonOffset }]}
-        />
+        <BottomBar style={[styles.addButtonBar, { paddingBottom: buttonOffset }]}>
+          <AddCardButton date={controller.date} />
+        </BottomBar>
       )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  addButton: { position: 'absolute', alignSelf: 'center' },
+  addButtonBar: { position: 'absolute', bottom: 0, alignSelf: 'center', pointerEvents: 'box-none' },
 });

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { BottomBar } from '../../shared/components/bottom-bar';
 import { Icon } from '../../shared/components/icon';
 import { SegmentedControl } from '../../shared/components/segmented-control';
 import { MaxFontScaleContext, Text } from '../../shared/components/text';
@@ -30,7 +31,7 @@ export function DecorationPanel({
   const background = resolveBackground(decoration.background, useTheme().scheme);
   return (
     <MaxFontScaleContext value={1.3}>
-      <View style={[styles.panel, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}>
+      <BottomBar style={[styles.panel, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}>
         <Touchable
           aria-label={isExpanded ? 'Hide options' : 'Show options'}
           aria-expanded={isExpanded}
@@ -64,7 +65,7 @@ export function DecorationPanel({
             </View>
           </>
         )}
-      </View>
+      </BottomBar>
     </MaxFontScaleContext>
   );
 }

@@ -1,8 +1,8 @@
 import { durations, radii, sizes, spacing } from '@dayleaf/tokens';
 import { useEffect } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import Animated, { FadeIn, useAnimatedStyle, withSpring } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 
@@ -11,17 +11,27 @@ import { Text } from '../components/text';
 import { Touchable } from '../components/touchable';
 import { createStyleHook } from '../theme/theme';
 import { hideToast, type ToastOptions } from './feedback';
+import { useToastOffsetStore } from './toast-offset';
 import { useAnnouncement } from './use-announcement';
 
 const DURATION_MS = 3500;
 const DURATION_WITH_ACTION_MS = 7000;
-/** Clears the tab bar with its docked button, and a sheet's footer. */
-const BOTTOM_OFFSET = 84;
+
+/** Fills the height that a toast must not cover. It shrinks if that leaves too little room. */
+function BottomSpacer() {
+  const styles = useStyles();
+  const keyboardHeight = useKeyboardState((state) => state.height);
+  const minOffset = Math.max(useSafeAreaInsets().bottom, keyboardHeight, spacing.xs);
+  const offsets = useToastOffsetStore((state) => state.offsets);
+  const heightStyle = useAnimatedStyle(() => ({
+    height: withSpring(offsets.reduce((max, offset) => Math.max(max, offset.get()), minOffset)),
+  }));
+  return <Animated.View style={[styles.spacer, heightStyle]} />;
+}
 
 export function Toast({ toast }: { toast: ToastOptions }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((state) => state.height);
   const { message, severity = 'info', action } = toast;
   useAnnouncement(message);
 
@@ -35,25 +45,23 @@ export function Toast({ toast }: { toast: ToastOptions }) {
     action?.onPress();
   }
 
-  const bottom = Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET;
   const content = (
-    <Animated.View
-      role="status"
-      entering={FadeIn.duration(durations.short)}
-      style={[styles.toast, { bottom }]}
-    >
-      {severity !== 'info' && <Icon name="alert" size={18} color="onInverseSurface" />}
-      <Text variant="label" color="onInverseSurface" style={styles.message}>
-        {message}
-      </Text>
-      {action && (
-        <Touchable aria-label={action.label} onPress={runAction} style={styles.action}>
-          <Text variant="labelStrong" color="inverseAccent" align="right">
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
-    </Animated.View>
+    <View style={[styles.container, { top: insets.top }]}>
+      <Animated.View role="status" entering={FadeIn.duration(durations.short)} style={styles.toast}>
+        {severity !== 'info' && <Icon name="alert" size={18} color="onInverseSurface" />}
+        <Text variant="label" color="onInverseSurface" style={styles.message}>
+          {message}
+        </Text>
+        {action && (
+          <Touchable aria-label={action.label} onPress={runAction} style={styles.action}>
+            <Text variant="labelStrong" color="inverseAccent" align="right">
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </Animated.View>
+      <BottomSpacer />
+    </View>
   );
   if (Platform.OS !== 'ios') return content;
   // On iOS a sheet route is presented above the root view, and would cover the toast.
@@ -65,18 +73,31 @@ export function Toast({ toast }: { toast: ToastOptions }) {
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
+  container: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.xs,
+    paddingHorizontal: sizes.screenMargin,
+    pointerEvents: 'box-none',
+  },
+  spacer: { flexShrink: 1 },
   toast: {
-    position: 'absolute',
-    left: sizes.screenMargin,
-    right: sizes.screenMargin,
-    minHeight: 48,
+    maxWidth: '100%',
+    minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.md,
-    borderRadius: radii.control,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.card,
     backgroundColor: colors.inverseSurface,
+    boxShadow: `0 6px 18px ${colors.shadow}`,
   },
-  message: { flex: 1, paddingVertical: spacing.xs },
-  action: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: 'center' },
+  message: { flexShrink: 1, paddingVertical: 10 },
+  action: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    justifyContent: 'center',
+    marginLeft: spacing.xs,
+  },
 }));

@@ -3,12 +3,18 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useDerivedValue,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { IconButton } from '../components/icon-button';
 import { Text } from '../components/text';
+import { useToastOffset } from '../feedback/toast-offset';
 import { createStyleHook } from '../theme/theme';
 import { SheetScrollView } from './sheet-scroll-view';
 import { SHEET_OPEN_TIMING, type SheetController } from './use-sheet-controller';
@@ -44,6 +50,8 @@ export function Sheet({
   const { progress, close } = controller;
   const isDismissBlocked = onDismissBlocked !== undefined;
   const requestDismiss = onDismissBlocked ?? close;
+  const visibleHeight = useDerivedValue(() => progress.get() * sheetHeight.get());
+  useToastOffset(visibleHeight);
 
   const dragGesture = usePanGesture({
     activeOffsetY: 8,

@@ -2,6 +2,7 @@ import { radii, sizes, spacing } from '@dayleaf/tokens';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { BottomBar } from '../../../shared/components/bottom-bar';
 import { Text } from '../../../shared/components/text';
 import { Touchable } from '../../../shared/components/touchable';
 import type { LocalDate } from '../../../shared/dates/local-date';
@@ -22,7 +23,7 @@ const ICON_CELL_LENGTH = 12;
 
 export function SizeBar({ date, cardId }: { date: LocalDate; cardId: string }) {
   const styles = useStyles();
-  const marginBottom = Math.max(useSafeAreaInsets().bottom, spacing.sm);
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.sm);
   const { data: cards = [] } = useBoardCards(date);
   const { mutate: saveLayout } = useSaveLayout(date);
   const item = findItem(cards, cardId);
@@ -34,34 +35,36 @@ export function SizeBar({ date, cardId }: { date: LocalDate; cardId: string }) {
   }
 
   return (
-    <View role="radiogroup" aria-label="Card size" style={[styles.bar, { marginBottom }]}>
-      {CARD_SIZE_OPTIONS.map(({ size, label }) => {
-        const isSelected = item !== undefined && getCardSize(item) === size;
-        const { w, h } = CARD_SPANS[size];
-        const iconSize = { width: w * ICON_CELL_LENGTH, height: h * ICON_CELL_LENGTH };
-        return (
-          <Touchable
-            key={size}
-            role="radio"
-            aria-label={label}
-            aria-checked={isSelected}
-            onPress={() => resizeCard(size)}
-            style={[styles.option, isSelected && styles.selectedOption]}
-          >
-            <View style={styles.iconArea}>
-              <View style={[styles.icon, iconSize, isSelected && styles.selectedIcon]} />
-            </View>
-            <Text
-              variant={isSelected ? 'captionStrong' : 'caption'}
-              color={isSelected ? 'accent' : 'textSecondary'}
-              maxFontSizeMultiplier={1.4}
+    <BottomBar style={{ paddingBottom }}>
+      <View role="radiogroup" aria-label="Card size" style={styles.bar}>
+        {CARD_SIZE_OPTIONS.map(({ size, label }) => {
+          const isSelected = item !== undefined && getCardSize(item) === size;
+          const { w, h } = CARD_SPANS[size];
+          const iconSize = { width: w * ICON_CELL_LENGTH, height: h * ICON_CELL_LENGTH };
+          return (
+            <Touchable
+              key={size}
+              role="radio"
+              aria-label={label}
+              aria-checked={isSelected}
+              onPress={() => resizeCard(size)}
+              style={[styles.option, isSelected && styles.selectedOption]}
             >
-              {label}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </View>
+              <View style={styles.iconArea}>
+                <View style={[styles.icon, iconSize, isSelected && styles.selectedIcon]} />
+              </View>
+              <Text
+                variant={isSelected ? 'captionStrong' : 'caption'}
+                color={isSelected ? 'accent' : 'textSecondary'}
+                maxFontSizeMultiplier={1.4}
+              >
+                {label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </BottomBar>
   );
 }
 
