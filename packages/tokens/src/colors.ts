@@ -57,7 +57,7 @@ const darkColors: Colors = {
   dangerSubtle: '#3B2523',
   scrim: 'rgba(0, 0, 0, 0.60)',
   cardNote: '#332E1F',
-  cardChecklist: '#1C231F',
+  cardChecklist: '#212A25',
   cardExpense: '#362923',
   cardLink: '#29283A',
   cardWeather: '#1F2F38',

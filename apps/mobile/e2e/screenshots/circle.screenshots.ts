@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
 
 import { createUser, expectSyncStates, openSecondDevice, signIn } from '../support/account';
 import {
@@ -21,6 +22,7 @@ import {
   shareDays,
   toggleSharing,
 } from '../support/circle';
+import { API_URL } from '../support/environment';
 import { seedPhotoCard } from '../support/sample-journal';
 import { captureScreen, test } from '../support/screenshots';
 
@@ -90,6 +92,24 @@ test('signed out, loading, failed, offline and empty', async ({ page, context })
   await captureScreen(page, 'friends-empty');
 });
 
+test('skeletons', async ({ page }) => {
+  await launchApp(page);
+  await page.route(new RegExp(`^${API_URL}/(circle|boxes)`), () => undefined);
+  const user = await signIn(page);
+  const pathsByName = {
+    friends: '/circle?segment=friends',
+    'own-day': `/shared-day?ownerId=${user.id}&date=${TODAY}`,
+    box: `/box/${randomUUID()}`,
+    'shared-day': `/shared-day?ownerId=${randomUUID()}&date=${TODAY}`,
+    'share-day': '/share-day',
+  };
+  for (const [name, path] of Object.entries(pathsByName)) {
+    await openRoute(page, path);
+    await expect(page.getByRole('progressbar', { name: 'Loading' }).last()).toBeVisible();
+    await captureScreen(page, `${name}-loading`);
+  }
+});
+
 test('friends and invites', async ({ page, context }) => {
   const user = await createUser();
   for (const name of ['Mara', 'Jon', LONGEST_NAME]) await createFriend(user, name);
@@ -106,7 +126,9 @@ test('friends and invites', async ({ page, context }) => {
 
   await captureAfterPress(page, `Options for ${LONGEST_NAME}`, 'friend-menu');
   await captureAfterPress(page, 'Block', 'friend-block-dialog');
-  await captureAfterPress(page, 'Block', 'friends-blocked');
+  await getButton(page, 'Block').click();
+  await expect(getHeading(page, 'Blocked')).toBeVisible();
+  await captureScreen(page, 'friends-blocked');
   await getButton(page, `Unblock ${LONGEST_NAME}`).click();
   await expect(getHeading(page, 'Blocked')).toBeHidden();
 
@@ -134,13 +156,17 @@ test('sharing a day', async ({ page, context }) => {
   await launchApp(page);
   await seedDay(page);
   await signIn(page, user);
-  await captureAfterPress(page, 'Share day', 'share-day-private');
+  await getButton(page, 'Share day').click();
+  await expect(page.getByRole('switch')).toBeVisible();
+  await captureScreen(page, 'share-day-private');
   await page.getByRole('switch').click();
   await getCheckbox(page, 'Ines').click();
   await captureScreen(page, 'share-day');
 
   await context.setOffline(true);
-  await captureAfterPress(page, 'Done', 'board-sharing-waiting');
+  await getButton(page, 'Done').click();
+  await expect(getButton(page, /^Shared with 2/)).toBeVisible();
+  await captureScreen(page, 'board-sharing-waiting');
   await captureAfterPress(page, 'Share day', 'share-day-waiting');
   await closeSheet(page);
   await context.setOffline(false);
@@ -214,6 +240,7 @@ test('a decorated day with the longest name and content', async ({ page, context
   ]);
   await expectSyncStates(friendPage, ['synced', 'synced']);
   await shareDays(friend, user, { dates: [TODAY], background: 'midnight' });
+  await respondToDay(user, friend, { emoji: '❤️', text: 'Take me along next time.' });
   await launchApp(page);
   await signIn(page, user);
   await openTab(page, 'Circle');

@@ -14,8 +14,7 @@ import { useDismissFormerBox } from './box-mutations';
 import { useBoxListQuery, useStoredBox } from './box-queries';
 import type { Box } from './box-repository';
 import { returnToBoxList, useBoxIdParam } from './box-routes';
-
-const SKELETON_HEIGHTS = [58, 82, 82, 82];
+import { BoxBoardSkeleton } from './box-skeletons';
 
 function FormerBoxNotice({ box }: { box: Box }) {
   const { mutate: dismissBox } = useDismissFormerBox();
@@ -30,7 +29,7 @@ function FormerBoxNotice({ box }: { box: Box }) {
       <BackupAlerts />
       <EmptyState
         artwork={<IconBadge icon="box" severity="warning" size={72} />}
-        title={`You’re no longer in ${box.name}`}
+        title={`You’re no longer in\n${box.name}`}
         message="Its owner may have removed you or deleted the box. Your own journal hasn’t changed."
       >
         <Button label="Back to boxes" variant="secondary" onPress={closeNotice} />
@@ -44,7 +43,7 @@ function MissingBoxState() {
   if (!useApiClient())
     return <SignInPrompt message="Keep your days side by side with the people you live with." />;
   if (!query.isSuccess || query.fetchStatus !== 'idle')
-    return <QueryFallback query={query} skeletonHeights={SKELETON_HEIGHTS} />;
+    return <QueryFallback query={query} skeleton={<BoxBoardSkeleton />} />;
   return (
     <EmptyState
       artwork={<IconBadge icon="box" size={72} />}

@@ -7,8 +7,20 @@ import {
 } from '../../shared/dates/local-date';
 import type { DeviceLocale } from '../../shared/locale/device-locale';
 
+const MAX_FULL_NAME_LENGTH = 16;
+
+export function getFirstName(displayName: string): string {
+  return displayName.replace(/ .*/, '');
+}
+
+/** Keeps a long `displayName` from filling the line that it shares with other text. */
+export function shortenName(displayName: string): string {
+  return displayName.length > MAX_FULL_NAME_LENGTH ? getFirstName(displayName) : displayName;
+}
+
 /** "Mara", "Mara and Jon" or "Mara and 2 others". Hermes has no `Intl.ListFormat`. */
-export function formatNames(names: readonly string[]): string {
+export function formatNames(displayNames: readonly string[]): string {
+  const names = displayNames.map(shortenName);
   if (names.length <= 2) return names.join(' and ');
   return `${names[0]} and ${names.length - 1} others`;
 }

@@ -1,14 +1,18 @@
-import { leafCorners, spacing } from '@dayleaf/tokens';
+import { colorsByScheme, leafCorners, spacing } from '@dayleaf/tokens';
 import { setStringAsync as writeClipboard } from 'expo-clipboard';
-import { View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useServices } from '../../infrastructure/services';
 import { Button } from '../../shared/components/button';
 import { IconButton } from '../../shared/components/icon-button';
 import { Text } from '../../shared/components/text';
 import { showMenu, showToast, type MenuOptions } from '../../shared/feedback/feedback';
-import { createStyleHook } from '../../shared/theme/theme';
+import { ColorSchemeContext } from '../../shared/theme/theme';
 import { formatInviteCode } from './invite-code';
+
+/** The dark scheme's accent is too bright for an area of this size. */
+const CARD_SCHEME = 'light';
+const MIN_WIDTH_FOR_SEND_ICON = 360;
 
 interface InviteCodeCardProps {
   overline: string;
@@ -29,7 +33,7 @@ export function InviteCodeCard({
   shareMessage,
   menuItems = [],
 }: InviteCodeCardProps) {
-  const styles = useStyles();
+  const hasSendIcon = useWindowDimensions().width >= MIN_WIDTH_FOR_SEND_ICON;
   const { sharing } = useServices();
   const formattedCode = formatInviteCode(code);
 
@@ -48,31 +52,34 @@ export function InviteCodeCard({
   }
 
   return (
-    <View style={styles.card}>
-      <View style={styles.header}>
-        <Text variant="overline" color="onAccent" style={styles.overline}>
-          {overline}
-        </Text>
-        <IconButton icon="more" label="Code options" color="onAccent" onPress={openMenu} />
+    <ColorSchemeContext value={CARD_SCHEME}>
+      <View style={styles.card}>
+        <View style={styles.header}>
+          <Text variant="overline" color="onAccent" style={styles.overline}>
+            {overline}
+          </Text>
+          <IconButton icon="more" label="Code options" color="onAccent" onPress={openMenu} />
+        </View>
+        <View style={styles.body}>
+          <Text testID="invite-code" variant="code" color="onAccent" maxFontSizeMultiplier={1.4}>
+            {formattedCode}
+          </Text>
+          <Button
+            label="Send"
+            icon={hasSendIcon ? 'share' : undefined}
+            variant="plain"
+            isCompact
+            onPress={() => void sharing.shareText(shareMessage).catch(showFailureToast)}
+            style={styles.sendButton}
+          />
+        </View>
       </View>
-      <View style={styles.body}>
-        <Text testID="invite-code" variant="code" color="onAccent" maxFontSizeMultiplier={1.4}>
-          {formattedCode}
-        </Text>
-        <Button
-          label="Send"
-          icon="share"
-          variant="plain"
-          isCompact
-          onPress={() => void sharing.shareText(shareMessage).catch(showFailureToast)}
-          style={styles.sendButton}
-        />
-      </View>
-    </View>
+    </ColorSchemeContext>
   );
 }
 
-const useStyles = createStyleHook(({ colors }) => ({
+const colors = colorsByScheme[CARD_SCHEME];
+const styles = StyleSheet.create({
   card: { ...leafCorners, paddingLeft: spacing.md, backgroundColor: colors.accent },
   header: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.xxs },
   overline: { flex: 1 },
@@ -86,4 +93,4 @@ const useStyles = createStyleHook(({ colors }) => ({
     paddingBottom: spacing.md,
   },
   sendButton: { backgroundColor: colors.onAccent },
-}));
+});

@@ -1,23 +1,31 @@
-import { sizes, spacing, textVariants } from '@dayleaf/tokens';
+import { radii, sizes, spacing } from '@dayleaf/tokens';
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { useApiClient } from '../../infrastructure/session/session-hooks';
 import { Banner } from '../../shared/components/banner';
 import { Button } from '../../shared/components/button';
-import { Skeleton } from '../../shared/components/skeleton';
+import { Skeleton, SkeletonShape, SkeletonText } from '../../shared/components/skeleton';
 import { Text } from '../../shared/components/text';
 import { useOffer } from './billing-queries';
 import { STORE_NOTICES } from './store-notices';
 import type { Checkout } from './use-checkout';
+
+function OfferSkeleton() {
+  return (
+    <Skeleton>
+      <SkeletonShape style={{ height: sizes.control, borderRadius: radii.control }} />
+      <SkeletonText variant="caption" width="76%" style={{ alignSelf: 'center' }} />
+    </Skeleton>
+  );
+}
 
 /** The store's price and the renewal terms. */
 function StoreOffer({ checkout }: { checkout: Checkout }) {
   const { data: offer, isPending, isError, refetch } = useOffer();
   const { notice, runningAction, startAction } = checkout;
 
-  if (isPending)
-    return <Skeleton blockHeights={[sizes.control, textVariants.caption.lineHeight]} />;
+  if (isPending) return <OfferSkeleton />;
   if (isError) {
     return (
       <Banner

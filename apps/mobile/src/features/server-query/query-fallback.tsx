@@ -1,4 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
 
 import { describeApiError } from '../../infrastructure/api/api-error';
 import { useIsOnline } from '../../infrastructure/network/use-is-online';
@@ -6,7 +7,6 @@ import { Banner } from '../../shared/components/banner';
 import { EmptyState } from '../../shared/components/empty-state';
 import { ErrorState } from '../../shared/components/error-state';
 import { IconBadge } from '../../shared/components/icon-badge';
-import { Skeleton } from '../../shared/components/skeleton';
 
 interface QueryStatus extends Pick<UseQueryResult, 'error' | 'isFetching'> {
   refetch: () => unknown;
@@ -14,11 +14,11 @@ interface QueryStatus extends Pick<UseQueryResult, 'error' | 'isFetching'> {
 
 interface QueryFallbackProps {
   query: QueryStatus;
-  skeletonHeights: readonly number[];
+  skeleton: ReactElement;
 }
 
 /** The loading, offline or error state of a server query that has no data. */
-export function QueryFallback({ query, skeletonHeights }: QueryFallbackProps) {
+export function QueryFallback({ query, skeleton }: QueryFallbackProps) {
   if (!useIsOnline()) {
     return (
       <EmptyState
@@ -28,7 +28,7 @@ export function QueryFallback({ query, skeletonHeights }: QueryFallbackProps) {
       />
     );
   }
-  if (!query.error || query.isFetching) return <Skeleton blockHeights={skeletonHeights} />;
+  if (!query.error || query.isFetching) return skeleton;
   return (
     <ErrorState
       title="That didn’t load"

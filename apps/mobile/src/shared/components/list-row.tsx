@@ -9,6 +9,10 @@ import { Touchable } from './touchable';
 
 interface ListRowProps {
   title: string;
+  /** Continues `title` in regular weight. */
+  titleSuffix?: string;
+  /** Ends `title` in an ellipsis, for a name that could otherwise wrap within a word. */
+  isTitleSingleLine?: boolean;
   subtitle?: string;
   value?: string;
   icon?: IconName;
@@ -21,6 +25,8 @@ interface ListRowProps {
 
 export function ListRow({
   title,
+  titleSuffix,
+  isTitleSingleLine,
   subtitle,
   value,
   icon,
@@ -37,8 +43,10 @@ export function ListRow({
         <Text
           variant={leading ? 'bodyStrong' : 'body'}
           color={isDestructive ? 'danger' : 'textPrimary'}
+          numberOfLines={isTitleSingleLine ? 1 : undefined}
         >
           {title}
+          {titleSuffix !== undefined && <Text> {titleSuffix}</Text>}
         </Text>
         {subtitle !== undefined && (
           <Text variant="caption" color="textSecondary">
@@ -58,9 +66,10 @@ export function ListRow({
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
+  const fullTitle = titleSuffix === undefined ? title : `${title} ${titleSuffix}`;
   return (
     <Touchable
-      aria-label={[title, subtitle, value].filter(Boolean).join(', ')}
+      aria-label={[fullTitle, subtitle, value].filter(Boolean).join(', ')}
       onPress={onPress}
       style={styles.row}
     >

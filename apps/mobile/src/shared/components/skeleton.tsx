@@ -1,6 +1,6 @@
-import { radii, spacing } from '@dayleaf/tokens';
-import { useEffect } from 'react';
-import { View } from 'react-native';
+import { radii, spacing, textVariants, type TextVariant } from '@dayleaf/tokens';
+import { useEffect, type PropsWithChildren } from 'react';
+import { View, type DimensionValue, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -11,10 +11,14 @@ import Animated, {
 import { createStyleHook } from '../theme/theme';
 
 const PULSE_DURATION_MS = 900;
-const PULSE_MIN_OPACITY = 0.5;
+const PULSE_MIN_OPACITY = 0.55;
 
-/** Pulsing blocks, one for each of `blockHeights`, in place of content that is loading. */
-export function Skeleton({ blockHeights }: { blockHeights: readonly number[] }) {
+interface StyleProps {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Pulses `children`, which are placeholder shapes in the layout of the content that is loading. */
+export function Skeleton({ children }: PropsWithChildren) {
   const styles = useStyles();
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
@@ -29,16 +33,49 @@ export function Skeleton({ blockHeights }: { blockHeights: readonly number[] }) 
       accessible
       role="progressbar"
       aria-label="Loading"
-      style={[styles.list, pulseStyle]}
+      style={[styles.container, pulseStyle]}
     >
-      {blockHeights.map((height, index) => (
-        <View key={index} style={[styles.block, { height }]} />
-      ))}
+      {children}
     </Animated.View>
   );
 }
 
+/** A pill or a circle, unless `style` sets other corners. */
+export function SkeletonShape({ style }: StyleProps) {
+  const styles = useStyles();
+  return <View style={[styles.shape, style]} />;
+}
+
+/** A bar that occupies the height of one line of `variant`. */
+export function SkeletonText({
+  variant,
+  width,
+  style,
+}: StyleProps & { variant: TextVariant; width: DimensionValue }) {
+  const { fontSize, lineHeight } = textVariants[variant];
+  const height = Math.round(0.75 * fontSize);
+  return (
+    <SkeletonShape style={[{ width, height, marginVertical: (lineHeight - height) / 2 }, style]} />
+  );
+}
+
+/** An avatar beside a name and a caption. */
+export function SkeletonUserRow({ avatarSize, style }: StyleProps & { avatarSize: number }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.userRow, style]}>
+      <SkeletonShape style={{ width: avatarSize, height: avatarSize }} />
+      <View style={styles.texts}>
+        <SkeletonText variant="bodyStrong" width="36%" />
+        <SkeletonText variant="caption" width="58%" />
+      </View>
+    </View>
+  );
+}
+
 const useStyles = createStyleHook(({ colors }) => ({
-  list: { gap: spacing.sm },
-  block: { borderRadius: radii.panel, backgroundColor: colors.border },
+  container: { gap: spacing.sm },
+  shape: { borderRadius: radii.full, backgroundColor: colors.border },
+  userRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  texts: { flex: 1 },
 }));

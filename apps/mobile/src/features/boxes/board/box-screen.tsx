@@ -38,6 +38,11 @@ function BoxBoard({ box }: { box: Box }) {
   );
   const openMenu = useBoxMenu(box);
 
+  function getDotColor(stripDate: LocalDate): string | undefined {
+    if (!activeDates.includes(stripDate)) return undefined;
+    return stripDate === date ? colors.onAccent : colors.borderStrong;
+  }
+
   return (
     <>
       <NavigationHeader
@@ -49,9 +54,7 @@ function BoxBoard({ box }: { box: Box }) {
         onSelectDate={(nextDate) => setSelectedDate(nextDate === today ? null : nextDate)}
         // A member in a later time zone can already have cards on the next day.
         futureDates={activeDates.filter((activeDate) => activeDate > today)}
-        getDotColor={(stripDate) =>
-          activeDates.includes(stripDate) ? colors.borderStrong : undefined
-        }
+        getDotColor={getDotColor}
       />
       <ScreenScrollView
         refreshControl={<SyncRefreshControl />}

@@ -11,11 +11,10 @@ import { QueryFallback, StaleDataBanner } from '../../server-query/query-fallbac
 import { useDismissFormerBox } from '../box-mutations';
 import { useBoxListQuery, useStoredBoxes } from '../box-queries';
 import type { Box } from '../box-repository';
+import { BoxListSkeleton } from '../box-skeletons';
 import { useBoxLimit } from '../use-box-limit';
 import { BoxArtwork } from './box-artwork';
 import { BoxListItem } from './box-list-item';
-
-const SKELETON_HEIGHTS = [144, 52];
 
 function AddBoxButtons({ boxCount }: { boxCount: number }) {
   const { maxBoxCount, showLimitPrompt } = useBoxLimit();
@@ -56,7 +55,7 @@ function BoxList({ boxes }: { boxes: Box[] }) {
       </>
     );
   }
-  if (!query.data) return <QueryFallback query={query} skeletonHeights={SKELETON_HEIGHTS} />;
+  if (!query.data) return <QueryFallback query={query} skeleton={<BoxListSkeleton />} />;
   return (
     <EmptyState
       artwork={<BoxArtwork />}

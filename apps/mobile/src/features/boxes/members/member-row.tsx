@@ -31,6 +31,7 @@ export function MemberRow({ box, member }: { box: Box; member: BoxMember }) {
   return (
     <ListRow
       title={getMemberLabel(box, userId)}
+      isTitleSingleLine
       subtitle={
         role === 'owner' ? 'Owner' : `Joined ${formatDate(joinDate, 'dayShortMonthYear', locale)}`
       }

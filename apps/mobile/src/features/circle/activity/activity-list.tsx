@@ -1,3 +1,4 @@
+import { spacing } from '@dayleaf/tokens';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
@@ -41,13 +42,15 @@ export function ActivityList({ activities }: { activities: readonly Activity[] }
           variant="plain"
           isCompact
           onPress={() => markSeen(activities.map(({ id }) => id))}
+          style={styles.clearButton}
         />
       </View>
       <ListGroup>
-        {summaries.slice(0, MAX_ROW_COUNT).map(({ text, latest }) => (
+        {summaries.slice(0, MAX_ROW_COUNT).map(({ actorNames, action, latest }) => (
           <ListRow
             key={latest.id}
-            title={text}
+            title={actorNames}
+            titleSuffix={action}
             subtitle={formatTimestamp(latest.createdAt, today, locale)}
             leading={
               <Avatar userId={latest.actor.id} displayName={latest.actor.displayName} size={36} />
@@ -62,4 +65,5 @@ export function ActivityList({ activities }: { activities: readonly Activity[] }
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  clearButton: { marginRight: -spacing.sm },
 });

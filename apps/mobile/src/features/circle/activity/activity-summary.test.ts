@@ -13,7 +13,9 @@ function buildActivity(type, displayName, overrides = {}) {
 
 function listTexts(activities) {
   const context = { userId: 'user', today: TEST_DATE, locale: TEST_LOCALE };
-  return summarizeActivities(activities, context).map(({ text }) => text);
+  return summarizeActivities(activities, context).map(
+    ({ actorNames, action }) => `${actorNames} ${action}`,
+  );
 }
 
 describe('summarizeActivities', () => {

@@ -5,7 +5,8 @@ import { formatDayName, formatNames } from '../circle-format';
 import type { Activity } from '../circle-types';
 
 export interface ActivitySummary {
-  text: string;
+  actorNames: string;
+  action: string;
   latest: Activity;
 }
 
@@ -38,6 +39,6 @@ export function summarizeActivities(
     const namesById = new Map(group.map(({ actor }) => [actor.id, actor.displayName]));
     const dayName = latest.date === null ? '' : formatDayName(latest.date, today, locale);
     const action = describeAction(latest, userId, dayName);
-    return { latest, text: `${formatNames([...namesById.values()])} ${action}` };
+    return { latest, actorNames: formatNames([...namesById.values()]), action };
   });
 }

@@ -4,6 +4,7 @@ import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { BottomBar } from '../../../shared/components/bottom-bar';
 import { FieldError } from '../../../shared/components/field-error';
 import { IconButton } from '../../../shared/components/icon-button';
 import { TextInput } from '../../../shared/components/text-input';
@@ -25,7 +26,7 @@ export function CommentComposer({ day, onFocus }: { day: DayKey; onFocus: () => 
   }));
 
   return (
-    <View style={styles.bar}>
+    <BottomBar style={styles.bar}>
       <View style={styles.content}>
         <FieldError message={draft.error} />
         <View style={styles.row}>
@@ -41,15 +42,15 @@ export function CommentComposer({ day, onFocus }: { day: DayKey; onFocus: () => 
           <IconButton
             icon="arrowUp"
             label="Send comment"
-            color="onAccent"
+            color={draft.canSend ? 'onAccent' : 'accent'}
             disabled={!draft.canSend}
             onPress={draft.sendComment}
-            style={styles.sendButton}
+            style={draft.canSend ? styles.sendButton : styles.disabledSendButton}
           />
         </View>
       </View>
       <Animated.View style={spacerStyle} />
-    </View>
+    </BottomBar>
   );
 }
 
@@ -68,4 +69,5 @@ const useStyles = createStyleHook(({ colors }) => ({
     backgroundColor: colors.surfaceInput,
   },
   sendButton: { backgroundColor: colors.accent },
+  disabledSendButton: { opacity: 1, backgroundColor: colors.accentSubtle },
 }));

@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
   list: { gap: spacing.sm },
   row: { flexDirection: 'row', gap: 10 },
   body: { flex: 1 },
-  byline: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
+  byline: { flexDirection: 'row', alignItems: 'baseline', gap: 6, marginRight: spacing.xxl },
   name: { flexShrink: 1 },
-  menuButton: { marginTop: -spacing.xxs, marginHorizontal: -spacing.xs },
+  menuButton: { position: 'absolute', top: -spacing.sm, right: -spacing.xs },
 });

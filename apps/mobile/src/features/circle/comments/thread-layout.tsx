@@ -2,6 +2,7 @@ import { sizes, spacing } from '@dayleaf/tokens';
 import { useRef, type ComponentRef, type PropsWithChildren } from 'react';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 
+import { Panel } from '../../../shared/components/panel';
 import { SyncRefreshControl } from '../../backup/sync-refresh-control';
 import { useSeenActivityTracking } from '../activity/activity-queries';
 import type { DayComment, DayKey } from '../circle-types';
@@ -11,10 +12,12 @@ import { CommentList } from './comment-list';
 interface ThreadLayoutProps extends PropsWithChildren {
   day: DayKey;
   comments: readonly DayComment[];
+  /** Puts the comments on a surface, so that a background pattern does not cross their text. */
+  hasCommentPanel?: boolean;
 }
 
 /** `children` and the comments of `day` in a scroll view, above the composer. */
-export function ThreadLayout({ day, comments, children }: ThreadLayoutProps) {
+export function ThreadLayout({ day, comments, hasCommentPanel, children }: ThreadLayoutProps) {
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const isPinnedToEndRef = useRef(false);
 
@@ -34,6 +37,7 @@ export function ThreadLayout({ day, comments, children }: ThreadLayoutProps) {
     Keyboard.dismiss();
   }
 
+  const commentList = <CommentList day={day} comments={comments} />;
   return (
     <>
       <ScrollView
@@ -46,7 +50,7 @@ export function ThreadLayout({ day, comments, children }: ThreadLayoutProps) {
         contentContainerStyle={styles.content}
       >
         {children}
-        <CommentList day={day} comments={comments} />
+        {hasCommentPanel ? <Panel style={styles.panel}>{commentList}</Panel> : commentList}
       </ScrollView>
       <CommentComposer day={day} onFocus={pinToEnd} />
     </>
@@ -55,4 +59,5 @@ export function ThreadLayout({ day, comments, children }: ThreadLayoutProps) {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md, padding: sizes.screenMargin, paddingTop: spacing.xxs },
+  panel: { paddingHorizontal: spacing.sm, paddingVertical: spacing.md },
 });

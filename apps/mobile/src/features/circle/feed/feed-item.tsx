@@ -15,8 +15,8 @@ import { CARD_SPANS } from '../../cards/grid/card-size';
 import type { FeedDay } from '../circle-types';
 import { openSharedDay } from '../day-key';
 import { ReactionSummary } from '../reactions/reaction-summary';
-import { SharedBoard } from '../shared-day/shared-board';
 import { buildSharedCards } from '../shared-day/shared-cards';
+import { FeedPreview } from './feed-preview';
 
 const PREVIEW_ROW_COUNT = 2;
 /** The screen margin, and the panel's padding and border. */
@@ -65,7 +65,7 @@ export function FeedItem({ day }: { day: FeedDay }) {
           </View>
           <Icon name="chevronRight" size={20} />
         </View>
-        {hasCards && <SharedBoard cards={previewCards} cardStyle={day.cardStyle} width={width} />}
+        {hasCards && <FeedPreview cards={previewCards} cardStyle={day.cardStyle} width={width} />}
         {(reactions.length > 0 || commentCount > 0) && (
           <View style={[styles.row, styles.footer]}>
             <View style={styles.fill}>

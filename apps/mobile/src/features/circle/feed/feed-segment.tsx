@@ -11,13 +11,11 @@ import { SyncRefreshControl } from '../../backup/sync-refresh-control';
 import { QueryFallback, StaleDataBanner } from '../../server-query/query-fallback';
 import { ActivityList } from '../activity/activity-list';
 import { useSeenActivityTracking, useUnseenActivities } from '../activity/activity-queries';
+import { FeedSkeleton } from '../circle-skeletons';
 import type { Activity } from '../circle-types';
 import { useCircle } from '../friends/friend-queries';
 import { FeedItem } from './feed-item';
 import { useFeed } from './feed-queries';
-
-const SKELETON_HEIGHTS = [260, 260];
-const NEXT_PAGE_SKELETON_HEIGHTS = [120];
 
 function EmptyFeed() {
   const hasFriends = Boolean(useCircle().circle?.friends.length);
@@ -79,7 +77,7 @@ export function FeedSegment() {
             {activities.length === 0 && <EmptyFeed />}
           </>
         ) : (
-          <QueryFallback query={feed} skeletonHeights={SKELETON_HEIGHTS} />
+          <QueryFallback query={feed} skeleton={<FeedSkeleton dayCount={2} />} />
         )}
       </ScreenScrollView>
     );
@@ -98,9 +96,7 @@ export function FeedSegment() {
         </View>
       }
       ListFooterComponent={
-        hasNextPage ? (
-          <QueryFallback query={feed} skeletonHeights={NEXT_PAGE_SKELETON_HEIGHTS} />
-        ) : null
+        hasNextPage ? <QueryFallback query={feed} skeleton={<FeedSkeleton dayCount={1} />} /> : null
       }
       refreshControl={<SyncRefreshControl />}
       onEndReached={() => void loadNextPage()}

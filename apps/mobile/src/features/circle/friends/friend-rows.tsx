@@ -43,6 +43,7 @@ export function FriendRow({ friend }: { friend: Friend }) {
   return (
     <ListRow
       title={displayName}
+      isTitleSingleLine
       subtitle={subtitle}
       leading={<Avatar userId={id} displayName={displayName} />}
       trailing={
@@ -62,6 +63,7 @@ export function BlockedUserRow({ user: { id, displayName } }: { user: UserSummar
   return (
     <ListRow
       title={displayName}
+      isTitleSingleLine
       leading={<Avatar userId={id} displayName={displayName} />}
       trailing={
         <Button

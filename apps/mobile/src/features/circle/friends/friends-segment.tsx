@@ -10,6 +10,7 @@ import { ScreenScrollView } from '../../../shared/components/screen-scroll-view'
 import { SyncRefreshControl } from '../../backup/sync-refresh-control';
 import { QueryFallback, StaleDataBanner } from '../../server-query/query-fallback';
 import { useSeenActivityTracking } from '../activity/activity-queries';
+import { FriendListSkeleton } from '../circle-skeletons';
 import type { Circle } from '../circle-types';
 import { INVITE_ERROR_MESSAGES } from '../invites/invite-messages';
 import { useCreateInvite } from '../invites/invite-queries';
@@ -17,8 +18,6 @@ import { PendingInvite } from '../invites/pending-invite';
 import { useCircle } from './friend-queries';
 import { BlockedUserRow, FriendRow } from './friend-rows';
 import { FriendsArtwork } from './friends-artwork';
-
-const SKELETON_HEIGHTS = [64, 64, 64];
 
 function InviteButtons({ circle }: { circle: Circle }) {
   const { mutate: createInvite, isPending } = useCreateInvite();
@@ -58,7 +57,7 @@ function FriendList({ circle }: { circle: Circle }) {
       <EmptyState
         artwork={<FriendsArtwork />}
         title="No friends yet"
-        message={`There’s room for ${circle.maxFriendCount}. Each code lets one friend in.`}
+        message={`There’s room for ${circle.maxFriendCount}.\nEach code lets one friend in.`}
       >
         <InviteButtons circle={circle} />
       </EmptyState>
@@ -98,7 +97,7 @@ export function FriendsSegment() {
           )}
         </>
       ) : (
-        <QueryFallback query={query} skeletonHeights={SKELETON_HEIGHTS} />
+        <QueryFallback query={query} skeleton={<FriendListSkeleton />} />
       )}
     </ScreenScrollView>
   );

@@ -9,7 +9,7 @@ import { createStyleHook } from '../../../shared/theme/theme';
 import type { DayKey, Reaction } from '../circle-types';
 import { useSetReaction } from './reaction-queries';
 
-const REACTION_OPTIONS: readonly { emoji: Reaction['emoji']; label: string }[] = [
+export const REACTION_OPTIONS: readonly { emoji: Reaction['emoji']; label: string }[] = [
   { emoji: '❤️', label: 'Love' },
   { emoji: '😂', label: 'Laugh' },
   { emoji: '😮', label: 'Wow' },

@@ -12,10 +12,13 @@ import { useToday } from '../../../shared/dates/today-store';
 import { showMenu } from '../../../shared/feedback/feedback';
 import { useDeviceLocale } from '../../../shared/locale/device-locale';
 import { navigateBack } from '../../../shared/navigation/navigate-back';
+import { useTheme } from '../../../shared/theme/theme';
 import { DecoratedScreenLayout } from '../../cards/backgrounds/decorated-screen-layout';
+import { resolveBackground } from '../../cards/backgrounds/resolve-background';
 import { useOpenCardDetail } from '../../cards/detail/use-open-card-detail';
 import { QueryFallback, StaleDataBanner } from '../../server-query/query-fallback';
-import { formatDayName } from '../circle-format';
+import { formatDayName, getFirstName } from '../circle-format';
+import { FriendDaySkeleton } from '../circle-skeletons';
 import type { DayKey, UserSummary } from '../circle-types';
 import { ThreadLayout } from '../comments/thread-layout';
 import { useBlockMenuItem, useReportMenuItem } from '../moderation-menu-items';
@@ -25,11 +28,9 @@ import { SharedBoard } from './shared-board';
 import { buildSharedCards } from './shared-cards';
 import { useFriendDay } from './shared-day-queries';
 
-const SKELETON_HEIGHTS = [174, 82, 46];
-
 function FriendDayHeader({ day, owner }: { day: DayKey; owner: UserSummary }) {
   // A full name could push the day out of the one-line title.
-  const [firstName] = owner.displayName.split(' ');
+  const firstName = getFirstName(owner.displayName);
   const title = `${firstName}’s ${formatDayName(day.date, useToday(), useDeviceLocale())}`;
   const items = [useReportMenuItem(day, null), useBlockMenuItem(owner)];
   return (
@@ -51,6 +52,7 @@ function UnsharedDay() {
 /** A friend's board as they decorated it, with its reactions and comments. */
 export function FriendDay({ day }: { day: DayKey }) {
   const width = useWindowDimensions().width - 2 * sizes.screenMargin;
+  const { scheme } = useTheme();
   const query = useFriendDay(day);
   const sharedDay = query.data;
   const cards = sharedDay ? buildSharedCards(sharedDay) : [];
@@ -64,16 +66,17 @@ export function FriendDay({ day }: { day: DayKey }) {
           {sharedDay === null ? (
             <UnsharedDay />
           ) : (
-            <QueryFallback query={query} skeletonHeights={SKELETON_HEIGHTS} />
+            <QueryFallback query={query} skeleton={<FriendDaySkeleton />} />
           )}
         </ScreenScrollView>
       </Screen>
     );
   }
+  const hasPattern = resolveBackground(sharedDay.background, scheme).patternName !== undefined;
   return (
     <DecoratedScreenLayout backgroundId={sharedDay.background}>
       <FriendDayHeader day={day} owner={sharedDay.owner} />
-      <ThreadLayout day={day} comments={sharedDay.comments}>
+      <ThreadLayout day={day} comments={sharedDay.comments} hasCommentPanel={hasPattern}>
         <StaleDataBanner query={query} />
         <SharedBoard
           cards={cards}

@@ -15,12 +15,11 @@ import { openDay } from '../../../shared/navigation/open-day';
 import { createStyleHook } from '../../../shared/theme/theme';
 import { QueryFallback, StaleDataBanner } from '../../server-query/query-fallback';
 import { formatDayName } from '../circle-format';
+import { OwnDaySkeleton } from '../circle-skeletons';
 import type { DayKey } from '../circle-types';
 import { ThreadLayout } from '../comments/thread-layout';
 import { describeAudience } from '../sharing/sharing-draft';
 import { useOwnDay } from './shared-day-queries';
-
-const SKELETON_HEIGHTS = [46, 64, 64];
 
 function Audience({ audience, reactions }: ApiSchemas['OwnDayResponse']) {
   const styles = useStyles();
@@ -62,7 +61,7 @@ export function OwnDay({ day }: { day: DayKey }) {
         </ThreadLayout>
       ) : (
         <ScreenScrollView>
-          <QueryFallback query={query} skeletonHeights={SKELETON_HEIGHTS} />
+          <QueryFallback query={query} skeleton={<OwnDaySkeleton />} />
         </ScreenScrollView>
       )}
     </Screen>

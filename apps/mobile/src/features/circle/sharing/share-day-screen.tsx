@@ -17,13 +17,12 @@ import { SignInPrompt } from '../../account/sign-in-prompt';
 import { useBoard, useBoardCards } from '../../cards/storage/card-queries';
 import { QueryFallback } from '../../server-query/query-fallback';
 import { formatDayName } from '../circle-format';
+import { AudienceSkeleton } from '../circle-skeletons';
 import { useCircle } from '../friends/friend-queries';
 import { AudiencePicker } from './audience-picker';
 import { getRecipientIds } from './sharing-draft';
 import { useHasPendingSharingChange } from './sharing-queries';
 import { useSharingEditor } from './use-sharing-editor';
-
-const SKELETON_HEIGHTS = [44, 44];
 
 function ShareDaySheet({ board }: { board: Board }) {
   const { date } = board;
@@ -51,7 +50,7 @@ function ShareDaySheet({ board }: { board: Board }) {
       );
     if (!isSignedIn)
       return <SignInPrompt isCompact message="Share this day with a few close friends." />;
-    if (!circle) return <QueryFallback query={query} skeletonHeights={SKELETON_HEIGHTS} />;
+    if (!circle) return <QueryFallback query={query} skeleton={<AudienceSkeleton />} />;
     return (
       <EmptyState
         artwork={<IconBadge icon="people" size={56} />}

@@ -12,7 +12,7 @@ import { Touchable } from '../../../shared/components/touchable';
 import type { LocalDate } from '../../../shared/dates/local-date';
 import { formatCount } from '../../../shared/text/format-count';
 import { useBoard } from '../../cards/storage/card-queries';
-import { formatNames } from '../circle-format';
+import { formatNames, shortenName } from '../circle-format';
 import type { DayComment, DayKey, Reaction } from '../circle-types';
 import { openSharedDay } from '../day-key';
 import { useCircle } from '../friends/friend-queries';
@@ -60,7 +60,7 @@ function ThreadPreview({ day, reactions, comments }: ThreadPreviewProps) {
       <ReactionSummary reactions={reactions} />
       {comments.slice(-PREVIEW_COMMENT_COUNT).map(({ id, author, text }) => (
         <Text key={id} numberOfLines={2}>
-          <Text variant="bodyStrong">{author.displayName}</Text> {text}
+          <Text variant="bodyStrong">{shortenName(author.displayName)}</Text> {text}
         </Text>
       ))}
       <Text variant="labelStrong" color="accent">
