@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { useAccount } from '../../infrastructure/session/session-hooks';
 import { Avatar } from '../../shared/components/avatar';
+import { Icon } from '../../shared/components/icon';
 import { IconBadge } from '../../shared/components/icon-badge';
 import { Panel } from '../../shared/components/panel';
 import { Text } from '../../shared/components/text';
@@ -55,14 +56,19 @@ function SignInSummary() {
 export function AccountCard() {
   const styles = useStyles();
   const account = useAccount();
-  const proLabel = useIsPro() ? 'Manage Pro' : 'Get Pro';
+  const isPro = useIsPro();
   return (
     <Panel style={styles.card}>
       {account ? <AccountSummary account={account} /> : <SignInSummary />}
-      <Touchable aria-label={proLabel} onPress={() => router.push('/pro')} style={styles.proButton}>
+      <Touchable
+        aria-label={isPro ? 'Manage Pro' : 'Get Pro'}
+        onPress={() => router.push('/pro')}
+        style={styles.proButton}
+      >
         <View style={styles.proBadge}>
+          {isPro && <Icon name="sparkles" size={16} color="highlightText" />}
           <Text variant="labelStrong" color="highlightText" maxFontSizeMultiplier={1.3}>
-            {proLabel}
+            {isPro ? 'Pro' : 'Get Pro'}
           </Text>
         </View>
       </Touchable>
@@ -82,6 +88,9 @@ const useStyles = createStyleHook(({ colors }) => ({
   texts: { flex: 1 },
   proButton: { minHeight: sizes.touchTarget, justifyContent: 'center' },
   proBadge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xxs,
     paddingHorizontal: spacing.sm,
     paddingVertical: 7,
     borderRadius: radii.full,

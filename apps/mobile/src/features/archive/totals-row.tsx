@@ -1,6 +1,7 @@
 import { leafCorners, sizes, spacing, type ColorName } from '@dayleaf/tokens';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
+import { FittedText } from '../../shared/components/fitted-text';
 import { Icon } from '../../shared/components/icon';
 import type { IconName } from '../../shared/components/icon-symbols';
 import { Text } from '../../shared/components/text';
@@ -17,6 +18,8 @@ const TILES: { key: keyof JournalTotals; noun: string; icon: IconName; color: Co
 export function TotalsRow({ totals }: { totals: JournalTotals }) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const rowWidth = useWindowDimensions().width - 2 * sizes.screenMargin;
+  const tileWidth = (rowWidth + sizes.gridGap) / TILES.length - sizes.gridGap;
   return (
     <View style={styles.row}>
       {TILES.map(({ key, noun, icon, color }) => (
@@ -28,9 +31,9 @@ export function TotalsRow({ totals }: { totals: JournalTotals }) {
           style={[styles.tile, { backgroundColor: colors[color] }]}
         >
           <Icon name={icon} size={20} color="textSecondary" />
-          <Text variant="title" numberOfLines={1} adjustsFontSizeToFit style={styles.count}>
+          <FittedText variant="heading" maxWidth={tileWidth - spacing.lg} style={styles.count}>
             {totals[key].toLocaleString()}
-          </Text>
+          </FittedText>
           <Text variant="label" color="textSecondary" maxFontSizeMultiplier={1.5}>
             {totals[key] === 1 ? noun : `${noun}s`}
           </Text>
@@ -51,5 +54,5 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderWidth: 1,
     borderColor: colors.cardBorder,
   },
-  count: { paddingTop: spacing.sm },
+  count: { marginTop: 'auto', paddingTop: spacing.sm },
 }));

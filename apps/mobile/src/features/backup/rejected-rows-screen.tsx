@@ -21,7 +21,7 @@ import { useDiscardRejectedRow, useRejectedRows, useReuseRejectedRow } from './b
 import { isReusable } from './rejected-row-reuse';
 
 const REASON_TEXTS: Record<RejectedRow['reason'], string> = {
-  changes_forbidden: 'You’re no longer in the box that this was for.',
+  changes_forbidden: 'You’re no longer in this card’s box.',
   changes_invalid: 'This couldn’t be backed up as it was.',
 };
 

@@ -21,8 +21,8 @@ import { SubscribeSection } from './subscribe-section';
 import { useCheckout } from './use-checkout';
 import { useIsPro } from './use-plan-limits';
 
-/** Below this window height, the logo would push the price off the screen. */
-const MIN_HEIGHT_FOR_LOGO = 780;
+/** Below this window height, the large logo and title would push the price off the screen. */
+const MIN_HEIGHT_FOR_LARGE_HEADING = 780;
 const MAX_TITLE_WIDTH = 270;
 
 const LEGAL_LINKS = [
@@ -38,8 +38,7 @@ function useFormattedEndDate(): string | null {
   return formatDate(toLocalDate(new Date(proUntil), locale.timeZone), 'dayMonthYear', locale);
 }
 
-function PlanHeading({ title, message }: PlanSummary) {
-  const extraHeight = useWindowDimensions().height - MIN_HEIGHT_FOR_LOGO;
+function PlanHeading({ title, message, extraHeight }: PlanSummary & { extraHeight: number }) {
   const isTall = extraHeight >= 0;
   const maxWidth = MAX_TITLE_WIDTH * useFontScale();
   return (
@@ -74,12 +73,16 @@ export default function ProScreen() {
   const summary = describePlan({ endDate: useFormattedEndDate(), status: subscription?.status });
   const checkout = useCheckout();
   const canRestore = summary.action !== 'manage';
+  const extraHeight = useWindowDimensions().height - MIN_HEIGHT_FOR_LARGE_HEADING;
 
   return (
     <Screen>
-      <NavigationHeader exitButton="close" />
+      <NavigationHeader
+        exitButton="close"
+        title={extraHeight < 0 ? <Logo size={34} /> : undefined}
+      />
       <ScreenScrollView>
-        <PlanHeading {...summary} />
+        <PlanHeading {...summary} extraHeight={extraHeight} />
         <PlanComparison />
         <View style={styles.footer}>
           {canRestore && checkout.notice && <Banner {...checkout.notice} />}

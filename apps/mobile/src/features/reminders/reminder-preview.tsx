@@ -43,6 +43,8 @@ const useStyles = createStyleHook(({ colors }) => ({
     overflow: 'hidden',
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xxl,
+    borderWidth: 1,
+    borderColor: colors.cardBorder,
   },
   notification: {
     flexDirection: 'row',

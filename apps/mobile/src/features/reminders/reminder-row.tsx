@@ -15,7 +15,7 @@ export function ReminderRow() {
     <ListRow
       icon={isBlocked ? 'bellOff' : 'bell'}
       title="Daily reminder"
-      subtitle={isBlocked ? 'Notifications are off for Dayleaf' : undefined}
+      subtitle={isBlocked ? 'Notifications are off' : undefined}
       value={reminderTime === null ? 'Off' : reminderTime && formatLocalTime(reminderTime, locale)}
       onPress={() => router.push('/settings/reminder')}
     />

@@ -39,7 +39,7 @@ describe('Settings', () => {
     expect(await screen.findByRole('button', { name: 'Open Settings' })).toBeVisible();
 
     await act(() => router.back());
-    expect(await screen.findByText('Notifications are off for Dayleaf')).toBeVisible();
+    expect(await screen.findByText('Notifications are off')).toBeVisible();
   });
 
   it('passes the selected appearance to the system', async () => {

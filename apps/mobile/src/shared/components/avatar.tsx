@@ -1,4 +1,4 @@
-import { avatarColors, radii, staticColors, type TextVariant } from '@dayleaf/tokens';
+import { avatarColors, fontFamilies, radii, staticColors, type TextVariant } from '@dayleaf/tokens';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from './text';
@@ -29,5 +29,5 @@ export function Avatar({ userId, displayName, size = 40 }: AvatarProps) {
 
 const styles = StyleSheet.create({
   avatar: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.full },
-  initial: { color: staticColors.white },
+  initial: { fontFamily: fontFamilies.bodySemiBold, color: staticColors.white },
 });

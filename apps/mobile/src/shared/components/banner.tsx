@@ -1,4 +1,4 @@
-import { radii, sizes, spacing } from '@dayleaf/tokens';
+import { radii, sizes } from '@dayleaf/tokens';
 import { StyleSheet, View } from 'react-native';
 
 import { SEVERITY_COLORS, type Severity } from '../feedback/severity';
@@ -41,11 +41,11 @@ const styles = StyleSheet.create({
     minHeight: 48,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xs,
+    gap: 10,
     paddingHorizontal: 14,
     borderRadius: radii.control,
   },
-  message: { flex: 1, paddingVertical: spacing.xs },
+  message: { flex: 1, paddingVertical: 10 },
   action: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,

@@ -17,6 +17,9 @@ const VARIANT_COLORS: Record<ButtonVariant, { background?: ColorName; foreground
   plain: { foreground: 'accent' },
 };
 
+/** Replaces the disabled opacity, at which the primary variant's label is illegible. */
+const DISABLED_PRIMARY_COLORS = { background: 'border', foreground: 'textSecondary' } as const;
+
 interface ButtonProps extends Omit<TouchableProps, 'children'> {
   label: string;
   variant?: ButtonVariant;
@@ -37,7 +40,10 @@ export function Button({
   ...props
 }: ButtonProps) {
   const { colors } = useTheme();
-  const { background, foreground } = VARIANT_COLORS[variant];
+  const isDisabledPrimary = props.disabled && variant === 'primary';
+  const { background, foreground } = isDisabledPrimary
+    ? DISABLED_PRIMARY_COLORS
+    : VARIANT_COLORS[variant];
   return (
     <Touchable
       aria-label={label}
@@ -46,6 +52,7 @@ export function Button({
       style={[
         styles.button,
         isCompact && styles.compact,
+        isDisabledPrimary && styles.opaque,
         background && { backgroundColor: colors[background] },
         style,
       ]}
@@ -77,5 +84,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   compact: { minHeight: sizes.touchTarget, borderRadius: radii.full },
+  opaque: { opacity: 1 },
   label: { flexShrink: 1 },
 });

@@ -38,6 +38,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.lg,
   },
-  texts: { maxWidth: 300, gap: spacing.xs },
-  actions: { minWidth: 160, maxWidth: '100%', gap: spacing.md },
+  texts: { maxWidth: 330, gap: spacing.xs },
+  actions: { minWidth: 160, maxWidth: '100%', gap: spacing.md, paddingTop: spacing.xxs },
 });

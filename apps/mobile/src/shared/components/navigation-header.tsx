@@ -1,5 +1,5 @@
 import { sizes, spacing } from '@dayleaf/tokens';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { navigateBack } from '../navigation/navigate-back';
@@ -12,7 +12,7 @@ const EXIT_BUTTONS = {
 } as const;
 
 interface NavigationHeaderProps {
-  title?: string;
+  title?: string | ReactElement;
   exitButton?: keyof typeof EXIT_BUTTONS;
   /** Replaces the exit button. */
   leading?: ReactNode;
@@ -32,10 +32,12 @@ export function NavigationHeader({
         <View style={styles.side}>
           {leading ?? <IconButton {...EXIT_BUTTONS[exitButton]} onPress={navigateBack} />}
         </View>
-        {title !== undefined && (
+        {typeof title === 'string' ? (
           <Text role="heading" variant="subheading" numberOfLines={1} style={styles.title}>
             {title}
           </Text>
+        ) : (
+          title
         )}
         <View style={[styles.side, styles.trailingSide]}>{trailing}</View>
       </View>

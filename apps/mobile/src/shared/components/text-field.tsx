@@ -19,7 +19,13 @@ export function TextField({ icon, trailing, error, ...props }: TextFieldProps) {
   const styles = useStyles();
   return (
     <View style={styles.container}>
-      <View style={[styles.field, error !== undefined && styles.invalidField]}>
+      <View
+        style={[
+          styles.field,
+          trailing !== undefined && styles.fieldWithTrailing,
+          error !== undefined && styles.invalidField,
+        ]}
+      >
         {icon && <Icon name={icon} size={20} color="accent" />}
         <TextInput style={styles.input} {...props} />
         {trailing}
@@ -36,13 +42,13 @@ const useStyles = createStyleHook(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    paddingLeft: 14,
-    paddingRight: spacing.xxs,
+    paddingHorizontal: 14,
     borderRadius: radii.control,
     borderWidth: 1,
     borderColor: colors.cardBorder,
     backgroundColor: colors.surfaceInput,
   },
+  fieldWithTrailing: { paddingRight: spacing.xxs },
   invalidField: { borderColor: colors.danger },
   input: { flex: 1, minWidth: 0, minHeight: sizes.touchTarget, paddingVertical: spacing.sm },
 }));

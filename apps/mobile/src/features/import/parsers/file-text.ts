@@ -18,6 +18,6 @@ export function parseJson(text: string, fileName: string): unknown {
   try {
     return JSON.parse(text);
   } catch {
-    throw createDamagedFileError(`“${fileName}” is cut short or isn’t valid JSON.`);
+    throw createDamagedFileError(`“${fileName}” is incomplete or has been altered.`);
   }
 }

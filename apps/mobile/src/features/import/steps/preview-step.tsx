@@ -23,7 +23,7 @@ function describePlan(
 ): string {
   const dates = new Set([days.at(0), days.at(-1)].flatMap((day) => day?.date ?? []));
   if (dates.size > 0) {
-    return [...dates].map((date) => formatDate(date, 'dayMonthYear', locale)).join(' to ');
+    return [...dates].map((date) => formatDate(date, 'dayShortMonthYear', locale)).join(' to ');
   }
   if (hasNewSettings) return 'This file has routines or settings that this phone doesn’t.';
   return existingCardCount > 0
