@@ -138,6 +138,7 @@ test('backup notices and rejected rows', async ({ page, context }) => {
   await getButton(page, 'Add to my journal').click();
   await expect(page.getByRole('button', { name: 'Discard' })).toHaveCount(1);
   await getButton(page, 'Add to my journal').click();
+  await expect(page.getByText('Nothing left to review')).toBeVisible();
   await captureScreen(page, 'unsent-changes-empty');
 });
 

@@ -144,6 +144,7 @@ test('import from Daylio', async ({ page }) => {
 
   await getButton(page.getByRole('group', { name: 'frazzled' }), 'Low').click();
   await getButton(page, 'Continue').click();
+  await expect(page.getByText('Ready to add')).toBeVisible();
   await captureScreen(page, 'import-preview');
 });
 
@@ -172,6 +173,7 @@ test('import from Day One', async ({ page }) => {
 
   await relaunchApp(page, '/settings/import');
   await chooseImportFile(page, 'Day One.zip', buildDayOneArchive());
+  await expect(page.getByText('Nothing new here')).toBeVisible();
   await captureScreen(page, 'import-nothing-new');
 });
 
@@ -196,11 +198,13 @@ test('recently deleted', async ({ page }) => {
     await expect(page.getByRole('dialog')).toHaveCount(0);
   }
   await relaunchApp(page, '/settings/recently-deleted');
+  await expect(getButton(page, 'Delete all now')).toBeVisible();
   await captureScreen(page, 'recently-deleted');
 
   await getButton(page, 'Delete all now').click();
   await captureScreen(page, 'recently-deleted-dialog');
 
   await getButton(page, 'Delete now').click();
+  await expect(page.getByText('Nothing deleted')).toBeVisible();
   await captureScreen(page, 'recently-deleted-empty');
 });

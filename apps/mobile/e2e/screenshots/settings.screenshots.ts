@@ -1,9 +1,12 @@
+import { expect } from '@playwright/test';
+
 import { getButton, launchApp, openRoute, relaunchApp } from '../support/app';
 import { captureScreen, test } from '../support/screenshots';
 
 test('settings', async ({ page }) => {
   await launchApp(page);
   await openRoute(page, '/settings');
+  await expect(getButton(page, 'Daily reminder, Off')).toBeVisible();
   await captureScreen(page, 'settings');
 
   await getButton(page, /^Appearance/).click();
@@ -23,13 +26,16 @@ test('settings', async ({ page }) => {
 test('reminder', async ({ page }) => {
   await launchApp(page);
   await openRoute(page, '/settings/reminder');
+  await expect(page.getByRole('switch')).toBeVisible();
   await captureScreen(page, 'reminder-off');
 
   await page.getByRole('switch').click();
+  await expect(page.getByRole('switch', { checked: true })).toBeVisible();
   await captureScreen(page, 'reminder-on');
 
   await page.evaluate(() => devCommands.updateSettings({ deniedPermissions: ['notifications'] }));
   await relaunchApp(page, '/settings');
+  await expect(page.getByText('Notifications are off')).toBeVisible();
   await captureScreen(page, 'settings-notifications-denied');
 
   await getButton(page, /^Daily reminder/).click();
