@@ -31,7 +31,9 @@ from dayleaf.weather.router import router as weather_router
 # scans them, and every long-lived object, several times per batch.
 GC_ALLOCATION_THRESHOLD = 50_000
 
+# Routes are matched in order, and most requests are for sync.
 ROUTERS = [
+    sync_router,
     accounts_router,
     billing_router,
     boxes_router,
@@ -39,7 +41,6 @@ ROUTERS = [
     health_router,
     link_previews_router,
     weather_router,
-    sync_router,
 ]
 
 

@@ -12,28 +12,30 @@ PULL_PAGE_SIZE = 1000
 
 async def pull_records(
     session: AsyncSession, *, user_id: UUID, cursor: str | None
-) -> tuple[list[str], PullProgress]:
-    """Return the JSON text of each record on the page after `cursor`."""
+) -> tuple[list[bytes], PullProgress]:
+    """Return the JSON of each record on the page after `cursor`."""
     cursor_revisions = decode_cursor(cursor)
     scope_revisions = await begin_snapshot(session, user_id=user_id)
-    record_texts: list[str] = []
+    encoded_records: list[bytes] = []
     next_revisions: dict[UUID, int] = {}
     for scope_id, scope_revision in scope_revisions.items():
         revision = cursor_revisions.get(scope_id, 0)
         if revision > scope_revision:
             # The database was restored from a backup that is older than the cursor.
             revision = 0
-        limit = PULL_PAGE_SIZE - len(record_texts)
+        limit = PULL_PAGE_SIZE - len(encoded_records)
         if revision < scope_revision and limit > 0:
-            texts = await store.list_record_texts(
+            page = await store.list_encoded_records(
                 session, scope_id=scope_id, after_revision=revision, limit=limit
             )
-            is_complete = len(texts) < limit
-            revision = scope_revision if is_complete else store.parse_record(texts[-1]).revision
-            record_texts += texts if scope_id == user_id else redact_texts(texts, user_id)
+            is_complete = len(page) < limit
+            revision = scope_revision if is_complete else store.parse_record(page[-1]).revision
+            encoded_records += (
+                page if scope_id == user_id else redact_encoded_records(page, user_id)
+            )
         next_revisions[scope_id] = revision
 
-    return record_texts, PullProgress(
+    return encoded_records, PullProgress(
         cursor=encode_cursor(next_revisions),
         has_more=next_revisions != scope_revisions,
         scope_ids=list(scope_revisions),
@@ -47,6 +49,6 @@ async def begin_snapshot(session: AsyncSession, *, user_id: UUID) -> dict[UUID, 
     return {user_id: 0} | dict(scopes.all())
 
 
-def redact_texts(record_texts: list[str], viewer_id: UUID) -> list[str]:
-    records = map(store.parse_record, record_texts)
-    return [redact_record(record, viewer_id=viewer_id).json_text for record in records]
+def redact_encoded_records(encoded_records: list[bytes], viewer_id: UUID) -> list[bytes]:
+    records = map(store.parse_record, encoded_records)
+    return [redact_record(record, viewer_id=viewer_id).encoded_json for record in records]

@@ -9,10 +9,20 @@ from pydantic import ValidationError
 
 from dayleaf.schemas import ApiModel
 from dayleaf.sync.errors import InvalidChangesError
+from dayleaf.sync.schemas import PushRequest
 
 
 class ChangeIdentity(ApiModel):
     change_id: UUID
+
+
+class PushHttpRequest(Request):
+    async def json(self) -> object:
+        """Parse and validate in one pass. FastAPI validates an invalid body again, to report it."""
+        try:
+            return PushRequest.model_validate_json(await self.body())
+        except ValidationError:
+            return await super().json()
 
 
 class PushRoute(APIRoute):
@@ -23,7 +33,7 @@ class PushRoute(APIRoute):
 
         async def handle_push_request(request: Request) -> Response:
             try:
-                return await handle_request(request)
+                return await handle_request(PushHttpRequest(request.scope, request.receive))
             except RequestValidationError as error:
                 if reasons := collect_invalid_changes(error):
                     raise InvalidChangesError(reasons) from error

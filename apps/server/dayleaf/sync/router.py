@@ -1,7 +1,7 @@
-import json
 from http import HTTPStatus
 
 from fastapi import APIRouter, BackgroundTasks, Response
+from pydantic_core import to_json
 
 from dayleaf.accounts.dependencies import AuthenticatedCaller
 from dayleaf.circle.activity.service import commit_with_activities
@@ -35,7 +35,7 @@ async def push_changes(
     result = await push.push_changes(session, caller=caller, changes=body.changes)
     await commit_with_activities(session, publisher, activities=result.activities)
     background_tasks.add_task(publish_push_events, publisher, result=result, caller=caller)
-    return build_records_response([record.json_text for record in result.current_records])
+    return build_records_response([record.encoded_json for record in result.current_records])
 
 
 @router.get("/pull", response_model=PullResponse)
@@ -44,15 +44,16 @@ async def pull_records(
 ) -> Response:
     await record_pull(session, session_id=caller.session_id)
     await session.commit()
-    record_texts, progress = await pull.pull_records(session, user_id=caller.user_id, cursor=since)
+    encoded_records, progress = await pull.pull_records(
+        session, user_id=caller.user_id, cursor=since
+    )
     # Releases the connection before a slow device downloads the page.
     await session.commit()
-    return build_records_response(record_texts, **progress.model_dump(mode="json"))
+    return build_records_response(encoded_records, **progress.model_dump(mode="json"))
 
 
-def build_records_response(record_texts: list[str], **fields: object) -> Response:
-    """Respond with `fields` and with `records`, whose items are already serialized."""
-    members = {"records": f"[{','.join(record_texts)}]"}
-    members |= {name: json.dumps(value) for name, value in fields.items()}
-    body = ",".join(f'"{name}":{value}' for name, value in members.items())
-    return Response(f"{{{body}}}", media_type="application/json")
+def build_records_response(encoded_records: list[bytes], **fields: object) -> Response:
+    """Respond with `fields` and with `records`, whose items are already JSON."""
+    members = [b",%b:%b" % (to_json(name), to_json(value)) for name, value in fields.items()]
+    body = b"".join([b'{"records":[', b",".join(encoded_records), b"]", *members, b"}"])
+    return Response(body, media_type="application/json")

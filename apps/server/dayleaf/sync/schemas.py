@@ -3,6 +3,7 @@ from typing import Annotated, Literal
 from uuid import UUID
 
 from pydantic import Field
+from pydantic_core import to_json
 
 from dayleaf.schemas import ApiModel
 from dayleaf.sync.rows import BoardRow, CardRow, ProfileSettingsRow, PurgedCardRow, RoutineRow
@@ -51,8 +52,8 @@ class RecordBase(ApiModel):
     revision: int
 
     @cached_property
-    def json_text(self) -> str:
-        return self.model_dump_json()
+    def encoded_json(self) -> bytes:
+        return to_json(self)
 
 
 class CardRecord(RecordBase):

@@ -5,7 +5,7 @@ batch size and no ORM object is created.
 """
 
 from collections.abc import Sequence
-from uuid import UUID
+from typing import Any
 
 from sqlalchemy import (
     JSON,
@@ -25,6 +25,7 @@ from sqlalchemy import (
     update,
 )
 from sqlalchemy.dialects.postgresql import ARRAY, Insert, insert
+from sqlalchemy.types import TypeEngine
 from sqlmodel import col
 
 from dayleaf.boxes.models import BoxMember
@@ -41,9 +42,10 @@ from dayleaf.sync.models import (
 ENTITY_MODELS: list[type[ScopedEntity]] = [Card, Board, Routine, ProfileSettings]
 
 
-def bind_ids(name: str) -> ColumnElement[Sequence[UUID]]:
+def bind_array(name: str, item_type: type[TypeEngine[Any]]) -> ColumnElement[Sequence[Any]]:
     """Hides the array's length. With a known length, PostgreSQL plans every execution anew."""
-    return cast(select(bindparam(name, type_=ARRAY(Uuid))).scalar_subquery(), ARRAY(Uuid))
+    array_type = ARRAY(item_type)
+    return cast(select(bindparam(name, type_=array_type)).scalar_subquery(), array_type)
 
 
 def build_upsert(model: type[ScopedEntity]) -> Insert:
@@ -85,7 +87,7 @@ RECORDS = union_all(
 ).subquery()
 
 ROW_KEYS = (
-    func.unnest(bind_ids("scope_ids"), bind_ids("entity_ids"))
+    func.unnest(bind_array("scope_ids", Uuid), bind_array("entity_ids", Uuid))
     .table_valued("scope_id", "id")
     .render_derived()
 )
@@ -97,14 +99,17 @@ SELECT_RECORDS_BY_KEY = select(
     .scalar_subquery()
 ).select_from(ROW_KEYS)
 
-SELECT_RECORDS_BY_REVISION = (
-    select(RECORDS.c.record_json)
+RECORD_PAGE = (
+    select(func.convert_to(RECORDS.c.record_json, "UTF8"))
     .where(RECORDS.c.scope_id == bindparam("scope_id"))
     .where(RECORDS.c.revision > bindparam("after_revision"))
     .order_by(RECORDS.c.revision)
     # With a known limit above its row estimate, the planner sorts the scope for every page.
     .limit(select(bindparam("limit", type_=Integer)).scalar_subquery())
 )
+
+# One array of bytes, so that Python neither builds a row per record nor decodes its text.
+SELECT_RECORDS_BY_REVISION = select(func.array(RECORD_PAGE.scalar_subquery()))
 
 SAVE_ROWS = {model: build_save(model) for model in ENTITY_MODELS}
 
@@ -118,7 +123,7 @@ SELECT_USER_SCOPES = union_all(
 # Locking in id order prevents deadlocks between transactions that share several scopes.
 LOCK_SCOPES = (
     select(col(Scope.id), col(Scope.revision))
-    .where(col(Scope.id) == any_(bind_ids("scope_ids")))
+    .where(col(Scope.id) == any_(bind_array("scope_ids", Uuid)))
     .order_by(col(Scope.id))
     .with_for_update(key_share=True)
 )
@@ -129,7 +134,7 @@ INSERT_APPLIED_CHANGES = (
         ["user_id", "change_id"],
         select(
             bindparam("user_id", type_=Uuid),
-            func.unnest(bind_ids("change_ids")),
+            func.unnest(bind_array("change_ids", Uuid)),
         ),
     )
     .on_conflict_do_nothing()

@@ -2,6 +2,7 @@
 
 from collections import defaultdict
 from collections.abc import Iterable, Mapping
+from itertools import count
 from typing import NamedTuple
 from uuid import UUID
 
@@ -61,32 +62,31 @@ def index_records(record_texts: Iterable[str]) -> dict[RowKey, Record]:
     return {RowKey(record.scope_id, record.row.id): record for record in records}
 
 
-async def list_record_texts(
+async def list_encoded_records(
     session: AsyncSession, *, scope_id: UUID, after_revision: int, limit: int
-) -> list[str]:
-    """Return the JSON text of a scope's records, in revision order."""
+) -> list[bytes]:
+    """Return the JSON of a scope's records, in revision order."""
     connection = await session.connection()
     parameters = {"scope_id": scope_id, "after_revision": after_revision, "limit": limit}
-    result = await connection.scalars(statements.SELECT_RECORDS_BY_REVISION, parameters)
-    return list(result.all())
+    result = await connection.execute(statements.SELECT_RECORDS_BY_REVISION, parameters)
+    return list(result.scalar_one())
 
 
 async def save_rows(
     session: AsyncSession, *, rows: Mapping[RowKey, Row], scope_revisions: Mapping[UUID, int]
 ) -> dict[RowKey, Record]:
     """Store each row with its scope's next revision. `scope_revisions` is from `lock_scopes`."""
-    revisions = {key.scope_id: scope_revisions[key.scope_id] for key in rows}
+    counters = {scope_id: count(revision + 1) for scope_id, revision in scope_revisions.items()}
     records: dict[RowKey, Record] = {}
     values_by_model = defaultdict(list)
     for key, row in rows.items():
-        revisions[key.scope_id] += 1
         entity_type, model = get_entity_mapping(row)
-        common_fields = {"scope_id": key.scope_id, "revision": revisions[key.scope_id]}
-        records[key] = RECORD_ADAPTER.validate_python(
-            common_fields | {"entity_type": entity_type, "row": row}
+        revision = next(counters[key.scope_id])
+        record = RECORD_ADAPTER.validate_python(
+            {"scopeId": key.scope_id, "revision": revision, "entityType": entity_type, "row": row}
         )
-        base_values = common_fields | {"id": row.id, "record_json": records[key].json_text}
-        values_by_model[model].append(base_values | build_column_values(row))
+        records[key] = record
+        values_by_model[model].append(build_column_values(record))
 
     connection = await session.connection()
     for model, values in values_by_model.items():
@@ -94,8 +94,8 @@ async def save_rows(
     return records
 
 
-def parse_record(record_text: str) -> Record:
-    return RECORD_ADAPTER.validate_json(record_text)
+def parse_record(record_json: str | bytes) -> Record:
+    return RECORD_ADAPTER.validate_json(record_json)
 
 
 def get_entity_mapping(row: Row) -> tuple[str, type[ScopedEntity]]:
@@ -113,10 +113,16 @@ def get_entity_mapping(row: Row) -> tuple[str, type[ScopedEntity]]:
             return "profileSettings", ProfileSettings
 
 
-def build_column_values(row: Row) -> dict[str, object]:
-    """Return the values of the columns that the row's table adds to ScopedEntity."""
+def build_column_values(record: Record) -> dict[str, object]:
+    row = record.row
+    values = {
+        "scope_id": record.scope_id,
+        "id": row.id,
+        "revision": record.revision,
+        "record_json": record.encoded_json,
+    }
     if isinstance(row, CardRowBase):
-        return {
+        return values | {
             "author_id": row.author_id,
             "date": row.date,
             "type": row.type,
@@ -126,7 +132,7 @@ def build_column_values(row: Row) -> dict[str, object]:
         }
     if isinstance(row, BoardRow):
         column_names = {"date", "background", "card_style", "shared_with"}
-        return row.model_dump(include=column_names, by_alias=False)
+        return values | row.model_dump(include=column_names, by_alias=False)
     if isinstance(row, RoutineRow):
-        return {"purge_at": calculate_purge_time(row)}
-    return {}
+        return values | {"purge_at": calculate_purge_time(row)}
+    return values

@@ -1,13 +1,22 @@
 from collections.abc import Mapping
 from uuid import UUID
 
+from sqlalchemy import Date, any_, bindparam
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from dayleaf.circle.days.cards import SHARED_CARD_TYPES
 from dayleaf.circle.days.models import DayShare
 from dayleaf.sync.rows import BoardRow, CardRowBase, Row
+from dayleaf.sync.statements import bind_array
 from dayleaf.sync.store import RowKey
+
+SELECT_RECIPIENT_IDS = (
+    select(DayShare.recipient_id)
+    .where(DayShare.owner_id == bindparam("owner_id"))
+    .where(col(DayShare.date) == any_(bind_array("dates", Date)))
+    .distinct()
+)
 
 
 async def load_affected_recipient_ids(
@@ -23,9 +32,6 @@ async def load_affected_recipient_ids(
     }
     if not dates:
         return []
-    recipient_ids = await session.exec(
-        select(DayShare.recipient_id)
-        .where(DayShare.owner_id == owner_id, col(DayShare.date).in_(dates))
-        .distinct()
-    )
-    return list(recipient_ids)
+    connection = await session.connection()
+    parameters = {"owner_id": owner_id, "dates": list(dates)}
+    return list(await connection.scalars(SELECT_RECIPIENT_IDS, parameters))
