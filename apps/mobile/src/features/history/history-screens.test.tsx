@@ -45,9 +45,9 @@ describe('Journey', () => {
 
     await renderWithCards('/journey', 'expense', expenses);
 
-    expect(await screen.findByText('EUR · €0.30')).toBeOnTheScreen();
-    expect(screen.getByText('JPY · ¥680')).toBeOnTheScreen();
-    expect(screen.getByText('CNY · CN¥20.00')).toBeOnTheScreen();
+    expect(await screen.findByText('EUR 0.30')).toBeOnTheScreen();
+    expect(screen.getByText('JPY 680')).toBeOnTheScreen();
+    expect(screen.getByText('CNY 20.00')).toBeOnTheScreen();
   });
 });
 

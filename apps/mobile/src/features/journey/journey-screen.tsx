@@ -84,7 +84,7 @@ function JourneyCharts({ journey }: { journey: Journey }) {
       <SpendingChart dates={dates} spending={spending} />
       {hasSeries && (
         <Text variant="caption" color="textSecondary" style={styles.footnote}>
-          {isDenseRange(dates.length) && 'Lines show the two-week average. '}
+          {isDenseRange(dates.length) && 'Lines show the two-week average.\n'}
           Touch a chart to read a day.
         </Text>
       )}

@@ -1,6 +1,6 @@
 import { chartColors, spacing } from '@dayleaf/tokens';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Chip } from '../../shared/components/chip';
 import { Text } from '../../shared/components/text';
@@ -8,23 +8,14 @@ import type { LocalDate } from '../../shared/dates/local-date';
 import { useDeviceLocale } from '../../shared/locale/device-locale';
 import { formatMoney, formatRoundedMoney } from '../../shared/money/money-format';
 import { formatCount } from '../../shared/text/format-count';
-import { useTheme } from '../../shared/theme/theme';
+import { createStyleHook, useTheme } from '../../shared/theme/theme';
 import { EmptyChart } from './chart/chart-panel';
 import { getAxisMaximum } from './chart/chart-series';
 import { DailyChart } from './chart/daily-chart';
 import type { DailySpending } from './journey-repository';
-import { groupByCurrency, type CurrencySpending } from './journey-statistics';
+import { groupByCurrency } from './journey-statistics';
 
 const TITLE = 'Spending';
-
-/** Always includes the code, because some currencies share a symbol. */
-function formatCurrencyTotal(
-  { currency, totalHundredths }: CurrencySpending,
-  languageTag: string,
-): string {
-  const total = formatMoney(totalHundredths, currency, languageTag);
-  return total.includes(currency) ? total : `${currency} · ${total}`;
-}
 
 export function SpendingChart({
   dates,
@@ -33,6 +24,7 @@ export function SpendingChart({
   dates: LocalDate[];
   spending: DailySpending[];
 }) {
+  const styles = useStyles();
   const { scheme } = useTheme();
   const { languageTag } = useDeviceLocale();
   const [selectedCurrency, setSelectedCurrency] = useState<string>();
@@ -74,7 +66,8 @@ export function SpendingChart({
             {groups.map((group) => (
               <Chip
                 key={group.currency}
-                label={formatCurrencyTotal(group, languageTag)}
+                // Some currencies share a symbol.
+                label={formatMoney(group.totalHundredths, group.currency, languageTag, 'code')}
                 isSelected={group.currency === currency}
                 onPress={() => setSelectedCurrency(group.currency)}
               />
@@ -86,11 +79,14 @@ export function SpendingChart({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(({ colors }) => ({
   currencies: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: spacing.xs,
-    marginTop: spacing.xs,
+    marginTop: spacing.sm,
+    paddingTop: spacing.sm,
+    borderTopWidth: 1,
+    borderColor: colors.border,
   },
-});
+}));

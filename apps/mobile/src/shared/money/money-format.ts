@@ -1,16 +1,20 @@
+type CurrencyDisplay = 'symbol' | 'code';
+
 const formatsByKey = new Map<string, Intl.NumberFormat>();
 
 function getCurrencyFormat(
   languageTag: string,
   currency: string,
   fractionDigitCount?: number,
+  currencyDisplay: CurrencyDisplay = 'symbol',
 ): Intl.NumberFormat {
-  const key = [languageTag, currency, fractionDigitCount].join();
+  const key = [languageTag, currency, fractionDigitCount, currencyDisplay].join();
   const format =
     formatsByKey.get(key) ??
     new Intl.NumberFormat(languageTag, {
       style: 'currency',
       currency,
+      currencyDisplay,
       minimumFractionDigits: fractionDigitCount,
       maximumFractionDigits: fractionDigitCount,
     });
@@ -23,9 +27,16 @@ export function hasMinorUnit(currency: string): boolean {
   return getCurrencyFormat('en-US', currency).resolvedOptions().maximumFractionDigits !== 0;
 }
 
-export function formatMoney(hundredths: number, currency: string, languageTag: string): string {
+export function formatMoney(
+  hundredths: number,
+  currency: string,
+  languageTag: string,
+  currencyDisplay?: CurrencyDisplay,
+): string {
   const fractionDigitCount = hasMinorUnit(currency) || hundredths % 100 !== 0 ? 2 : 0;
-  return getCurrencyFormat(languageTag, currency, fractionDigitCount).format(hundredths / 100);
+  return getCurrencyFormat(languageTag, currency, fractionDigitCount, currencyDisplay).format(
+    hundredths / 100,
+  );
 }
 
 /** Rounds to whole units, for labels with little room. */
