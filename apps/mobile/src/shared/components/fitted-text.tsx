@@ -5,7 +5,7 @@ import { Text, useFontScale, type TextProps } from './text';
 /** An upper bound of the width of `character`, in em, in the display and body typefaces. */
 function estimateCharacterWidth(character: string): number {
   if (/[\s.,’]/.test(character)) return 0.3;
-  return /[\d€$£¥°/-]/.test(character) ? 0.65 : 0.95;
+  return /[\d€$£¥°/−-]/.test(character) ? 0.65 : 0.95;
 }
 
 interface FittedTextProps extends TextProps {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../../shared/components/text';
 import type { CardViewProps } from '../card-definition';
-import { cardLayouts, TALL_CARD_PADDING } from '../renderer/card-layouts';
+import { cardLayouts, TALL_CARD_PADDING, WIDE_TITLE_LINE_COUNT } from '../renderer/card-layouts';
 import { ClampedText } from '../renderer/clamped-text';
 import { formatProgress } from './checklist-progress';
 import { ChecklistRows } from './checklist-rows';
@@ -31,7 +31,11 @@ function WideChecklist({ card, height }: ChecklistViewProps) {
         <Text variant="overline" color="textSecondary">
           {nextItem ? 'Next' : 'To do'}
         </Text>
-        <ClampedText variant="labelStrong" maxHeight={height - OVERLINE_HEIGHT - spacing.sm}>
+        <ClampedText
+          variant="labelStrong"
+          maxHeight={height - OVERLINE_HEIGHT - spacing.sm}
+          maxLineCount={WIDE_TITLE_LINE_COUNT}
+        >
           {nextItem?.text ?? 'All done'}
         </ClampedText>
       </View>

@@ -64,7 +64,7 @@ function SmallAmount({ amountText, money, icon, width }: LayoutProps) {
           amountText={amountText}
           currency={money.currency}
           variant="subheading"
-          maxWidth={width - spacing.xxs}
+          maxWidth={width - spacing.xs}
         />
       </View>
     </View>

@@ -10,7 +10,7 @@ import { Text, useFontScale } from '../../../shared/components/text';
 import { useReportImageLoading } from '../../../shared/images/image-load-tracker';
 import type { CardViewProps } from '../card-definition';
 import { CardIcon } from '../renderer/card-icon';
-import { cardLayouts, TALL_CARD_PADDING } from '../renderer/card-layouts';
+import { cardLayouts, TALL_CARD_PADDING, WIDE_TITLE_LINE_COUNT } from '../renderer/card-layouts';
 import { ClampedText } from '../renderer/clamped-text';
 import { splitUrl } from './link-url';
 
@@ -39,15 +39,20 @@ interface LinkTextsProps {
   link: CardPayload<'link'>;
   variant: TextVariant;
   maxHeight: number;
+  maxLineCount?: number;
 }
 
-function LinkTexts({ link, variant, maxHeight }: LinkTextsProps) {
+function LinkTexts({ link, variant, maxHeight, maxLineCount }: LinkTextsProps) {
   const { host, path } = splitUrl(link.url);
   const subtitle = link.title ? host : path;
   const subtitleHeight = textVariants.caption.lineHeight * useFontScale();
   return (
     <View style={styles.texts}>
-      <ClampedText variant={variant} maxHeight={maxHeight - subtitleHeight}>
+      <ClampedText
+        variant={variant}
+        maxHeight={maxHeight - subtitleHeight}
+        maxLineCount={maxLineCount}
+      >
         {link.title || host}
       </ClampedText>
       {subtitle !== '' && (
@@ -78,10 +83,15 @@ function SmallLink({ link }: LayoutProps) {
 function WideLink({ link, image, width, height }: LayoutProps) {
   return (
     <View style={styles.row}>
-      {image && <View style={{ width: width * 0.32 }}>{image}</View>}
+      {image && <View style={{ width: width * 0.29 }}>{image}</View>}
       <View style={styles.wideBody}>
         {!image && <Icon name="link" size={20} />}
-        <LinkTexts link={link} variant="labelStrong" maxHeight={height - spacing.sm} />
+        <LinkTexts
+          link={link}
+          variant="labelStrong"
+          maxHeight={height - spacing.sm}
+          maxLineCount={WIDE_TITLE_LINE_COUNT}
+        />
       </View>
     </View>
   );

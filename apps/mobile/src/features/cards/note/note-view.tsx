@@ -12,6 +12,8 @@ import { formatCreationTime } from '../renderer/creation-time';
 const TIME_ROW_HEIGHT = 18;
 /** A full-width note above this length uses smaller type, so that more of it shows. */
 const LARGE_TYPE_MAX_LENGTH = 100;
+/** A narrower square note uses smaller type, so that it holds as much as on a larger phone. */
+const MIN_WIDTH_FOR_REGULAR_TYPE = 150;
 
 const LAYOUTS: Record<CardSize, { variant: TextVariant; padding: number; hasTime: boolean }> = {
   small: { variant: 'proseTiny', padding: spacing.xs, hasTime: false },
@@ -20,16 +22,17 @@ const LAYOUTS: Record<CardSize, { variant: TextVariant; padding: number; hasTime
   full: { variant: 'proseLarge', padding: TALL_CARD_PADDING, hasTime: true },
 };
 
-export function NoteView({ card, size, height }: CardViewProps<'note'>) {
+export function NoteView({ card, size, width, height }: CardViewProps<'note'>) {
   const creationTime = formatCreationTime(card, useDeviceLocale());
   const { text } = card.payload;
   const isLongNote = size === 'full' && text.length > LARGE_TYPE_MAX_LENGTH;
+  const isNarrowSquare = size === 'square' && width < MIN_WIDTH_FOR_REGULAR_TYPE;
   const { variant, padding, hasTime } = LAYOUTS[isLongNote ? 'square' : size];
   const maxHeight = height - (hasTime ? 2 * spacing.sm + TIME_ROW_HEIGHT : spacing.sm);
 
   return (
     <View style={[hasTime ? styles.tallCard : styles.shortCard, { paddingHorizontal: padding }]}>
-      <ClampedText variant={variant} maxHeight={maxHeight}>
+      <ClampedText variant={isNarrowSquare ? 'proseSmall' : variant} maxHeight={maxHeight}>
         {text}
       </ClampedText>
       {hasTime && creationTime !== null && (

@@ -3,6 +3,8 @@ import { StyleSheet } from 'react-native';
 
 /** The padding of a square or full card. */
 export const TALL_CARD_PADDING = 14;
+/** Together with its caption, a longer title would reach the edges of a wide card. */
+export const WIDE_TITLE_LINE_COUNT = 2;
 
 /** The containers that align the content of different card types at each size. */
 export const cardLayouts = StyleSheet.create({

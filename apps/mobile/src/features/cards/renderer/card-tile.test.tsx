@@ -7,8 +7,10 @@ import { createQueryClient } from '../../../application/query-client';
 import { DEFAULT_ROW_TIMESTAMP } from '../../../infrastructure/journal/row-change';
 import { buildItem } from '../checklist/checklist-draft';
 import { CARD_SPANS } from '../grid/card-size';
+import { getSpanLength } from '../grid/grid-metrics';
 import { CardTile } from './card-tile';
 
+const GRID_WIDTH = 358;
 const INCLUDING_HIDDEN = { includeHiddenElements: true };
 const CARDS = {
   checklist: buildCard('checklist', {
@@ -21,17 +23,18 @@ const CARDS = {
   }),
 };
 
-async function renderCard(card, mode) {
+async function renderCard(card, mode, size = 'full') {
+  const span = CARD_SPANS[size];
   await render(
     <AppProviders
       services={await createSignedInServices()}
       queryClient={createQueryClient({ gcTime: Infinity })}
     >
       <CardTile
-        card={{ ...card, ...CARD_SPANS.full }}
+        card={{ ...card, ...span }}
         cardStyle="leaf"
-        width={358}
-        height={174}
+        width={getSpanLength(span.w, GRID_WIDTH)}
+        height={getSpanLength(span.h, GRID_WIDTH)}
         mode={mode}
       />
     </AppProviders>,
@@ -65,6 +68,21 @@ describe('CardTile', () => {
       expect(screen.getByText(expectedText, INCLUDING_HIDDEN)).toBeOnTheScreen();
       expect(listControls()).toEqual([]);
     });
+  });
+
+  it('omits the conflict label on a wide checklist, where it would cover the next item', async () => {
+    await renderCard({ ...CARDS.checklist, conflictTexts: ['Swim'] }, 'interactive', 'wide');
+
+    expect(screen.queryByText('Two versions', INCLUDING_HIDDEN)).toBeNull();
+  });
+
+  it.each([
+    ['checklist', 'Stretch'],
+    ['link', 'example.com'],
+  ])('limits the title of a wide %s card to two lines', async (type, title) => {
+    await renderCard(CARDS[type], 'readOnly', 'wide');
+
+    expect(screen.getByText(title, INCLUDING_HIDDEN)).toHaveProp('numberOfLines', 2);
   });
 
   it('does not label a printed expense as private', async () => {

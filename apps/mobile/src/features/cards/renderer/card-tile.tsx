@@ -5,7 +5,7 @@ import { Pressable, StyleSheet, View, type AccessibilityProps, type ViewProps } 
 import { MaxFontScaleContext } from '../../../shared/components/text';
 import { useDeviceLocale } from '../../../shared/locale/device-locale';
 import { useTheme } from '../../../shared/theme/theme';
-import { CONFLICT_BADGE_INSET, ConflictBadge } from '../../conflicts/conflict-badge';
+import { ConflictBadge, getConflictBadgeInset } from '../../conflicts/conflict-badge';
 import { CARD_APPEARANCES, getCardColor } from '../card-appearance';
 import type { CardDisplayMode, CardViewProps } from '../card-definition';
 import { describeCard, getCardDefinition } from '../card-definitions';
@@ -53,7 +53,7 @@ export function CardTile({
   const [isPressed, setIsPressed] = useState(false);
   const { corners, outer, inset, border } = getCardFrameStyle(cardStyle, card.id, theme);
   const hasConflict = mode === 'interactive' && card.conflictTexts.length > 0;
-  const badgeInset = hasConflict && card.w > 1 ? CONFLICT_BADGE_INSET : 0;
+  const badgeInset = hasConflict ? getConflictBadgeInset(card) : 0;
   const description = `${CARD_APPEARANCES[card.type].label}: ${describeCard(card, locale)}`;
   const label = [authorName, description, hasConflict && 'two versions'].filter(Boolean).join(', ');
   const hasControls =
@@ -95,9 +95,9 @@ export function CardTile({
             />
           </MaxFontScaleContext>
         </View>
-        {hasConflict && <ConflictBadge hasLabel={badgeInset > 0} />}
         <View style={[styles.border, corners, border]} />
       </View>
+      {hasConflict && <ConflictBadge hasLabel={badgeInset > 0} />}
     </View>
   );
 }

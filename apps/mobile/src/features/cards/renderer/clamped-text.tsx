@@ -5,10 +5,12 @@ import { Text, useFontScale, type TextProps } from '../../../shared/components/t
 interface ClampedTextProps extends TextProps {
   variant: TextVariant;
   maxHeight: number;
+  maxLineCount?: number;
 }
 
 /** Shows as many whole lines as fit in `maxHeight`, and ends in an ellipsis. */
-export function ClampedText({ maxHeight, ...props }: ClampedTextProps) {
+export function ClampedText({ maxHeight, maxLineCount = Infinity, ...props }: ClampedTextProps) {
   const lineHeight = textVariants[props.variant].lineHeight * useFontScale();
-  return <Text numberOfLines={Math.max(Math.floor(maxHeight / lineHeight), 1)} {...props} />;
+  const lineCount = Math.min(Math.floor(maxHeight / lineHeight), maxLineCount);
+  return <Text numberOfLines={Math.max(lineCount, 1)} {...props} />;
 }

@@ -1,4 +1,4 @@
-import { spacing } from '@dayleaf/tokens';
+import { spacing, weatherColors } from '@dayleaf/tokens';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '../../../shared/components/chip';
@@ -13,9 +13,8 @@ import { useWeatherRetry, type WeatherRetry } from './weather-queries';
 /** A shorter card has room for either the icon or Retry. */
 const MIN_HEIGHT_FOR_ICON_AND_RETRY = 164;
 
-interface LayoutProps {
+interface LayoutProps extends Pick<CardViewProps<'weather'>, 'size' | 'height'> {
   place: string;
-  height: number;
   retry: WeatherRetry | null;
 }
 
@@ -63,10 +62,16 @@ function WideNotice({ place, retry }: LayoutProps) {
   );
 }
 
-function TallNotice({ place, height, retry }: LayoutProps) {
-  const hasIcon = !retry || height >= MIN_HEIGHT_FOR_ICON_AND_RETRY;
+function TallNotice({ place, size, height, retry }: LayoutProps) {
+  const isFull = size === 'full';
+  const hasIcon = !isFull && (!retry || height >= MIN_HEIGHT_FOR_ICON_AND_RETRY);
   return (
     <View style={styles.tall}>
+      {isFull && (
+        <View style={styles.artwork}>
+          <Icon name="cloudOff" size={height / 2} tintColor={weatherColors.darkCloud} />
+        </View>
+      )}
       <View aria-hidden style={styles.tallTexts}>
         <Text variant="overline" color="textSecondary" numberOfLines={1}>
           {place}
@@ -91,6 +96,7 @@ export function UnavailableConditions({ card, size, height, mode }: CardViewProp
   return (
     <Layout
       place={card.payload.place || 'Weather'}
+      size={size}
       height={height}
       retry={mode === 'interactive' ? retry : null}
     />
@@ -123,5 +129,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     pointerEvents: 'none',
   },
+  artwork: { position: 'absolute', top: '25%', right: spacing.xl, pointerEvents: 'none' },
   message: { gap: spacing.xxs },
 });

@@ -126,7 +126,7 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.xxs,
+    paddingHorizontal: '7%',
   },
   artwork: { position: 'absolute' },
 });

@@ -5,6 +5,7 @@ describe('formatTemperature', () => {
   it.each([
     [14.2, 'celsius', '14°'],
     [-0.3, 'celsius', '0°'],
+    [-4.8, 'celsius', '−5°'],
     [14.2, 'fahrenheit', '58°'],
   ])('shows %d °C in %s as %s', (tempC, temperatureUnit, expected) => {
     expect(formatTemperature(tempC, { ...TEST_LOCALE, temperatureUnit })).toBe(expected);

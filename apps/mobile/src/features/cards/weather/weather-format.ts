@@ -11,7 +11,8 @@ export function hasConditions({ code, tempC }: CardPayload<'weather'>): boolean 
 
 export function formatTemperature(tempC: number | null, locale: DeviceLocale): string | null {
   if (tempC === null) return null;
-  return `${Math.round(locale.temperatureUnit === 'fahrenheit' ? tempC * 1.8 + 32 : tempC)}°`;
+  const degrees = Math.round(locale.temperatureUnit === 'fahrenheit' ? tempC * 1.8 + 32 : tempC);
+  return `${degrees < 0 ? '−' : ''}${Math.abs(degrees)}°`;
 }
 
 export function describeWeatherCode(code: number | null): string | null {
