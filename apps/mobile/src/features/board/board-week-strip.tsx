@@ -25,7 +25,8 @@ export function BoardWeekStrip({ controller }: { controller: BoardController }) 
   function getDotColor(date: LocalDate): string | undefined {
     const day = activeDays?.find((activeDay) => activeDay.date === date);
     if (!day) return undefined;
-    return day.moodLevel === null ? colors.borderStrong : moodColors[day.moodLevel];
+    if (day.moodLevel !== null) return moodColors[day.moodLevel];
+    return date === controller.date ? colors.onAccent : colors.borderStrong;
   }
 
   return (

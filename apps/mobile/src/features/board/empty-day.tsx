@@ -12,26 +12,37 @@ import { CARD_APPEARANCES } from '../cards/card-appearance';
 import { useBuildNewCardHref } from '../cards/editor/editor-target';
 
 const SUGGESTED_TYPES = ['note', 'photo', 'checklist'] as const;
-const SMALL_TILE_SIZE = 52;
-/** In a shorter window, the artwork would push the mood row out of view. */
-const MIN_ARTWORK_WINDOW_HEIGHT = 700;
+/** In a smaller window, the regular layout would push the mood row out of view. */
+const MIN_REGULAR_WINDOW_HEIGHT = 700;
 
-function ArtworkTile({ icon, color, size }: { icon: IconName; color: ColorName; size: number }) {
+interface ArtworkTileProps {
+  icon: IconName;
+  iconSize: number;
+  color: ColorName;
+  size: number;
+}
+
+function ArtworkTile({ icon, iconSize, color, size }: ArtworkTileProps) {
   const { colors } = useTheme();
   return (
     <View style={[styles.tile, { width: size, height: size, backgroundColor: colors[color] }]}>
-      <Icon name={icon} size={size > SMALL_TILE_SIZE ? 34 : 20} color="textSecondary" />
+      <Icon name={icon} size={iconSize} color="textSecondary" />
     </View>
   );
 }
 
-function Artwork() {
+function Artwork({ cellSize }: { cellSize: number }) {
   return (
     <View style={styles.row}>
-      <ArtworkTile icon="camera" color="cardWeather" size={2 * SMALL_TILE_SIZE + spacing.xs} />
+      <ArtworkTile
+        icon="camera"
+        iconSize={34}
+        color="cardWeather"
+        size={2 * cellSize + spacing.xs}
+      />
       <View style={styles.column}>
-        <ArtworkTile icon="edit" color="cardNote" size={SMALL_TILE_SIZE} />
-        <ArtworkTile icon="check" color="cardPhoto" size={SMALL_TILE_SIZE} />
+        <ArtworkTile icon="edit" iconSize={20} color="cardNote" size={cellSize} />
+        <ArtworkTile icon="check" iconSize={20} color="cardPhoto" size={cellSize} />
       </View>
     </View>
   );
@@ -39,10 +50,10 @@ function Artwork() {
 
 export function EmptyDay({ date }: { date: LocalDate }) {
   const buildNewCardHref = useBuildNewCardHref(date);
-  const hasArtwork = useWindowDimensions().height >= MIN_ARTWORK_WINDOW_HEIGHT;
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
   return (
-    <EmptyState artwork={hasArtwork && <Artwork />} title="Add your first card">
-      <View style={styles.row}>
+    <EmptyState artwork={<Artwork cellSize={isCompact ? 40 : 52} />} title="Add your first card">
+      <View style={[styles.row, isCompact && styles.compactRow]}>
         {SUGGESTED_TYPES.map((type) => {
           const { label, icon } = CARD_APPEARANCES[type];
           return (
@@ -62,6 +73,7 @@ export function EmptyDay({ date }: { date: LocalDate }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: spacing.xs },
+  compactRow: { columnGap: spacing.xxs },
   column: { gap: spacing.xs },
   tile: { ...leafCorners, alignItems: 'center', justifyContent: 'center' },
 });

@@ -27,6 +27,7 @@ function CurrencySheet({
       <Sheet controller={controller} title="Currency" isFullHeight>
         <CurrencyList
           selectedCode={currency}
+          paddingHorizontal={spacing.lg}
           onSelect={(code) => {
             onChange(code);
             controller.close();

@@ -1,7 +1,8 @@
-import { radii, sizes, spacing } from '@dayleaf/tokens';
+import { radii, spacing } from '@dayleaf/tokens';
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '../../shared/components/icon';
 import { Text } from '../../shared/components/text';
@@ -45,19 +46,20 @@ function CurrencyRow({ currency: { code, name }, isSelected, onSelect }: Currenc
 interface CurrencyListProps {
   selectedCode: string;
   onSelect: (code: string) => void;
-  bottomInset?: number;
+  paddingHorizontal: number;
 }
 
 /** A search field above every ISO 4217 currency. It fills its parent. */
-export function CurrencyList({ selectedCode, onSelect, bottomInset }: CurrencyListProps) {
+export function CurrencyList({ selectedCode, onSelect, paddingHorizontal }: CurrencyListProps) {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const { currencyCode: regionCode } = useDeviceLocale();
   const [query, setQuery] = useState('');
   // Fixed at mount, so that a row does not move when it is selected.
   const [preferredCodes] = useState([selectedCode, regionCode, ...COMMON_CODES]);
 
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, { paddingHorizontal }]}>
       <TextField
         label="Search currencies"
         placeholder="Currency or country"
@@ -75,7 +77,7 @@ export function CurrencyList({ selectedCode, onSelect, bottomInset }: CurrencyLi
         keyExtractor={({ code }) => code}
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
-        contentContainerStyle={{ paddingBottom: bottomInset }}
+        contentContainerStyle={{ paddingBottom: insets.bottom }}
         renderItem={({ item }) => (
           <CurrencyRow
             currency={item}
@@ -94,7 +96,7 @@ export function CurrencyList({ selectedCode, onSelect, bottomInset }: CurrencyLi
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  container: { flex: 1, gap: spacing.xs, paddingHorizontal: sizes.screenMargin },
+  container: { flex: 1, gap: spacing.xs },
   row: {
     minHeight: 48,
     flexDirection: 'row',

@@ -1,5 +1,5 @@
+import { sizes } from '@dayleaf/tokens';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { NavigationHeader } from '../../shared/components/navigation-header';
 import { Screen } from '../../shared/components/screen';
@@ -11,7 +11,6 @@ import {
 import { CurrencyList } from './currency-list';
 
 export default function CurrencyScreen() {
-  const insets = useSafeAreaInsets();
   const selectedCode = useDefaultCurrency();
   const updateMutation = useUpdateProfileSettings();
 
@@ -28,7 +27,7 @@ export default function CurrencyScreen() {
           <CurrencyList
             selectedCode={selectedCode}
             onSelect={selectCurrency}
-            bottomInset={insets.bottom}
+            paddingHorizontal={sizes.screenMargin}
           />
         )}
       </KeyboardAvoidingView>

@@ -82,7 +82,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     overflow: 'hidden',
     borderRadius: radii.control,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.borderStrong,
   },
   badge: {
     position: 'absolute',

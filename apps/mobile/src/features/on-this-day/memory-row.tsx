@@ -43,7 +43,7 @@ export function MemoryRow({ date }: { date: LocalDate }) {
           <Text variant="overline" color="textSecondary">
             {ageLabel}
           </Text>
-          <Text variant="prose" numberOfLines={1}>
+          <Text variant="prose" numberOfLines={2}>
             {summary}
           </Text>
         </View>

@@ -112,7 +112,7 @@ const styles = StyleSheet.create({
   singleCard: { alignItems: 'center', transform: [{ rotate: '-2.5deg' }] },
   tape: {
     position: 'absolute',
-    top: -21,
+    top: -24,
     width: 112,
     height: 32,
     backgroundColor: postcardTapeColor,

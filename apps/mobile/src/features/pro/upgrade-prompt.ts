@@ -8,7 +8,7 @@ const { free, pro } = PLAN_LIMITS;
 const UPGRADE_PROMPTS = {
   photos: {
     title: 'More photos with Pro',
-    message: `A card holds ${free.maxPhotosPerCard} photos. With Pro it holds ${pro.maxPhotosPerCard}.`,
+    message: `A card holds ${free.maxPhotosPerCard} photos, or ${pro.maxPhotosPerCard} with Pro.`,
   },
   boxes: {
     title: 'More boxes with Pro',

@@ -59,7 +59,7 @@ export default function RoutinesScreen() {
   return (
     <Screen>
       <NavigationHeader title="Routines" />
-      <ScreenScrollView>
+      <ScreenScrollView contentContainerStyle={{ paddingTop: spacing.xs }}>
         {routines?.length === 0 && (
           <EmptyState
             artwork={<IconBadge icon="repeat" size={72} />}

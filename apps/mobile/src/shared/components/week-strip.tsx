@@ -1,5 +1,5 @@
-import { radii, sizes, spacing } from '@dayleaf/tokens';
-import { View } from 'react-native';
+import { radii, sizes } from '@dayleaf/tokens';
+import { useWindowDimensions, View } from 'react-native';
 
 import { formatDate } from '../dates/date-format';
 import {
@@ -93,6 +93,8 @@ export function WeekStrip({
   const today = useToday();
   const { firstWeekday } = useDeviceLocale();
   const currentWeekStart = getWeekRange(today, firstWeekday).startDate;
+  const freeWidth = useWindowDimensions().width - DAYS_PER_WEEK * sizes.touchTarget;
+  const paddingHorizontal = Math.min(freeWidth / 2, sizes.screenMargin);
 
   function getWeekIndex(date: LocalDate): number {
     return Math.floor(countDaysBetween(currentWeekStart, date) / DAYS_PER_WEEK);
@@ -124,7 +126,7 @@ export function WeekStrip({
           maxIndex={getWeekIndex(futureDates.at(-1) ?? today)}
           onIndexChange={(weekIndex) => shiftWeeks(weekIndex - selectedWeekIndex)}
           renderPage={(weekIndex) => (
-            <View style={styles.week}>
+            <View style={[styles.week, { paddingHorizontal }]}>
               {listWeekDates(weekIndex).map((date) => (
                 <DayButton
                   key={date}
@@ -146,12 +148,7 @@ export function WeekStrip({
 
 const useStyles = createStyleHook(({ colors }) => ({
   strip: { height: WEEK_STRIP_HEIGHT },
-  week: {
-    flex: 1,
-    flexDirection: 'row',
-    justifyContent: 'space-evenly',
-    paddingHorizontal: spacing.xxs,
-  },
+  week: { flex: 1, flexDirection: 'row', justifyContent: 'space-between' },
   day: {
     width: sizes.touchTarget,
     alignItems: 'center',

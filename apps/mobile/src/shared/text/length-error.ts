@@ -6,5 +6,5 @@ import { formatCount } from './format-count';
 export function getLengthError(text: string, maxLength: number): string | undefined {
   const excessCount = countCodePoints(text) - maxLength;
   if (excessCount <= 0) return undefined;
-  return `That’s ${formatCount(excessCount, 'character')} too long. The limit is ${maxLength}.`;
+  return `${formatCount(excessCount, 'character')} too long. The limit is ${maxLength}.`;
 }

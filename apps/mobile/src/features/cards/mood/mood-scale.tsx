@@ -1,12 +1,16 @@
 import { moodCardColors, radii, spacing } from '@dayleaf/tokens';
 import { MOOD_LEVELS, type MoodLevel } from '@dayleaf/types';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '../../../shared/components/text';
 import { Touchable } from '../../../shared/components/touchable';
 import { useTheme } from '../../../shared/theme/theme';
 import { MoodFace } from './mood-face';
 import { MOOD_LABELS } from './mood-labels';
+
+const MAX_FACE_SIZE = 46;
+/** The share of the window's width that leaves room for the outline of the selected face. */
+const FACE_WIDTH_RATIO = 0.125;
 
 interface MoodScaleProps {
   selectedLevel?: MoodLevel | null;
@@ -16,6 +20,7 @@ interface MoodScaleProps {
 /** The five faces as a row of buttons. */
 export function MoodScale({ selectedLevel, onSelect }: MoodScaleProps) {
   const { colors, scheme } = useTheme();
+  const faceSize = Math.min(useWindowDimensions().width * FACE_WIDTH_RATIO, MAX_FACE_SIZE);
   return (
     <View style={styles.row}>
       {MOOD_LEVELS.map((level) => {
@@ -34,7 +39,7 @@ export function MoodScale({ selectedLevel, onSelect }: MoodScaleProps) {
               },
             ]}
           >
-            <MoodFace level={level} size={46} />
+            <MoodFace level={level} size={faceSize} />
             <Text
               variant={isSelected ? 'captionStrong' : 'caption'}
               color={isSelected ? 'textPrimary' : 'textSecondary'}

@@ -1,4 +1,4 @@
-import { radii, sizes, spacing } from '@dayleaf/tokens';
+import { radii, spacing } from '@dayleaf/tokens';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -64,7 +64,7 @@ export function MoodTagPicker({ value, error, onChange }: MoodTagPickerProps) {
 
   return (
     <View style={styles.container}>
-      <SectionTitle>Add a tag</SectionTitle>
+      <SectionTitle isIndented={false}>Add a tag</SectionTitle>
       <View style={styles.grid}>
         {PRESET_TAGS.map((tag) => (
           <TagOption
@@ -97,7 +97,8 @@ const useStyles = createStyleHook(({ colors }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.xxs },
   touchArea: { width: '16.6%', padding: spacing.xxs },
   option: {
-    height: sizes.control,
+    width: '100%',
+    aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.control,

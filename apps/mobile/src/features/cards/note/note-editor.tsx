@@ -28,31 +28,34 @@ export function NoteEditor({ session }: CardEditorProps<'note'>) {
 
   return (
     <CardEditorSheet editor={editor} title="Note">
-      <View style={styles.field}>
-        <TextInput
-          label="Note text"
-          variant="prose"
-          placeholder="What do you want to remember?"
-          autoFocus
-          multiline
-          value={editor.draft.text}
-          onChangeText={(text) => editor.updateDraft({ text })}
-          style={[styles.input, { height: inputHeight }]}
-        />
-        <Text
-          variant="overline"
-          color={length > TEXT_LIMITS.note ? 'danger' : 'textSecondary'}
-          align="right"
-        >
-          {length} / {TEXT_LIMITS.note}
-        </Text>
+      <View style={styles.container}>
+        <View style={[styles.field, editor.errors.text !== undefined && styles.invalidField]}>
+          <TextInput
+            label="Note text"
+            variant="prose"
+            placeholder="What do you want to remember?"
+            autoFocus
+            multiline
+            value={editor.draft.text}
+            onChangeText={(text) => editor.updateDraft({ text })}
+            style={[styles.input, { height: inputHeight }]}
+          />
+          <Text
+            variant="overline"
+            color={length > TEXT_LIMITS.note ? 'danger' : 'textSecondary'}
+            align="right"
+          >
+            {length} / {TEXT_LIMITS.note}
+          </Text>
+        </View>
+        <FieldError message={editor.errors.text} />
       </View>
-      <FieldError message={editor.errors.text} />
     </CardEditorSheet>
   );
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
+  container: { gap: spacing.xxs },
   field: {
     ...leafCorners,
     paddingHorizontal: spacing.md,
@@ -61,5 +64,6 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderColor: colors.cardBorder,
     backgroundColor: colors.cardNote,
   },
+  invalidField: { borderColor: colors.danger },
   input: { paddingHorizontal: 0, paddingVertical: spacing.xxs, textAlignVertical: 'top' },
 }));

@@ -34,7 +34,7 @@ export function WeatherCodePicker({ code, onChange }: WeatherCodePickerProps) {
   const flexBasis = width / fontScale >= MIN_WIDTH_FOR_ONE_ROW ? sizes.touchTarget : '30%';
   return (
     <View style={styles.container}>
-      <SectionTitle>{TITLE}</SectionTitle>
+      <SectionTitle isIndented={false}>{TITLE}</SectionTitle>
       <View role="radiogroup" aria-label={TITLE} style={styles.options}>
         {OPTIONS.map(({ group, label }) => {
           const [optionCode] = WEATHER_GROUPS[group].codes;

@@ -1,5 +1,5 @@
-import { staticColors } from '@dayleaf/tokens';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { spacing, staticColors } from '@dayleaf/tokens';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '../../../../shared/components/empty-state';
 import { IconBadge } from '../../../../shared/components/icon-badge';
@@ -33,15 +33,18 @@ export function ViewerPhoto({ onLoadAspectRatio, ...source }: ViewerPhotoProps) 
     );
   }
   return (
-    <EmptyState
-      artwork={<IconBadge icon="image" size={64} />}
-      title="Not here yet"
-      message="This photo will appear once it’s backed up and you’re online."
-    />
+    <View style={styles.notice}>
+      <EmptyState
+        artwork={<IconBadge icon="image" size={64} />}
+        title="Not here yet"
+        message="This photo will appear once it’s backed up and you’re online."
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  notice: { flex: 1, paddingHorizontal: spacing.xl },
   // expo-image decodes at the view's size. Twice the size keeps detail for zooming, with a bound
   // on memory that allowDownscaling={false} would not have.
   oversampledImage: { position: 'absolute', inset: '-50%', transform: [{ scale: 0.5 }] },
