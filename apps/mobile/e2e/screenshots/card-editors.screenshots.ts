@@ -59,6 +59,15 @@ test('expense editor and currencies', async ({ page }) => {
   await captureScreen(page, 'currency-picker');
 });
 
+test('expense editor with the largest amount', async ({ page }) => {
+  await launchApp(page);
+  await openNewCardEditor(page, 'Expense');
+  await typeAmount(page, '999999.99');
+  await page.getByLabel('Expense note').fill('Deposit for the flat by the river. '.repeat(9));
+  await getButton(page, 'Save').click();
+  await captureScreen(page, 'expense-editor-longest');
+});
+
 test('link editor', async ({ page }) => {
   await launchApp(page);
   await signIn(page);

@@ -59,6 +59,7 @@ for (const type of ['note', 'checklist', 'expense', 'link', 'weather']) {
       );
       await getButton(page, `${index + 1} day streak`).waitFor();
       await getButton(page, new RegExp(`^${type}: `, 'i')).waitFor();
+      await page.getByText('Checking your backup').first().waitFor({ state: 'detached' });
       await captureScreen(page, `sizes-${name}`);
       await page.clock.fastForward('24:00:00');
     }

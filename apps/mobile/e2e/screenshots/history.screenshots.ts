@@ -8,6 +8,7 @@ test('history and search', async ({ page }) => {
   await captureScreen(page, 'history-empty');
 
   await loadSampleJournal(page);
+  await page.getByText(/^2027 · \d+ days kept/).waitFor();
   await captureScreen(page, 'history-current-month');
 
   await getButton(page, 'Previous month').click();
@@ -28,4 +29,14 @@ test('history and search', async ({ page }) => {
 
   await getRadio(page, 'Checklists').click();
   await captureScreen(page, 'search-no-results');
+});
+
+test('the longest date', async ({ page }) => {
+  await launchApp(page, { time: '2026-09-30T09:41:00+02:00' });
+  await getButton(page, 'Add a note').waitFor();
+  await captureScreen(page, 'today-longest');
+
+  await openTab(page, 'History');
+  await page.getByText('Nothing here yet').first().waitFor();
+  await captureScreen(page, 'history-longest');
 });

@@ -8,6 +8,7 @@ test('journey', async ({ page }) => {
   await captureScreen(page, 'journey-empty');
 
   await seedCards(page, [{ content: { type: 'mood', payload: { level: 4, tag: null } } }]);
+  await page.getByText('Good on average').waitFor();
   await captureScreen(page, 'journey-first-day');
 
   await loadSampleJournal(page);
@@ -27,4 +28,21 @@ test('journey', async ({ page }) => {
 
   await page.getByText(/^Your average mood/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'journey-year-in-moods');
+});
+
+test('journey with the largest amounts', async ({ page }) => {
+  await launchApp(page);
+  await seedCards(
+    page,
+    ['MWK', 'MWK', 'MWK', 'EUR'].map((currency) => ({
+      content: {
+        type: 'expense',
+        payload: { amount: '999999.99', currency, category: 'home', note: '' },
+      },
+    })),
+  );
+  await openTab(page, 'Journey');
+  await getRadio(page, /^MWK/).click();
+  await page.getByText(/Touch a chart/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'journey-longest');
 });

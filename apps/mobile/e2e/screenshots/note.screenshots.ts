@@ -26,5 +26,6 @@ test('card picker and note editor', async ({ page }) => {
   await captureScreen(page, 'editor-delete-dialog');
 
   await getButton(page.getByRole('alertdialog'), 'Delete').click();
+  await getButton(page, /^Note: /).waitFor({ state: 'detached' });
   await captureScreen(page, 'card-deleted-toast');
 });

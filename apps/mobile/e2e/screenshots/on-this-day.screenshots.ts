@@ -11,6 +11,7 @@ test('on this day', async ({ page }) => {
     buildNote('Made it to the top for sunrise', { date: '2026-01-08' }),
     buildNote('First night in the new flat, with boxes for chairs', { date: '2022-01-08' }),
   ]);
+  await getButton(page, 'Show 1 more memory').waitFor();
   await captureScreen(page, 'on-this-day');
 
   await getButton(page, 'Show 1 more memory').click();

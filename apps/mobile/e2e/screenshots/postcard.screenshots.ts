@@ -54,6 +54,7 @@ async function buildEightCards(page: Page): Promise<SeedCard[]> {
 }
 
 async function capturePostcard(page: Page, name: string): Promise<void> {
+  await getButton(page, 'Share').waitFor();
   await captureScreen(page, name);
   await writeFile(getScreenshotPath(page, `${name}-exported`), await exportPostcard(page));
 }
@@ -84,6 +85,7 @@ test('decorate, and a postcard of 8 cards', async ({ page }) => {
   await getButton(page, 'Apply').click();
   await getButton(page, 'Apply').waitFor({ state: 'hidden' });
   await openRoute(page, '/postcard');
+  await page.getByText('Day 2 in a row').waitFor();
   await capturePostcard(page, 'postcard-8-cards');
 
   await page.getByRole('switch', { name: 'Include expenses' }).click();
