@@ -24,7 +24,7 @@ export const amountSchema = z
 export const currencyCodeSchema = z.string().regex(/^[A-Z]{3}$/);
 export const localTimeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
 export const timestampSchema = z.iso.datetime();
-export const webUrlSchema = createTextSchema(TEXT_LIMITS.url).regex(/^https?:\/\/[^\0- ]+$/);
+const webUrlSchema = createTextSchema(TEXT_LIMITS.url).regex(/^https?:\/\/[^\0- ]+$/);
 
 const checklistItemSchema = z.object({
   id: z.uuid(),

@@ -26,7 +26,7 @@ export interface SampleJournalOptions {
   mediaIds?: readonly string[];
 }
 
-export interface SampleJournal {
+interface SampleJournal {
   boards: Board[];
   cards: Card[];
   routines: Routine[];

@@ -14,7 +14,7 @@ const WEB_ONLY_RULES = [
 ];
 
 /** Reserves the room of a phone's status bar and home indicator. */
-export async function emulateSafeArea(page: Page): Promise<void> {
+async function emulateSafeArea(page: Page): Promise<void> {
   const session = await page.context().newCDPSession(page);
   const isSmallPhone = page.viewportSize()?.width === 320;
   const insets = isSmallPhone ? { top: 20, bottom: 0 } : { top: 47, bottom: 34 };

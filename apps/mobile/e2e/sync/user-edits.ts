@@ -29,7 +29,7 @@ import { TEST_DATE } from '../../test/factories';
 import type { SimulatedDevice } from './simulated-device';
 import { listCardTexts, type TextTracker } from './text-tracker';
 
-export interface EditContext {
+interface EditContext {
   writer: JournalWriter;
   device: SimulatedDevice;
   tracker: TextTracker;

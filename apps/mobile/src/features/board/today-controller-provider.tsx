@@ -4,8 +4,10 @@ import { useToday } from '../../shared/dates/today-store';
 import { createRequiredContext } from '../../shared/react/required-context';
 import { useBoardController, type BoardController } from './use-board-controller';
 
-export const [TodayControllerContext, useTodayController] =
+const [TodayControllerContext, useTodayController] =
   createRequiredContext<BoardController>('TodayControllerContext');
+
+export { useTodayController };
 
 /** Shares the Today tab's state with the tab bar, whose "+" adds to the visible day. */
 export function TodayControllerProvider({ children }: PropsWithChildren) {

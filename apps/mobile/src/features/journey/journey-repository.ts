@@ -1,5 +1,5 @@
 import type { CardType } from '@dayleaf/types';
-import { and, countDistinct, eq, sql, type SQL } from 'drizzle-orm';
+import { and, countDistinct, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import type { Connection } from '../../infrastructure/database/database';
 import { cards, routines } from '../../infrastructure/database/schema/journal';
@@ -57,7 +57,11 @@ async function countActiveDays(connection: Connection, range: DateRange): Promis
   return row?.dayCount ?? 0;
 }
 
-function selectDailyMoods(connection: Connection, range: DateRange) {
+/** The result can be awaited, or embedded in another statement. */
+function selectDailyMoods(
+  connection: Connection,
+  range: DateRange,
+): SQLWrapper & PromiseLike<DailyMood[]> {
   return connection
     .select({
       date: cards.date,

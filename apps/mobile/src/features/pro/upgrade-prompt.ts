@@ -20,7 +20,7 @@ const UPGRADE_PROMPTS = {
   },
 };
 
-export type UpgradeLimit = keyof typeof UPGRADE_PROMPTS;
+type UpgradeLimit = keyof typeof UPGRADE_PROMPTS;
 
 /** Explains the free plan's `limit`, and opens the Pro screen if the user asks for it. */
 export async function showUpgradePrompt(limit: UpgradeLimit): Promise<void> {

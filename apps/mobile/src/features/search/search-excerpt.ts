@@ -10,7 +10,7 @@ const CONTEXT_CHARACTER_COUNT = 18;
 // A character with the combining marks, or half-width Japanese voicing marks, that follow it.
 const CHARACTER_PATTERN = /.[\p{M}\uFF9E\uFF9F]*/gu;
 
-export interface ExcerptPart {
+interface ExcerptPart {
   text: string;
   isMatch: boolean;
 }

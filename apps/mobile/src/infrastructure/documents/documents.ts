@@ -11,7 +11,7 @@ export interface WritableFile {
   appendBytes(bytes: Bytes): Promise<void>;
 }
 
-export interface TemporaryFile extends WritableFile {
+interface TemporaryFile extends WritableFile {
   getUri(): string;
   deleteFile(): void;
 }

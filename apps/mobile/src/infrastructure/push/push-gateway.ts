@@ -10,7 +10,7 @@ export interface PushGateway {
   onMessage: (listener: (message: PushMessage) => void) => () => void;
 }
 
-export interface PushDispatcher extends PushGateway {
+interface PushDispatcher extends PushGateway {
   /** Calls every listener. A message is dropped while the gateway is not registered. */
   dispatchMessage: (message: PushMessage) => void;
 }

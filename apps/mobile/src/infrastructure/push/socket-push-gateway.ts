@@ -1,5 +1,5 @@
 import type { OpenSocket } from '../realtime/realtime-socket';
-import { createPushDispatcher, type PushGateway, type PushMessage } from './push-gateway';
+import { createPushDispatcher, type PushGateway } from './push-gateway';
 
 /** Returns a gateway that receives from every socket that the returned `openSocket` opens. */
 export function attachPushGateway(openSocket: OpenSocket): {
@@ -11,7 +11,7 @@ export function attachPushGateway(openSocket: OpenSocket): {
     pushGateway,
     openSocket(options) {
       const socket = openSocket(options);
-      socket.subscribe('push:message', (body) => dispatchMessage(body as PushMessage));
+      socket.subscribe('push:message', dispatchMessage);
       return socket;
     },
   };

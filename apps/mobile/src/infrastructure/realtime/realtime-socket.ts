@@ -1,4 +1,4 @@
-import type { SyncRecord } from '@dayleaf/types';
+import type { ApiSchemas, SyncRecord } from '@dayleaf/types';
 
 /** The body of each event, by name. `connect` also follows every reconnection. */
 export interface SocketEvents {
@@ -8,7 +8,7 @@ export interface SocketEvents {
   'card:delete': SyncRecord;
   'box:changed': { boxId: string };
   'day:changed': undefined;
-  'push:message': unknown;
+  'push:message': ApiSchemas['ActivityResponse'];
 }
 
 export type SocketEventName = keyof SocketEvents;

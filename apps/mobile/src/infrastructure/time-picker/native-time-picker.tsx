@@ -9,14 +9,21 @@ import { useDeviceLocale } from '../../shared/locale/device-locale';
 import { useTheme } from '../../shared/theme/theme';
 import type { TimePickerProps } from './time-picker';
 
+interface PickerOptions {
+  mode: 'time';
+  timeZoneName: string;
+  value: Date;
+  onValueChange: (event: unknown, date: Date) => void;
+}
+
 /** The picker works in UTC, so that the value depends on neither the time zone nor the date. */
-function buildPickerOptions({ value, onChange }: TimePickerProps) {
+function buildPickerOptions({ value, onChange }: TimePickerProps): PickerOptions {
   return {
     mode: 'time',
     timeZoneName: 'UTC',
     value: new Date(`2000-01-01T${value}:00Z`),
-    onValueChange: (_event: unknown, date: Date) => onChange(date.toISOString().slice(11, 16)),
-  } as const;
+    onValueChange: (_event, date) => onChange(date.toISOString().slice(11, 16)),
+  };
 }
 
 function WheelTimePicker(props: TimePickerProps) {

@@ -22,7 +22,7 @@ import { SHEET_OPEN_TIMING, type SheetController } from './use-sheet-controller'
 const DISMISS_DISTANCE = 110;
 const DISMISS_VELOCITY = 900;
 
-export interface SheetProps extends PropsWithChildren {
+interface SheetProps extends PropsWithChildren {
   controller: SheetController;
   title: string;
   headerActions?: ReactNode;

@@ -24,7 +24,7 @@ export function createStyleHook<Styles extends Record<string, ViewStyle | TextSt
   buildStyles: (theme: Theme) => Styles,
 ): () => Styles {
   const stylesByScheme = { light: buildStyles(themes.light), dark: buildStyles(themes.dark) };
-  return function useStyles() {
+  return function useStyles(): Styles {
     return stylesByScheme[use(ColorSchemeContext)];
   };
 }

@@ -21,7 +21,7 @@ import { askToSaveOrDiscard, confirmCardDeletion } from './editor-dialogs';
 import type { EditorSession } from './editor-session';
 import { usePersistedDraft } from './use-persisted-draft';
 
-export type DraftErrors<Draft> = Partial<Record<keyof Draft, string>>;
+type DraftErrors<Draft> = Partial<Record<keyof Draft, string>>;
 
 export type ParsedDraft<Type extends CardType, Draft> =
   { payload: CardPayload<Type> } | { errors: DraftErrors<Draft> };

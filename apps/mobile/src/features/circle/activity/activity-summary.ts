@@ -4,7 +4,7 @@ import type { DeviceLocale } from '../../../shared/locale/device-locale';
 import { formatDayName, formatNames } from '../circle-format';
 import type { Activity } from '../circle-types';
 
-export interface ActivitySummary {
+interface ActivitySummary {
   actorNames: string;
   action: string;
   latest: Activity;
