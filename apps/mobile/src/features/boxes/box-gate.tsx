@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useApiClient } from '../../infrastructure/session/session-hooks';
+import { useIsSignedIn } from '../../infrastructure/session/session-hooks';
 import { Button } from '../../shared/components/button';
 import { EmptyState } from '../../shared/components/empty-state';
 import { IconBadge } from '../../shared/components/icon-badge';
@@ -40,7 +40,7 @@ function FormerBoxNotice({ box }: { box: Box }) {
 
 function MissingBoxState() {
   const query = useBoxListQuery();
-  if (!useApiClient())
+  if (!useIsSignedIn())
     return <SignInPrompt message="Keep your days side by side with the people you live with." />;
   if (!query.isSuccess || query.fetchStatus !== 'idle')
     return <QueryFallback query={query} skeleton={<BoxBoardSkeleton />} />;

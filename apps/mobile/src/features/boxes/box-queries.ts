@@ -12,7 +12,7 @@ import { requireApiClient } from '../../infrastructure/session/session';
 import {
   SERVER_QUERY_KEY,
   useAccount,
-  useApiClient,
+  useIsSignedIn,
   useSession,
 } from '../../infrastructure/session/session-hooks';
 import { deleteSharedPhotos } from '../media/photo-storage';
@@ -62,7 +62,7 @@ export function useBoxListQuery(): UseQueryResult<BoxResponse[]> {
       for (const box of formerBoxes ?? []) await deleteMemberPhotos(files, box);
       return responses;
     },
-    enabled: useApiClient() !== null,
+    enabled: useIsSignedIn(),
     retry: false,
   });
 }

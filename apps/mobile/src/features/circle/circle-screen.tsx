@@ -2,7 +2,7 @@ import { sizes, spacing } from '@dayleaf/tokens';
 import { router, useLocalSearchParams } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
-import { useApiClient } from '../../infrastructure/session/session-hooks';
+import { useIsSignedIn } from '../../infrastructure/session/session-hooks';
 import { LargeHeader } from '../../shared/components/large-header';
 import { Screen } from '../../shared/components/screen';
 import { ScreenScrollView } from '../../shared/components/screen-scroll-view';
@@ -43,7 +43,7 @@ function SignedOutCircle() {
 }
 
 export default function CircleScreen() {
-  return <Screen>{useApiClient() ? <SignedInCircle /> : <SignedOutCircle />}</Screen>;
+  return <Screen>{useIsSignedIn() ? <SignedInCircle /> : <SignedOutCircle />}</Screen>;
 }
 
 const styles = StyleSheet.create({

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { useJournalStore } from '../../infrastructure/journal/journal-hooks';
 import { useSocketEvent } from '../../infrastructure/realtime/realtime-hooks';
 import { useServices } from '../../infrastructure/services';
-import { useAccount, useApiClient } from '../../infrastructure/session/session-hooks';
+import { useAccount, useIsSignedIn } from '../../infrastructure/session/session-hooks';
 import { addUnseenActivity } from './activity/activity-queries';
 import { circleKeys, useInvalidation } from './circle-cache';
 import { deleteCachedCircle } from './friends/circle-repository';
@@ -13,7 +13,7 @@ import { useCircleQuery } from './friends/friend-queries';
 function usePushMessages(): void {
   const { pushGateway } = useServices();
   const queryClient = useQueryClient();
-  const isSignedIn = useApiClient() !== null;
+  const isSignedIn = useIsSignedIn();
 
   useEffect(() => (isSignedIn ? pushGateway.register() : undefined), [pushGateway, isSignedIn]);
   useEffect(

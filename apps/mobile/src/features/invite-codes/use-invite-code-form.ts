@@ -1,6 +1,6 @@
 import { useEffect, useState, type ComponentProps } from 'react';
 
-import { useApiClient } from '../../infrastructure/session/session-hooks';
+import { useIsSignedIn } from '../../infrastructure/session/session-hooks';
 import { getInviteCodeError, normalizeInviteCode } from './invite-code';
 import type { InviteCodeField } from './invite-code-field';
 
@@ -25,7 +25,7 @@ export function useInviteCodeForm(
 ): InviteCodeForm {
   const [input, setInput] = useState(linkCode);
   const [hasSubmitted, setHasSubmitted] = useState(linkCode !== '');
-  const isSignedIn = useApiClient() !== null;
+  const isSignedIn = useIsSignedIn();
   const code = normalizeInviteCode(input);
   const inputError = hasSubmitted ? getInviteCodeError(input) : undefined;
 

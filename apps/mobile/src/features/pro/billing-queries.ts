@@ -17,7 +17,7 @@ import { useServices } from '../../infrastructure/services';
 import type { Session } from '../../infrastructure/session/session';
 import {
   SERVER_QUERY_KEY,
-  useApiClient,
+  useIsSignedIn,
   useSession,
 } from '../../infrastructure/session/session-hooks';
 import { withSystemUi } from '../../infrastructure/system-ui/system-ui-tracker';
@@ -53,7 +53,7 @@ export function useSubscription(): UseQueryResult<Subscription | null> {
       if (!signal.aborted) await cacheProUntil(session, subscription?.proUntil ?? null);
       return subscription;
     },
-    enabled: useApiClient() !== null,
+    enabled: useIsSignedIn(),
     retry: false,
   });
 }

@@ -2,7 +2,7 @@ import { radii, sizes, spacing } from '@dayleaf/tokens';
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
-import { useApiClient } from '../../infrastructure/session/session-hooks';
+import { useIsSignedIn } from '../../infrastructure/session/session-hooks';
 import { Banner } from '../../shared/components/banner';
 import { Button } from '../../shared/components/button';
 import { Skeleton, SkeletonShape, SkeletonText } from '../../shared/components/skeleton';
@@ -60,7 +60,7 @@ function StoreOffer({ checkout }: { checkout: Checkout }) {
 
 /** Loading the price is a network request, so a signed-out user sees no offer yet. */
 export function SubscribeSection({ checkout }: { checkout: Checkout }) {
-  if (useApiClient()) return <StoreOffer checkout={checkout} />;
+  if (useIsSignedIn()) return <StoreOffer checkout={checkout} />;
   return (
     <View style={{ gap: spacing.sm }}>
       <Button label="Sign in to get Pro" onPress={() => router.navigate('/sign-in')} />

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { useApiClient } from '../../infrastructure/session/session-hooks';
+import { useIsSignedIn } from '../../infrastructure/session/session-hooks';
 import { showToast } from '../../shared/feedback/feedback';
 import { playHaptic } from '../../shared/feedback/haptics';
 import { useAnnouncement } from '../../shared/feedback/use-announcement';
@@ -24,7 +24,7 @@ export interface Checkout {
 
 /** Opens sign-in if needed. Once Pro is granted, it returns to the screen that the user came from. */
 export function useCheckout(): Checkout {
-  const isSignedIn = useApiClient() !== null;
+  const isSignedIn = useIsSignedIn();
   const { mutate, isPending, variables, data: result, error } = useStoreMutation();
   const resultNotice = result ? describeStoreResult(result) : null;
   const notice = error ? describeStoreError(error) : resultNotice;

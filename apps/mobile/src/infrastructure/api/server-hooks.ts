@@ -9,7 +9,7 @@ import {
 
 import { showToast } from '../../shared/feedback/feedback';
 import { requireApiClient } from '../session/session';
-import { useApiClient, useSession, type SERVER_QUERY_KEY } from '../session/session-hooks';
+import { useIsSignedIn, useSession, type SERVER_QUERY_KEY } from '../session/session-hooks';
 import type { ApiClient } from './api-client';
 import { describeApiError } from './api-error';
 
@@ -26,7 +26,7 @@ export function useServerQuery<Data>({
   const session = useSession();
   return useQuery({
     queryFn: () => request(requireApiClient(session)),
-    enabled: useApiClient() !== null,
+    enabled: useIsSignedIn(),
     retry: false,
     ...options,
   });

@@ -19,6 +19,11 @@ export function useAccount(): Profile | null {
   return useSessionState((state) => state.profile);
 }
 
+/** False while signed out or expired. */
+export function useIsSignedIn(): boolean {
+  return useSessionState((state) => state.status === 'signedIn');
+}
+
 /** Null while signed out or expired, when the app makes no request. */
 export function useApiClient(): ApiClient | null {
   return useSessionState((state) => state.api);

@@ -1,6 +1,6 @@
 import type { ApiSchemas } from '@dayleaf/types';
 
-import { useApiClient } from '../../../infrastructure/session/session-hooks';
+import { useIsSignedIn } from '../../../infrastructure/session/session-hooks';
 import { Banner } from '../../../shared/components/banner';
 import { Button } from '../../../shared/components/button';
 import { ListGroup } from '../../../shared/components/list-group';
@@ -73,7 +73,7 @@ function JoinBoxSheet({ linkCode }: { linkCode: string }) {
   const preview = usePreviewBox();
   const { code, field } = useInviteCodeForm(linkCode, preview, describeBoxError);
 
-  if (!useApiClient()) {
+  if (!useIsSignedIn()) {
     return (
       <Sheet controller={sheet} title={TITLE}>
         <SignInPrompt isCompact message="Your invite will be waiting right here." />

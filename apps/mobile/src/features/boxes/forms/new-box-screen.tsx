@@ -1,4 +1,4 @@
-import { useApiClient } from '../../../infrastructure/session/session-hooks';
+import { useIsSignedIn } from '../../../infrastructure/session/session-hooks';
 import { Text } from '../../../shared/components/text';
 import { Sheet } from '../../../shared/sheet/sheet';
 import { SignInPrompt } from '../../account/sign-in-prompt';
@@ -13,7 +13,7 @@ export default function NewBoxScreen() {
   const { sheet, openBox } = useBoxEntrySheet();
   const creation = useCreateBox();
 
-  if (!useApiClient()) {
+  if (!useIsSignedIn()) {
     return (
       <Sheet controller={sheet} title={TITLE}>
         <SignInPrompt isCompact message="A box needs an account, so that others can join it." />

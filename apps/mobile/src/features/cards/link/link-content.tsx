@@ -4,7 +4,7 @@ import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useApiClient } from '../../../infrastructure/session/session-hooks';
+import { useIsSignedIn } from '../../../infrastructure/session/session-hooks';
 import { Icon } from '../../../shared/components/icon';
 import { Text, useFontScale } from '../../../shared/components/text';
 import { useReportImageLoading } from '../../../shared/images/image-load-tracker';
@@ -142,7 +142,7 @@ const LAYOUTS = { small: SmallLink, wide: WideLink, square: SquareLink, full: Fu
 /** A link at one of the card sizes. Its image is remote, so it loads only while signed in. */
 export function LinkContent(props: LinkContentProps) {
   const { imageUrl } = props.link;
-  const isSignedIn = useApiClient() !== null;
+  const isSignedIn = useIsSignedIn();
   const [failedUrl, setFailedUrl] = useState<string>();
   const hasImage = isSignedIn && imageUrl !== null && imageUrl !== failedUrl;
   const image = hasImage ? (

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { useApiClient } from '../../../infrastructure/session/session-hooks';
+import { useIsSignedIn } from '../../../infrastructure/session/session-hooks';
 import { IconButton } from '../../../shared/components/icon-button';
 import { TextField } from '../../../shared/components/text-field';
 import { useToday } from '../../../shared/dates/today-store';
@@ -19,7 +19,7 @@ import { WeatherLookupStatus } from './weather-lookup-status';
 
 export function WeatherEditor({ session }: CardEditorProps<'weather'>) {
   const { card, target } = session;
-  const isSignedIn = useApiClient() !== null;
+  const isSignedIn = useIsSignedIn();
   const today = useToday();
   const lookup = useWeatherLookup(target.date);
   const [baseWeather, setBaseWeather] = useState(card?.payload ?? EMPTY_WEATHER);

@@ -3,7 +3,7 @@ import type { CardPayload } from '@dayleaf/types';
 import { ActivityIndicator, View } from 'react-native';
 
 import { usePreferences } from '../../../infrastructure/preferences/preferences-store';
-import { useApiClient } from '../../../infrastructure/session/session-hooks';
+import { useIsSignedIn } from '../../../infrastructure/session/session-hooks';
 import { Banner } from '../../../shared/components/banner';
 import { PermissionBanner } from '../../../shared/components/permission-banner';
 import { Text } from '../../../shared/components/text';
@@ -56,7 +56,7 @@ interface WeatherLookupStatusProps {
 }
 
 export function WeatherLookupStatus({ weather, lookup, onRetry }: WeatherLookupStatusProps) {
-  const isSignedIn = useApiClient() !== null;
+  const isSignedIn = useIsSignedIn();
   if (lookup.isPending) return <PendingPanel />;
   if (lookup.error) {
     const action = lookup.error.isRetryable ? { label: 'Retry', onPress: onRetry } : undefined;

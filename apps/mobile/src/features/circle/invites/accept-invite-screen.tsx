@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useRef } from 'react';
 
-import { useApiClient } from '../../../infrastructure/session/session-hooks';
+import { useIsSignedIn } from '../../../infrastructure/session/session-hooks';
 import { Avatar } from '../../../shared/components/avatar';
 import { Button } from '../../../shared/components/button';
 import { FieldError } from '../../../shared/components/field-error';
@@ -25,7 +25,7 @@ import { useAcceptInvite, usePreviewInvite } from './invite-queries';
 const MAX_TITLE_NAME_LENGTH = 18;
 
 function AcceptInviteSheet({ linkCode }: { linkCode: string }) {
-  const isSignedIn = useApiClient() !== null;
+  const isSignedIn = useIsSignedIn();
   const isAcceptedRef = useRef(false);
   const sheet = useSheetController(() => {
     if (isAcceptedRef.current) router.dismissTo('/circle?segment=friends');

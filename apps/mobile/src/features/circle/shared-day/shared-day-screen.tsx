@@ -1,6 +1,6 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 
-import { useAccount, useApiClient } from '../../../infrastructure/session/session-hooks';
+import { useAccount, useIsSignedIn } from '../../../infrastructure/session/session-hooks';
 import { NavigationHeader } from '../../../shared/components/navigation-header';
 import { Screen } from '../../../shared/components/screen';
 import { ScreenScrollView } from '../../../shared/components/screen-scroll-view';
@@ -13,7 +13,7 @@ import { OwnDay } from './own-day';
 export default function SharedDayScreen() {
   const { data: day } = dayKeySchema.safeParse(useLocalSearchParams());
   const userId = useAccount()?.id;
-  const isSignedIn = useApiClient() !== null;
+  const isSignedIn = useIsSignedIn();
 
   if (!day) return <Redirect href="/circle" />;
   if (!isSignedIn) {

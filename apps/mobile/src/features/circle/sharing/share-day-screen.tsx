@@ -4,7 +4,7 @@ import { Redirect, router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useApiClient } from '../../../infrastructure/session/session-hooks';
+import { useIsSignedIn } from '../../../infrastructure/session/session-hooks';
 import { Banner } from '../../../shared/components/banner';
 import { Button } from '../../../shared/components/button';
 import { EmptyState } from '../../../shared/components/empty-state';
@@ -27,7 +27,7 @@ import { useSharingEditor } from './use-sharing-editor';
 function ShareDaySheet({ board }: { board: Board }) {
   const { date } = board;
   const dayName = formatDayName(date, useToday(), useDeviceLocale());
-  const isSignedIn = useApiClient() !== null;
+  const isSignedIn = useIsSignedIn();
   const { data: isPending } = useHasPendingSharingChange(date);
   const { circle, query } = useCircle();
   const friends = circle?.friends ?? [];
