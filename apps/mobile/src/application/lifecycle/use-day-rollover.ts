@@ -1,9 +1,8 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { useEffect } from 'react';
 
 import { refreshToday } from '../../shared/dates/today-store';
 import { useOnForeground } from '../../shared/react/use-on-foreground';
-
-const MINUTE_MS = 60_000;
 
 /**
  * Keeps `useToday` current. It checks at the start of every minute instead of computing the next
@@ -15,7 +14,10 @@ export function useDayRollover(): void {
     let timeout: ReturnType<typeof setTimeout>;
     function refreshAndSchedule(): void {
       refreshToday();
-      timeout = setTimeout(refreshAndSchedule, MINUTE_MS - (Date.now() % MINUTE_MS));
+      timeout = setTimeout(
+        refreshAndSchedule,
+        millisecondsInMinute - (Date.now() % millisecondsInMinute),
+      );
     }
     refreshAndSchedule();
     return () => clearTimeout(timeout);

@@ -4,6 +4,7 @@ import { useState } from 'react';
 
 import { SERVER_QUERY_KEY, useSession } from '../../infrastructure/session/session-hooks';
 import { useSyncEngine } from '../../infrastructure/sync/sync-hooks';
+import { rejectAfterTimeout } from '../../shared/async/reject-after-timeout';
 import { showToast, type ToastOptions } from '../../shared/feedback/feedback';
 import { getBackupFailure, type BackupFailure } from './backup-status';
 
@@ -20,12 +21,6 @@ const FAILURE_TOASTS: Record<BackupFailure | 'signedOut', ToastOptions> = {
   storage: { message: 'Check that your phone has free space.', severity: 'danger' },
 };
 
-function waitWithTimeout(operation: Promise<unknown>, timeoutMs: number): Promise<unknown> {
-  let timeout: ReturnType<typeof setTimeout>;
-  const expiry = new Promise((resolve) => (timeout = setTimeout(resolve, timeoutMs)));
-  return Promise.race([operation, expiry]).finally(() => clearTimeout(timeout));
-}
-
 /** A sync that the user asks for. It also reloads server queries, and explains a failure. */
 export function useManualSync(): { isSyncing: boolean; startSync: () => void } {
   const engine = useSyncEngine();
@@ -37,7 +32,7 @@ export function useManualSync(): { isSyncing: boolean; startSync: () => void } {
   async function runSync(): Promise<void> {
     setIsSyncing(true);
     void queryClient.invalidateQueries({ queryKey: [SERVER_QUERY_KEY] });
-    await waitWithTimeout(engine.requestSync(), SPINNER_TIMEOUT_MS);
+    await rejectAfterTimeout(engine.requestSync(), SPINNER_TIMEOUT_MS).catch(() => undefined);
     setIsSyncing(false);
     reportFailure();
   }

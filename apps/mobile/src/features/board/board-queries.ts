@@ -8,7 +8,8 @@ import { useJournalMutation, useJournalQuery } from '../../infrastructure/journa
 import type { DateRange, LocalDate } from '../../shared/dates/local-date';
 import { playHaptic } from '../../shared/feedback/haptics';
 import type { LayoutItem } from '../cards/grid/grid-layout';
-import { buildDefaultBoard, getBoard } from '../cards/storage/board-repository';
+import { buildDefaultBoard } from '../cards/storage/board-repository';
+import { useBoard } from '../cards/storage/card-queries';
 import { saveLayout } from '../cards/storage/card-repository';
 import { listActiveDays, listFutureDates, type ActiveDay } from './calendar-repository';
 import { addMoodIfMissing, type QuickMood } from './quick-mood-repository';
@@ -23,11 +24,7 @@ export function useActiveDays(range: DateRange): UseQueryResult<ActiveDay[]> {
 
 /** Keeps the previous day's background until that of `date` has been read. */
 export function useBackgroundId(date: LocalDate): string {
-  const { data: board } = useJournalQuery({
-    queryKey: ['board', date],
-    read: (connection) => getBoard(connection, date),
-    placeholderData: keepPreviousData,
-  });
+  const { data: board } = useBoard(date, { placeholderData: keepPreviousData });
   return (board ?? buildDefaultBoard(date)).background;
 }
 

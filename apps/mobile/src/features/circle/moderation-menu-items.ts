@@ -3,13 +3,11 @@ import {
   confirmDestructiveAction,
   showDialog,
   showToast,
-  type MenuOptions,
+  type MenuItem,
 } from '../../shared/feedback/feedback';
 import type { DayKey, UserSummary } from './circle-types';
 import { buildDayPath } from './day-key';
 import { useBlockUser } from './friends/friend-queries';
-
-type MenuItem = MenuOptions['items'][number];
 
 const REPORT_REASONS = [
   'Spam',

@@ -2,6 +2,7 @@ import type { Card } from '@dayleaf/types';
 
 import type { JournalWriter } from '../../infrastructure/journal/journal-store';
 import type { RowChange } from '../../infrastructure/journal/row-change';
+import { buildItem } from '../cards/checklist/checklist-draft';
 import { updateCard } from '../cards/storage/card-repository';
 
 /** The card types whose merge can produce `conflictTexts`. */
@@ -37,12 +38,7 @@ async function splitNote(writer: JournalWriter, card: Card<'note'>): Promise<voi
 }
 
 function appendConflictItems(writer: JournalWriter, card: Card<'checklist'>): Promise<void> {
-  const newItems = card.conflictTexts.map((text) => ({
-    id: writer.createUuid(),
-    text,
-    done: false,
-    routineId: null,
-  }));
+  const newItems = card.conflictTexts.map((text) => buildItem(writer.createUuid(), text));
   const payload = { ...card.payload, items: [...card.payload.items, ...newItems] };
   return updateCard(writer, card, { payload, conflictTexts: [] });
 }

@@ -1,9 +1,8 @@
-import { useLocalSearchParams } from 'expo-router';
-
 import { useJournalMutation, useJournalQuery } from '../../infrastructure/journal/journal-hooks';
 import { Button } from '../../shared/components/button';
 import { playHaptic } from '../../shared/feedback/haptics';
 import { TodayRedirect } from '../../shared/navigation/today-redirect';
+import { useStringParam } from '../../shared/navigation/use-string-param';
 import { Sheet } from '../../shared/sheet/sheet';
 import { useSheetController } from '../../shared/sheet/use-sheet-controller';
 import { findCard } from '../cards/storage/card-repository';
@@ -53,10 +52,10 @@ function ConflictSheet({ card }: { card: TextCard }) {
 }
 
 export default function ConflictScreen() {
-  const { cardId } = useLocalSearchParams();
+  const cardId = useStringParam('cardId');
   const { data: card } = useJournalQuery({
     queryKey: ['conflict', cardId],
-    read: (connection) => findCard(connection, String(cardId)),
+    read: (connection) => findCard(connection, cardId),
     // The user resolves the versions that they saw. One that arrives meanwhile stays on the card.
     staleTime: 'static',
     gcTime: 0,

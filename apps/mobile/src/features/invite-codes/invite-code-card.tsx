@@ -6,7 +6,7 @@ import { useServices } from '../../infrastructure/services';
 import { Button } from '../../shared/components/button';
 import { IconButton } from '../../shared/components/icon-button';
 import { Text } from '../../shared/components/text';
-import { showMenu, showToast, type MenuOptions } from '../../shared/feedback/feedback';
+import { showMenu, showToast, type MenuItem } from '../../shared/feedback/feedback';
 import { ColorSchemeContext } from '../../shared/theme/theme';
 import { formatInviteCode } from './invite-code';
 
@@ -20,7 +20,7 @@ interface InviteCodeCardProps {
   /** The text that Send passes to the system share sheet. */
   shareMessage: string;
   /** Follow "Copy code" in the card's menu. */
-  menuItems?: MenuOptions['items'];
+  menuItems?: readonly MenuItem[];
 }
 
 function showFailureToast(): void {

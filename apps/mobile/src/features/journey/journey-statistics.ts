@@ -2,6 +2,7 @@ import { MOOD_LEVELS, type MoodLevel } from '@dayleaf/types';
 
 import { groupItems } from '../../shared/collections/group-items';
 import { calculateSum } from '../../shared/collections/statistics';
+import { clamp } from '../../shared/math/clamp';
 import type { DailySpending } from './journey-repository';
 
 export interface CurrencySpending {
@@ -25,7 +26,7 @@ export function formatMeanLevel(meanLevel: number, languageTag: string): string 
 export function calculateCompletionPercent(doneCount: number, itemCount: number): number {
   if (doneCount === 0) return 0;
   if (doneCount === itemCount) return 100;
-  return Math.min(Math.max(Math.round((100 * doneCount) / itemCount), 1), 99);
+  return clamp(Math.round((100 * doneCount) / itemCount), 1, 99);
 }
 
 /** Amounts in different currencies are not comparable, so the one used on most days is first. */

@@ -42,7 +42,7 @@ async function deletePhotos(
 }
 
 /** Deletes those of `mediaIds` that are on no card, without a grace period. */
-export function deleteUnusedPhotos(
+export function deletePhotosWithoutCard(
   connection: Connection,
   files: FileStorage,
   mediaIds: readonly string[],

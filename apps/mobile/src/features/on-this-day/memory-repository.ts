@@ -1,8 +1,8 @@
-import { and, desc, inArray } from 'drizzle-orm';
+import { and, inArray } from 'drizzle-orm';
 
 import type { Connection } from '../../infrastructure/database/database';
 import { cards } from '../../infrastructure/database/schema/journal';
-import { findJournalRange } from '../../infrastructure/journal/date-selection';
+import { findJournalRange, listCardDates } from '../../infrastructure/journal/date-selection';
 import { isLiveJournalCard } from '../../infrastructure/journal/row-selection';
 import { addCalendarDays, type LocalDate } from '../../shared/dates/local-date';
 import { getYear } from '../../shared/dates/year-month';
@@ -22,15 +22,7 @@ export async function listMemoryDates(
 ): Promise<LocalDate[]> {
   const range = await findJournalRange(connection);
   if (!range) return [];
-  const rows = await connection
-    .selectDistinct({ date: cards.date })
-    .from(cards)
-    .where(
-      and(
-        isLiveJournalCard,
-        inArray(cards.date, listAnniversaryDates(today, getYear(range.startDate))),
-      ),
-    )
-    .orderBy(desc(cards.date));
-  return rows.map((row) => row.date);
+  const anniversaries = listAnniversaryDates(today, getYear(range.startDate));
+  const isMemory = and(isLiveJournalCard, inArray(cards.date, anniversaries));
+  return (await listCardDates(connection, isMemory)).reverse();
 }

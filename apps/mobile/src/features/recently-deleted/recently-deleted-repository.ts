@@ -11,7 +11,7 @@ import { isOneOf, selectCards } from '../../infrastructure/journal/row-selection
 import { deleteCardRows } from '../../infrastructure/journal/row-storage';
 import { DELETED_CARD_RETENTION_DAYS } from '../../infrastructure/sync/purge';
 import type { LocalDate } from '../../shared/dates/local-date';
-import { deleteUnusedPhotos } from '../media/photo-cleanup';
+import { deletePhotosWithoutCard } from '../media/photo-cleanup';
 import { isRoutineCard } from '../routines/routine-card';
 import { ERASURE_TIMESTAMP } from './card-erasure';
 
@@ -76,5 +76,5 @@ export async function eraseCards(
   const mediaIds = deletedCards.flatMap((card) =>
     card.type === 'photo' ? card.payload.mediaIds : [],
   );
-  await deleteUnusedPhotos(connection, files, mediaIds);
+  await deletePhotosWithoutCard(connection, files, mediaIds);
 }

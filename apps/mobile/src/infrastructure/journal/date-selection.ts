@@ -1,12 +1,25 @@
 import { and, between, max, min, type SQL } from 'drizzle-orm';
 
-import type { DateRange } from '../../shared/dates/local-date';
+import type { DateRange, LocalDate } from '../../shared/dates/local-date';
 import type { Connection } from '../database/database';
 import { cards } from '../database/schema/journal';
 import { isLiveJournalCard } from './row-selection';
 
 export function isJournalCardInRange({ startDate, endDate }: DateRange): SQL | undefined {
   return and(isLiveJournalCard, between(cards.date, startDate, endDate));
+}
+
+/** Returns the distinct dates of the cards that match `where`, in ascending order. */
+export async function listCardDates(
+  connection: Connection,
+  where: SQL | undefined,
+): Promise<LocalDate[]> {
+  const rows = await connection
+    .selectDistinct({ date: cards.date })
+    .from(cards)
+    .where(where)
+    .orderBy(cards.date);
+  return rows.map(({ date }) => date);
 }
 
 /** Returns the dates of the first and the last card, or null for an empty journal. */

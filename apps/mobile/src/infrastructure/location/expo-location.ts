@@ -1,25 +1,13 @@
 import * as Location from 'expo-location';
 
+import { rejectAfterTimeout } from '../../shared/async/reject-after-timeout';
 import { withSystemUi } from '../system-ui/system-ui-tracker';
 import type { LocationService } from './location';
 
 const MAX_POSITION_AGE_MS = 10 * 60_000;
+// expo-location has no timeout option, and a position request can stay pending indoors.
 const POSITION_TIMEOUT_MS = 15_000;
 const GEOCODER_TIMEOUT_MS = 5_000;
-
-// expo-location has no timeout option, and a position request can stay pending indoors.
-function rejectAfterTimeout<Result>(
-  operation: Promise<Result>,
-  timeoutMs: number,
-): Promise<Result> {
-  return new Promise((resolve, reject) => {
-    const timeout = setTimeout(
-      () => reject(new Error(`location request exceeded timeoutMs=${timeoutMs}`)),
-      timeoutMs,
-    );
-    operation.finally(() => clearTimeout(timeout)).then(resolve, reject);
-  });
-}
 
 /** Two decimals are about 1 km: enough for weather, and too coarse to identify an address. */
 function roundDegrees(degrees: number): number {

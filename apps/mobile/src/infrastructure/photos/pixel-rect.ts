@@ -1,3 +1,4 @@
+import { clamp } from '../../shared/math/clamp';
 import type { CropRegion, ImageSize } from './image-processor';
 
 interface PixelRect extends ImageSize {
@@ -6,8 +7,8 @@ interface PixelRect extends ImageSize {
 }
 
 function getPixelRange(start: number, length: number, pixelCount: number): [number, number] {
-  const pixelLength = Math.min(Math.max(Math.round(length * pixelCount), 1), pixelCount);
-  const origin = Math.min(Math.max(Math.round(start * pixelCount), 0), pixelCount - pixelLength);
+  const pixelLength = clamp(Math.round(length * pixelCount), 1, pixelCount);
+  const origin = clamp(Math.round(start * pixelCount), 0, pixelCount - pixelLength);
   return [origin, pixelLength];
 }
 

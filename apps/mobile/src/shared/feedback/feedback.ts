@@ -11,9 +11,16 @@ export interface ToastOptions {
   action?: { label: string; onPress: () => void };
 }
 
+export interface MenuItem {
+  label: string;
+  icon: IconName;
+  isDestructive?: boolean;
+  onPress: () => void;
+}
+
 export interface MenuOptions {
   title: string;
-  items: readonly { label: string; icon: IconName; isDestructive?: boolean; onPress: () => void }[];
+  items: readonly MenuItem[];
 }
 
 interface DialogContent {

@@ -3,14 +3,14 @@ import { router } from 'expo-router';
 import {
   confirmDestructiveAction,
   showMenu,
-  type MenuOptions,
+  type MenuItem,
 } from '../../../shared/feedback/feedback';
 import { describeLeaveEffect } from '../box-messages';
 import { useDeleteBox, useLeaveBox } from '../box-mutations';
 import type { Box } from '../box-repository';
 import { openBoxMembers } from '../box-routes';
 
-type BoxMenuItem = MenuOptions['items'][number] & { isOwnerOnly?: boolean };
+type BoxMenuItem = MenuItem & { isOwnerOnly?: boolean };
 
 /** Returns the function that shows the actions which the user's role allows. */
 export function useBoxMenu(box: Box): () => void {

@@ -1,5 +1,6 @@
 import { sizes } from '@dayleaf/tokens';
 
+import { clamp } from '../../../shared/math/clamp';
 import { CARD_SIZE_OPTIONS, CARD_SPANS, type CardSize } from './card-size';
 import { COLUMN_COUNT, hasOverlap, type LayoutItem } from './grid-layout';
 import { getCellPitch, getSpanLength, type Frame } from './grid-metrics';
@@ -27,7 +28,7 @@ export function snapToGrid(
 ): LayoutItem {
   'worklet';
   const pitch = getCellPitch(gridWidth);
-  const x = Math.min(Math.max(Math.round(left / pitch), 0), COLUMN_COUNT - item.w);
+  const x = clamp(Math.round(left / pitch), 0, COLUMN_COUNT - item.w);
   return { ...item, x, y: Math.max(Math.round(top / pitch), 0) };
 }
 

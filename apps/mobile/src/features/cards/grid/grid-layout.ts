@@ -1,5 +1,6 @@
 // Arrange mode calls these functions on the UI thread, so they are worklets. A worklet captures
 // the functions that it calls when it is defined: each one must stay below its callees.
+import { clamp } from '../../../shared/math/clamp';
 import type { CellSpan } from './card-size';
 
 export const COLUMN_COUNT = 4;
@@ -113,7 +114,7 @@ export function compactLayout<Item extends LayoutItem>(items: readonly Item[]): 
 /** Puts `target` at its position and size. Items in its way move down, and the rest move up. */
 export function placeItem<Item extends LayoutItem>(items: readonly Item[], target: Item): Item[] {
   'worklet';
-  const x = Math.min(Math.max(target.x, 0), COLUMN_COUNT - target.w);
+  const x = clamp(target.x, 0, COLUMN_COUNT - target.w);
   const fixedItems = [{ ...target, x, y: Math.max(target.y, 0) }];
   const otherItems = items.filter((item) => item.id !== target.id);
   return removeEmptyRows([...fixedItems, ...pullUp(pushDown(otherItems, fixedItems), fixedItems)]);

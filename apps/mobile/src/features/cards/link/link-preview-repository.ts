@@ -1,4 +1,5 @@
 import type { Card, CardPayload } from '@dayleaf/types';
+import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { and, desc, eq, gt, isNull, notExists, or } from 'drizzle-orm';
 
 import type { Connection } from '../../../infrastructure/database/database';
@@ -8,9 +9,7 @@ import type { JournalWriter } from '../../../infrastructure/journal/journal-stor
 import { selectCards } from '../../../infrastructure/journal/row-selection';
 import { findCard } from '../storage/card-repository';
 
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
-const RETRY_DELAYS_MS = [5 * MINUTE_MS, HOUR_MS, 24 * HOUR_MS];
+const RETRY_DELAYS_MS = [5 * millisecondsInMinute, millisecondsInHour, millisecondsInDay];
 
 /** Returns the newest links of `userId` that have no title and are due for a request at `timestamp`. */
 export function listPendingLinks(

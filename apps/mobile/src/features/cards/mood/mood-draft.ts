@@ -15,7 +15,8 @@ export const moodDraftSchema = z.object({
 });
 type MoodDraft = z.infer<typeof moodDraftSchema>;
 
-export function parseMoodDraft({ level, ...draft }: MoodDraft): ParsedDraft<'mood', MoodDraft> {
+export function parseMoodDraft(draft: MoodDraft): ParsedDraft<'mood', MoodDraft> {
+  const { level } = draft;
   if (level === null) return { errors: { level: 'Pick a face first.' } };
   const tag = sanitizeText(draft.tag);
   if (tag === '') return { payload: { level, tag: null } };

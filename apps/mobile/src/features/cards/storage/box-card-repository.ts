@@ -3,6 +3,7 @@ import { and, asc, eq, gte, isNull, type SQL } from 'drizzle-orm';
 
 import type { Connection } from '../../../infrastructure/database/database';
 import { cards } from '../../../infrastructure/database/schema/journal';
+import { listCardDates } from '../../../infrastructure/journal/date-selection';
 import type { JournalWriter } from '../../../infrastructure/journal/journal-store';
 import { selectCards } from '../../../infrastructure/journal/row-selection';
 import { findAccountLink } from '../../../infrastructure/sync/account-link';
@@ -47,17 +48,12 @@ export async function getBoxDay(
 }
 
 /** Returns the dates from `startDate` onward on which the box has a card, in ascending order. */
-export async function listBoxDates(
+export function listBoxDates(
   connection: Connection,
   boxId: string,
   startDate: LocalDate,
 ): Promise<LocalDate[]> {
-  const rows = await connection
-    .selectDistinct({ date: cards.date })
-    .from(cards)
-    .where(and(isLiveBoxCard(boxId), gte(cards.date, startDate)))
-    .orderBy(asc(cards.date));
-  return rows.map(({ date }) => date);
+  return listCardDates(connection, and(isLiveBoxCard(boxId), gte(cards.date, startDate)));
 }
 
 /** Adds or edits a card of the linked account. A box has no manual resizing, so an edit also sets `size`. */

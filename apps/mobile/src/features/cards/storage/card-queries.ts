@@ -2,6 +2,7 @@ import type { Board, Card } from '@dayleaf/types';
 import {
   keepPreviousData,
   type UseMutationResult,
+  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
@@ -11,10 +12,14 @@ import { getBoard } from './board-repository';
 import { getBoxDay, listBoxDates, type BoxDay } from './box-card-repository';
 import { listBoardCards, restoreCard } from './card-repository';
 
-export function useBoard(date: LocalDate): UseQueryResult<Board> {
+export function useBoard(
+  date: LocalDate,
+  options?: Pick<UseQueryOptions<Board>, 'placeholderData'>,
+): UseQueryResult<Board> {
   return useJournalQuery({
     queryKey: ['board', date],
     read: (connection) => getBoard(connection, date),
+    ...options,
   });
 }
 

@@ -1,4 +1,5 @@
 import { localDateSchema, TEXT_LIMITS, type Card } from '@dayleaf/types';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
 
@@ -76,7 +77,8 @@ interface ConversionContext extends ParseOptions {
 function getEntryDate(instant: Date, timeZone: string | undefined): LocalDate | null {
   const [, sign, hours, minutes = '0'] = OFFSET_ZONE_PATTERN.exec(timeZone ?? '') ?? [];
   if (sign) {
-    const offsetMs = (sign === '-' ? -60_000 : 60_000) * (Number(hours) * 60 + Number(minutes));
+    const offsetMinutes = Number(hours) * 60 + Number(minutes);
+    const offsetMs = (sign === '-' ? -offsetMinutes : offsetMinutes) * millisecondsInMinute;
     return getEntryDate(new Date(instant.getTime() + offsetMs), 'UTC');
   }
   try {

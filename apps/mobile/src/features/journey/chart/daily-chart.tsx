@@ -7,6 +7,7 @@ import { MaxFontScaleContext, Text } from '../../../shared/components/text';
 import { formatDate } from '../../../shared/dates/date-format';
 import type { LocalDate } from '../../../shared/dates/local-date';
 import { useDeviceLocale, type DeviceLocale } from '../../../shared/locale/device-locale';
+import { clamp } from '../../../shared/math/clamp';
 import { ChartPanel } from './chart-panel';
 import { ChartPlot, type ValueAxis } from './chart-plot';
 import type { SeriesStyle } from './series-paths';
@@ -51,7 +52,7 @@ export function DailyChart({
   const series = dates.map((date) => valuesByDate.get(date) ?? null);
 
   function selectIndex(dayIndex: number): void {
-    setTouchedDate(dates[Math.min(Math.max(dayIndex, 0), dates.length - 1)]);
+    setTouchedDate(dates[clamp(dayIndex, 0, dates.length - 1)]);
   }
 
   function formatDay(date: LocalDate): string {

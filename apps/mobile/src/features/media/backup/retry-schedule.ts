@@ -1,6 +1,7 @@
-const MINUTE_MS = 60_000;
-const INITIAL_DELAYS_MS = [MINUTE_MS, 5 * MINUTE_MS];
-const MAX_DELAY_MS = 30 * MINUTE_MS;
+import { millisecondsInMinute } from 'date-fns/constants';
+
+const INITIAL_DELAYS_MS = [millisecondsInMinute, 5 * millisecondsInMinute];
+const MAX_DELAY_MS = 30 * millisecondsInMinute;
 
 interface RetryState {
   failureCount: number;

@@ -1,5 +1,6 @@
 // Gestures call these functions on the UI thread. A worklet must stay below its callees.
 import type { ImageSize } from '../../../../infrastructure/photos/image-processor';
+import { clamp } from '../../../../shared/math/clamp';
 
 const MAX_SCALE = 6;
 
@@ -7,11 +8,6 @@ const MAX_SCALE = 6;
 export type ZoomTransform = { scale: number; x: number; y: number };
 
 export const IDENTITY_TRANSFORM: ZoomTransform = { scale: 1, x: 0, y: 0 };
-
-function clamp(value: number, min: number, max: number): number {
-  'worklet';
-  return Math.min(Math.max(value, min), max);
-}
 
 /** The largest size with `aspectRatio` that fits inside `bounds`. */
 export function getContainedSize(aspectRatio: number, bounds: ImageSize): ImageSize {
