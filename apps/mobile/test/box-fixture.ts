@@ -4,7 +4,8 @@ import { randomUUID } from 'node:crypto';
 import { storeBox, type BoxResponse } from '../src/features/boxes/box-repository';
 import { saveBoxCard } from '../src/features/cards/storage/box-card-repository';
 import { accountLink } from '../src/infrastructure/database/schema/sync';
-import { createTestStore, TEST_DATE } from './test-store';
+import { TEST_DATE } from './factories';
+import { createTestStore } from './test-store';
 
 type TestMember = { id: string; displayName: string };
 

@@ -6,8 +6,8 @@ import { getJourney } from '../src/features/journey/journey-repository';
 import { listMemoryDates } from '../src/features/on-this-day/memory-repository';
 import { searchCards } from '../src/features/search/search-repository';
 import { getBestStreak } from '../src/features/streak/streak-repository';
+import { TEST_DATE } from './factories';
 import { listPlanSteps } from './query-plan';
-import { TEST_DATE } from './test-store';
 
 /** Returns each distinct way in which the statements of `read` access the cards table. */
 async function listCardAccesses(read) {

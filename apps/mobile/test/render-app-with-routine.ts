@@ -3,12 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { startRoutines } from '../src/features/routines/routine-repository';
 import { renderApp } from './render-app';
 import { createTestServices } from './test-services';
-import { createTestStore } from './test-store';
+import { openDeviceStore } from './test-store';
 
 /** Launches the app on a journal with one active routine named `text`. */
 export async function renderAppWithRoutine(text: string, initialUrl = '/'): Promise<void> {
   const services = createTestServices();
-  const store = await createTestStore({ driver: await services.openSqlDriver() });
+  const store = await openDeviceStore(services);
   await store.write((writer) =>
     startRoutines(writer, [{ id: randomUUID(), text, startDate: '2020-01-01' }]),
   );

@@ -34,3 +34,7 @@ export async function pressButton(name: string | RegExp): Promise<void> {
   const button = (await screen.findAllByRole('button', { name })).at(-1);
   if (button) await userEvent.press(button);
 }
+
+export async function pressRadio(name: string): Promise<void> {
+  await userEvent.press(await screen.findByRole('radio', { name }));
+}

@@ -3,11 +3,10 @@ import type { Card, SyncRecord } from '@dayleaf/types';
 import { completeSignIn } from '../src/features/account/account-actions';
 import { findCard } from '../src/features/cards/storage/card-repository';
 import type { Fetch } from '../src/infrastructure/api/api-client';
-import { outbox } from '../src/infrastructure/database/schema/sync';
 import { selectCards } from '../src/infrastructure/journal/row-selection';
 import { createFakeApiServer } from './fakes/fake-api-server';
 import { launchSyncDevice } from './sync-device';
-import { saveTestCards } from './test-store';
+import { listOutboxEntries, saveTestCards } from './test-store';
 
 /** A device and an in-memory server. A test file calls `stop` after each test. */
 export async function createSyncFixture() {
@@ -47,8 +46,7 @@ export async function createSyncFixture() {
       fixture.device.store.read((connection) => findCard(connection, id)),
     listCards: (): Promise<Card[]> =>
       fixture.device.store.read((connection) => selectCards(connection, { where: undefined })),
-    listOutbox: (): Promise<(typeof outbox.$inferSelect)[]> =>
-      fixture.device.store.read((connection) => connection.select().from(outbox)),
+    listOutbox: () => listOutboxEntries(fixture.device.store),
   };
   return fixture;
 }

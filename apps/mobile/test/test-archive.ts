@@ -13,9 +13,9 @@ import { parseImportFile } from '../src/features/import/parsers/parse-import-fil
 import { runImport } from '../src/features/import/run-import';
 import { cards } from '../src/infrastructure/database/schema/journal';
 import { isLiveJournalCard, selectCards } from '../src/infrastructure/journal/row-selection';
+import { TEST_DATE } from './factories';
 import { createBlobDocuments, createReadableFile } from './fakes/blob-documents';
 import { createMediaDependencies } from './test-media';
-import { TEST_DATE } from './test-store';
 
 export async function createArchiveDevice() {
   return { ...(await createMediaDependencies()), documents: createBlobDocuments() };

@@ -4,8 +4,10 @@ import { randomUUID } from 'node:crypto';
 import type { CardSize } from '../src/features/cards/grid/card-size';
 import { addCard } from '../src/features/cards/storage/card-repository';
 import { openDatabase } from '../src/infrastructure/database/database';
+import { accountLink, outbox } from '../src/infrastructure/database/schema/sync';
 import type { SqlDriver } from '../src/infrastructure/database/sql-driver';
 import { createJournalStore, type JournalStore } from '../src/infrastructure/journal/journal-store';
+import type { Services } from '../src/infrastructure/services';
 import { buildCard, TEST_DATE } from './factories';
 import { createNodeSqlDriver } from './node-sql-driver';
 
@@ -21,6 +23,27 @@ export async function createTestStore({
     createUuid: randomUUID,
     getCurrentTime,
   });
+}
+
+/** The journal that the app opens when it is rendered with `services`. */
+export async function openDeviceStore(services: Services): Promise<JournalStore> {
+  return createTestStore({ driver: await services.openSqlDriver() });
+}
+
+/** A journal that holds exactly `cards`, at the positions that they specify. */
+export async function createStoreWithCards(cards: readonly Card[]): Promise<JournalStore> {
+  const store = await createTestStore();
+  await saveTestCards(store, cards);
+  return store;
+}
+
+/** Makes later writes reach the outbox. Unlike a sign-in, it queues no existing row. */
+export async function linkTestAccount(store: JournalStore, userId: string): Promise<void> {
+  await store.write(({ connection }) => connection.insert(accountLink).values({ userId }));
+}
+
+export function listOutboxEntries(store: JournalStore): Promise<(typeof outbox.$inferSelect)[]> {
+  return store.read((connection) => connection.select().from(outbox));
 }
 
 /** Adds a card through the repository, as an editor does. */

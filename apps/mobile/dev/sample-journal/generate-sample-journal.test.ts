@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import { getStreak } from '../../src/features/streak/streak-repository';
-import { createTestStore, TEST_DATE } from '../../test/test-store';
+import { TEST_DATE } from '../../test/factories';
+import { createTestStore } from '../../test/test-store';
 import { generateSampleJournal } from './generate-sample-journal';
 import { storeSampleJournal } from './store-sample-journal';
 

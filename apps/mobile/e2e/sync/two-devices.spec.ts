@@ -5,7 +5,8 @@ import { generateRoutineItems } from '../../src/features/routines/routine-genera
 import { startRoutines } from '../../src/features/routines/routine-repository';
 import { boards } from '../../src/infrastructure/database/schema/journal';
 import type { JournalWriter } from '../../src/infrastructure/journal/journal-store';
-import { addTestCard, TEST_DATE } from '../../test/test-store';
+import { TEST_DATE } from '../../test/factories';
+import { addTestCard } from '../../test/test-store';
 import type { SimulatedDevice } from './simulated-device';
 import { Simulation } from './simulation';
 

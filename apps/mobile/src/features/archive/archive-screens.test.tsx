@@ -4,13 +4,13 @@ import { createBlobDocuments, createReadableFile } from '../../../test/fakes/blo
 import { pressButton, renderApp } from '../../../test/render-app';
 import { buildDaylioCsv, listLiveCards } from '../../../test/test-archive';
 import { createTestServices } from '../../../test/test-services';
-import { addTestCard, createTestStore } from '../../../test/test-store';
+import { addTestCard, openDeviceStore } from '../../../test/test-store';
 import { deleteCard } from '../cards/storage/card-repository';
 
 async function createDevice(pickedText = '') {
   const pickFile = async () => createReadableFile(new Blob([pickedText]));
   const services = createTestServices({ documents: createBlobDocuments({ pickFile }) });
-  return { services, store: await createTestStore({ driver: await services.openSqlDriver() }) };
+  return { services, store: await openDeviceStore(services) };
 }
 
 describe('Export', () => {

@@ -4,8 +4,7 @@ import { createHash, randomUUID } from 'node:crypto';
 import { buildCard, TEST_DATE } from '../../../test/factories';
 import { createArchiveDevice, exportToBytes, interruptHalfway } from '../../../test/test-archive';
 import { addLocalPhoto, addRemotePhotos, TEST_USER_ID } from '../../../test/test-media';
-import { addTestCard } from '../../../test/test-store';
-import { accountLink } from '../../infrastructure/database/schema/sync';
+import { addTestCard, linkTestAccount, saveTestCards } from '../../../test/test-store';
 import { buildDefaultBoard, updateBoard } from '../cards/storage/board-repository';
 import { deleteCard } from '../cards/storage/card-repository';
 import { exportJournal } from './export-journal';
@@ -49,10 +48,8 @@ describe('exportJournal', () => {
     const boxCards = [TEST_USER_ID, randomUUID()].map((authorId) =>
       buildCard('note', { boxId: randomUUID(), authorId }),
     );
-    await device.store.write(async ({ connection, applyChanges }) => {
-      await applyChanges(boxCards.map((after) => ({ entityType: 'card', before: null, after })));
-      await connection.insert(accountLink).values({ userId: TEST_USER_ID });
-    });
+    await saveTestCards(device.store, boxCards);
+    await linkTestAccount(device.store, TEST_USER_ID);
 
     expect((await exportJson()).cards).toEqual([boxCards[0]]);
   });

@@ -3,14 +3,14 @@ import { BackHandler, Platform } from 'react-native';
 
 import { pressButton, renderApp } from '../../../test/render-app';
 import { createTestServices } from '../../../test/test-services';
-import { addTestCard, createTestStore } from '../../../test/test-store';
+import { addTestCard, openDeviceStore } from '../../../test/test-store';
 import { findCard } from '../cards/storage/card-repository';
 
 const PAST_DATE = '2024-05-15';
 
 async function openPastDay() {
   const services = createTestServices();
-  const store = await createTestStore({ driver: await services.openSqlDriver() });
+  const store = await openDeviceStore(services);
   const card = await addTestCard(store, 'note', { date: PAST_DATE });
   await renderApp({ services, initialUrl: `/day/${PAST_DATE}` });
   const cardButton = await screen.findByRole('button', { name: /^Note: / });

@@ -1,4 +1,5 @@
-import { addTestCard, createTestStore, TEST_DATE } from '../../../test/test-store';
+import { TEST_DATE } from '../../../test/factories';
+import { addTestCard, createTestStore } from '../../../test/test-store';
 import { deleteCard } from '../cards/storage/card-repository';
 import { listActiveDays, listFutureDates } from './calendar-repository';
 

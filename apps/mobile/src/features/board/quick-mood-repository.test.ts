@@ -1,4 +1,5 @@
-import { createTestStore, TEST_DATE } from '../../../test/test-store';
+import { TEST_DATE } from '../../../test/factories';
+import { createTestStore } from '../../../test/test-store';
 import { listBoardCards } from '../cards/storage/card-repository';
 import { addMoodIfMissing } from './quick-mood-repository';
 

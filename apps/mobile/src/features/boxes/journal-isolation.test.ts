@@ -1,5 +1,6 @@
 import { createBoxFixture } from '../../../test/box-fixture';
-import { addTestCard, TEST_DATE } from '../../../test/test-store';
+import { TEST_DATE } from '../../../test/factories';
+import { addTestCard } from '../../../test/test-store';
 import { getBoxDay } from '../cards/storage/box-card-repository';
 import { deleteCard, listBoardCards } from '../cards/storage/card-repository';
 import { countActiveDaysByMonth } from '../history/history-repository';

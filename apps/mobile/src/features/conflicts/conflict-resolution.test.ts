@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { createStoreWithCards } from '../../../test/create-store-with-cards';
 import { buildCard, TEST_DATE } from '../../../test/factories';
+import { createStoreWithCards } from '../../../test/test-store';
 import { listBoardCards } from '../cards/storage/card-repository';
 import { resolveConflict } from './conflict-resolution';
 

@@ -1,12 +1,8 @@
-import { act, userEvent, waitFor } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { screen } from 'expo-router/testing-library';
 
-import { pressButton, renderApp } from '../../../test/render-app';
-
-async function selectOption(name: string) {
-  await userEvent.press(await screen.findByRole('radio', { name }));
-}
+import { pressButton, pressRadio, renderApp } from '../../../test/render-app';
 
 async function reopenDecorate() {
   await waitFor(() => expect(screen.queryByRole('button', { name: 'Apply' })).toBeNull());
@@ -17,8 +13,8 @@ describe('Decorate', () => {
   beforeEach(() => renderApp({ initialUrl: '/decorate' }));
 
   it('saves the background and the card style on Apply', async () => {
-    await selectOption('Sage dots');
-    await selectOption('Print');
+    await pressRadio('Sage dots');
+    await pressRadio('Print');
     await pressButton('Apply');
 
     await reopenDecorate();
@@ -28,7 +24,7 @@ describe('Decorate', () => {
   });
 
   it('discards the selection on Cancel', async () => {
-    await selectOption('Sage dots');
+    await pressRadio('Sage dots');
     await pressButton('Cancel');
 
     await reopenDecorate();
@@ -37,7 +33,7 @@ describe('Decorate', () => {
   });
 
   it('shows a free user the upgrade prompt instead of saving a Pro background', async () => {
-    await selectOption('Midnight, Pro');
+    await pressRadio('Midnight, Pro');
     await pressButton('Apply');
     await pressButton('Not now');
     await pressButton('Cancel');

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { createStoreWithCards } from '../../../test/create-store-with-cards';
 import { buildCard } from '../../../test/factories';
+import { createStoreWithCards } from '../../../test/test-store';
 import { buildDefaultBoard, updateBoard } from '../cards/storage/board-repository';
 import { countActiveDaysByMonth, listHistoryDays } from './history-repository';
 

@@ -1,21 +1,17 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { pressButton, renderApp } from '../../../test/render-app';
+import { pressButton, pressRadio, renderApp } from '../../../test/render-app';
 import { createTestServices } from '../../../test/test-services';
-import { addTestCard, createTestStore } from '../../../test/test-store';
+import { addTestCard, openDeviceStore } from '../../../test/test-store';
 import { addCalendarDays, toLocalDate } from '../../shared/dates/local-date';
 
 const TODAY = toLocalDate(new Date(), undefined);
 
 async function renderWithCards(initialUrl, type, cards) {
   const services = createTestServices();
-  const store = await createTestStore({ driver: await services.openSqlDriver() });
+  const store = await openDeviceStore(services);
   for (const card of cards) await addTestCard(store, type, card);
   await renderApp({ services, initialUrl });
-}
-
-async function pressRadio(name) {
-  await fireEvent.press(await screen.findByRole('radio', { name }));
 }
 
 describe('History', () => {

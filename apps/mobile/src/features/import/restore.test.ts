@@ -6,6 +6,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { storeSampleJournal } from '../../../dev/sample-journal/store-sample-journal';
+import { TEST_DATE } from '../../../test/factories';
 import { createReadableFile } from '../../../test/fakes/blob-documents';
 import {
   createArchiveDevice,
@@ -15,7 +16,7 @@ import {
   listLiveCards,
 } from '../../../test/test-archive';
 import { addLocalPhoto } from '../../../test/test-media';
-import { addTestCard, TEST_DATE } from '../../../test/test-store';
+import { addTestCard } from '../../../test/test-store';
 import { boards, routines } from '../../infrastructure/database/schema/journal';
 import { eraseJournal } from '../../infrastructure/journal/erase-journal';
 import { addCalendarDays } from '../../shared/dates/local-date';

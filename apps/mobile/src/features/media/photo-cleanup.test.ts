@@ -1,8 +1,8 @@
 import { buildCard, TEST_DATE } from '../../../test/factories';
 import { createMediaDependencies, TEST_USER_ID } from '../../../test/test-media';
-import { addTestCard } from '../../../test/test-store';
+import { addTestCard, linkTestAccount } from '../../../test/test-store';
 import { drafts } from '../../infrastructure/database/schema/drafts';
-import { accountLink, outbox, rejectedRows } from '../../infrastructure/database/schema/sync';
+import { outbox, rejectedRows } from '../../infrastructure/database/schema/sync';
 import { deleteCard, updateCard } from '../cards/storage/card-repository';
 import { updateMedia } from './media-repository';
 import { deleteUnreferencedPhotos } from './photo-cleanup';
@@ -99,10 +99,8 @@ describe('deleteUnreferencedPhotos', () => {
     ['a reduced backup', { uploadState: 'uploaded', isBackupReduced: true }],
   ])('keeps a photo with %s until the server’s cards are pulled', async (_description, state) => {
     const { store, payload, countFilesAfterCleanup } = await createStoredPhoto();
-    await store.write(async ({ connection }) => {
-      await connection.insert(accountLink).values({ userId: TEST_USER_ID });
-      await updateMedia(connection, payload.mediaIds[0], state);
-    });
+    await linkTestAccount(store, TEST_USER_ID);
+    await store.write(({ connection }) => updateMedia(connection, payload.mediaIds[0], state));
 
     expect(await countFilesAfterCleanup()).toBe(2);
   });

@@ -1,5 +1,5 @@
-import { createStoreWithCards } from '../../../test/create-store-with-cards';
 import { buildCard } from '../../../test/factories';
+import { createStoreWithCards } from '../../../test/test-store';
 import { listMemoryDates } from './memory-repository';
 
 async function readMemoryDates(today, cardDates) {

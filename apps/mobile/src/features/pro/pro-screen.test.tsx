@@ -1,4 +1,4 @@
-import { act, userEvent, waitFor } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { screen } from 'expo-router/testing-library';
 import { randomUUID } from 'node:crypto';
@@ -6,10 +6,10 @@ import { randomUUID } from 'node:crypto';
 import { buildBoxResponse } from '../../../test/box-fixture';
 import { buildErrorResponse, createFakeApiServer } from '../../../test/fakes/fake-api-server';
 import { createFakeBilling } from '../../../test/fakes/fake-billing';
-import { pressButton, renderApp } from '../../../test/render-app';
+import { pressButton, pressRadio, renderApp } from '../../../test/render-app';
 import { createSignedInServices } from '../../../test/signed-in-services';
 import { createTestServices } from '../../../test/test-services';
-import { addTestCard, createTestStore } from '../../../test/test-store';
+import { addTestCard, openDeviceStore } from '../../../test/test-store';
 import { serverBilling } from '../../infrastructure/billing/server-billing';
 
 const DATE = '2020-05-01';
@@ -33,7 +33,7 @@ async function openRoute(href, options = {}) {
 async function openPhotoEditor(photoCount, options = {}) {
   const photoPicker = { pickPhotos: async () => ['picked.jpg'] };
   const services = await createSignedInServices({ photoPicker, ...options });
-  const store = await createTestStore({ driver: await services.openSqlDriver() });
+  const store = await openDeviceStore(services);
   const mediaIds = Array.from({ length: photoCount }, () => randomUUID());
   const card = await addTestCard(store, 'photo', { date: DATE, payload: { mediaIds } });
   const initialUrl = `/card-editor?type=photo&date=${DATE}&cardId=${card.id}`;
@@ -51,7 +51,7 @@ async function openBoxList(names, options = {}) {
 }
 
 async function applyBackground(name) {
-  await userEvent.press(await screen.findByRole('radio', { name }));
+  await pressRadio(name);
   await pressButton('Apply');
 }
 

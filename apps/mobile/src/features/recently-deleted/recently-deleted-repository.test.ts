@@ -1,10 +1,10 @@
 import { addHours } from 'date-fns';
 import { randomUUID } from 'node:crypto';
 
+import { TEST_DATE } from '../../../test/factories';
 import { listLiveCards } from '../../../test/test-archive';
 import { addLocalPhoto, createMediaDependencies, TEST_USER_ID } from '../../../test/test-media';
-import { addTestCard, TEST_DATE } from '../../../test/test-store';
-import { accountLink, outbox } from '../../infrastructure/database/schema/sync';
+import { addTestCard, linkTestAccount, listOutboxEntries } from '../../../test/test-store';
 import { deleteCard, findCard, restoreCard } from '../cards/storage/card-repository';
 import { generateRoutineItems } from '../routines/routine-generation';
 import { startRoutines } from '../routines/routine-repository';
@@ -50,14 +50,12 @@ describe('eraseCards', () => {
   it('removes the row and queues the erasure for the server', async () => {
     await addTestCard(store, 'note');
     const cardId = await deleteFirstCard();
-    await store.write(({ connection }) =>
-      connection.insert(accountLink).values({ userId: TEST_USER_ID }),
-    );
+    await linkTestAccount(store, TEST_USER_ID);
 
     await eraseCard(cardId);
 
     expect(await store.read((connection) => findCard(connection, cardId))).toBeNull();
-    expect(await store.read((connection) => connection.select().from(outbox))).toMatchObject([
+    expect(await listOutboxEntries(store)).toMatchObject([
       { change: { after: { id: cardId, deletedAt: ERASURE_TIMESTAMP } } },
     ]);
   });

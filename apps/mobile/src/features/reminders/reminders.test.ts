@@ -1,11 +1,12 @@
 import type { ChecklistItem } from '@dayleaf/types';
 import { randomUUID } from 'node:crypto';
 
+import { TEST_DATE } from '../../../test/factories';
 import {
   createFakeNotifications,
   type FakeNotifications,
 } from '../../../test/fakes/fake-notifications';
-import { addTestCard, createTestStore, TEST_DATE } from '../../../test/test-store';
+import { addTestCard, createTestStore, saveTestCards } from '../../../test/test-store';
 import type { JournalStore } from '../../infrastructure/journal/journal-store';
 import { deleteCard } from '../cards/storage/card-repository';
 import { updateProfileSettings } from '../profile-settings/profile-settings-repository';
@@ -42,10 +43,8 @@ function addRoutineCard(editItems = (items: ChecklistItem[]) => items) {
   const card = appendRoutineItems(buildDefaultRoutineCard(TEST_DATE), [
     { id: randomUUID(), text: 'Stretch' },
   ]);
-  const after = { ...card, payload: { ...card.payload, items: editItems(card.payload.items) } };
-  return store.write((writer) =>
-    writer.applyChanges([{ entityType: 'card', before: null, after }]),
-  );
+  const payload = { ...card.payload, items: editItems(card.payload.items) };
+  return saveTestCards(store, [{ ...card, payload }]);
 }
 
 beforeEach(async () => {

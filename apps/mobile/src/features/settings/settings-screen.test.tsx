@@ -5,7 +5,7 @@ import { screen } from 'expo-router/testing-library';
 import { createFakeNotifications } from '../../../test/fakes/fake-notifications';
 import { pressButton, renderApp } from '../../../test/render-app';
 import { createTestServices } from '../../../test/test-services';
-import { addTestCard, createTestStore } from '../../../test/test-store';
+import { addTestCard, openDeviceStore } from '../../../test/test-store';
 import { toLocalDate } from '../../shared/dates/local-date';
 
 async function openSettings(notifications = createFakeNotifications()) {
@@ -53,7 +53,7 @@ describe('Settings', () => {
 
   it('returns to an empty Today after the journal is erased', async () => {
     const services = createTestServices();
-    const store = await createTestStore({ driver: await services.openSqlDriver() });
+    const store = await openDeviceStore(services);
     await addTestCard(store, 'note', { date: toLocalDate(new Date(), undefined) });
     await renderApp({ services });
     await screen.findByRole('button', { name: /^Note: / });

@@ -5,7 +5,7 @@ import { createBlobFileStorage } from '../../../../test/fakes/blob-file-storage'
 import { fakeCamera } from '../../../../test/fakes/fake-photo-services';
 import { pressButton, renderApp } from '../../../../test/render-app';
 import { createTestServices } from '../../../../test/test-services';
-import { addTestCard, createTestStore } from '../../../../test/test-store';
+import { addTestCard, openDeviceStore } from '../../../../test/test-store';
 import { storePhoto } from '../../media/photo-storage';
 
 const DATE = '2020-05-01';
@@ -68,7 +68,7 @@ describe('photo editor', () => {
 
   it('trims a card above the limit but adds nothing to it', async () => {
     const services = createTestServices();
-    const store = await createTestStore({ driver: await services.openSqlDriver() });
+    const store = await openDeviceStore(services);
     const mediaIds = Array.from({ length: 25 }, () => randomUUID());
     const card = await addTestCard(store, 'photo', { date: DATE, payload: { mediaIds } });
     await openEditor(services, card.id);
@@ -102,7 +102,7 @@ describe('photo card', () => {
     let directory = 'old-container';
     const files = createBlobFileStorage({ createUri: (path) => `file:///${directory}/${path}` });
     const services = createTestServices({ files });
-    const store = await createTestStore({ driver: await services.openSqlDriver() });
+    const store = await openDeviceStore(services);
     const mediaId = await storePhoto({ ...services, store }, 'picked.jpg');
     await addTestCard(store, 'photo', { date: DATE, payload: { mediaIds: [mediaId] } });
     directory = 'new-container';

@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
-import { addTestCard, createTestStore, TEST_DATE } from '../../../../test/test-store';
+import { TEST_DATE } from '../../../../test/factories';
+import { addTestCard, createTestStore } from '../../../../test/test-store';
 import { isLiveJournalCard, selectCards } from '../../../infrastructure/journal/row-selection';
 import { CARD_SPANS } from '../grid/card-size';
 import { countRows, placeItem } from '../grid/grid-layout';

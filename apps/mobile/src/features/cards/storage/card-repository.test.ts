@@ -1,4 +1,5 @@
-import { addTestCard, createTestStore, TEST_DATE } from '../../../../test/test-store';
+import { TEST_DATE } from '../../../../test/factories';
+import { addTestCard, createTestStore } from '../../../../test/test-store';
 import { findBoard } from './board-repository';
 import { deleteCard, listBoardCards, restoreCard, saveLayout, updateCard } from './card-repository';
 

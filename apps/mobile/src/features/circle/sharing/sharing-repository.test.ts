@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { addTestCard, createTestStore, TEST_DATE } from '../../../../test/test-store';
+import { TEST_DATE } from '../../../../test/factories';
+import { addTestCard, createTestStore } from '../../../../test/test-store';
 import { linkJournal } from '../../account/journal-linking';
 import { getBoard } from '../../cards/storage/board-repository';
 import { hasPendingSharingChange, saveRecipients } from './sharing-repository';
