@@ -27,6 +27,16 @@ function editBoard(edits) {
   );
 }
 
+describe('before the first sign-in', () => {
+  it('a sync makes no request', async () => {
+    await fixture.saveCards(buildCard('note'));
+
+    await fixture.runSync();
+
+    expect(fixture.server.requestLog).toEqual([]);
+  });
+});
+
 describe('first sign-in', () => {
   it('uploads every card', async () => {
     await fixture.saveCards(...Array.from({ length: 1001 }, () => buildCard('mood')));

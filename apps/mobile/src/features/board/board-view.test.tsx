@@ -17,6 +17,8 @@ async function openPastDay() {
   return { cardButton, readCard: () => store.read((connection) => findCard(connection, card.id)) };
 }
 
+afterEach(() => jest.restoreAllMocks());
+
 describe('board', () => {
   it.each([
     ['right', { x: 1 }],
@@ -40,7 +42,7 @@ describe('board', () => {
 
   it('leaves arrange mode, and not the screen, on Android’s back button', async () => {
     const { cardButton } = await openPastDay();
-    const platform = jest.replaceProperty(Platform, 'OS', 'android');
+    jest.replaceProperty(Platform, 'OS', 'android');
     const addListener = jest.spyOn(BackHandler, 'addEventListener');
     await pressButton('More');
     await pressButton('Arrange');
@@ -50,6 +52,5 @@ describe('board', () => {
 
     expect(screen.queryByRole('button', { name: 'Done' })).toBeNull();
     expect(cardButton).toBeOnTheScreen();
-    platform.restore();
   });
 });

@@ -1,5 +1,5 @@
-import { TEST_DATE } from '../../../test/factories';
-import { addTestCard, createTestStore } from '../../../test/test-store';
+import { buildCard, TEST_DATE } from '../../../test/factories';
+import { addTestCard, createStoreWithCards, createTestStore } from '../../../test/test-store';
 import { deleteCard } from '../cards/storage/card-repository';
 import { listActiveDays, listFutureDates } from './calendar-repository';
 
@@ -24,6 +24,15 @@ describe('listActiveDays', () => {
     await addTestCard(store, 'note');
 
     expect(await readActiveDays(store)).toEqual([{ date: TEST_DATE, moodLevel: null }]);
+  });
+
+  it('includes both ends of the range and nothing outside it', async () => {
+    const dates = ['2027-01-03', WEEK.startDate, WEEK.endDate, '2027-01-11'];
+    const store = await createStoreWithCards(dates.map((date) => buildCard('note', { date })));
+
+    const days = await readActiveDays(store);
+
+    expect(days.map((day) => day.date)).toEqual([WEEK.startDate, WEEK.endDate]);
   });
 
   it('omits a day whose cards are deleted', async () => {

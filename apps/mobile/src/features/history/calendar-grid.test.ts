@@ -8,9 +8,9 @@ describe('buildCalendarWeeks', () => {
   ])(
     'with a %s start, gives November 2026 %i leading blanks',
     (_name, blankCount, firstWeekday) => {
-      expect(buildCalendarWeeks('2026-11', firstWeekday).flat().indexOf('2026-11-01')).toBe(
-        blankCount,
-      );
+      const cells = buildCalendarWeeks('2026-11', firstWeekday).flat();
+
+      expect(cells.indexOf('2026-11-01')).toBe(blankCount);
     },
   );
 

@@ -23,7 +23,9 @@ describe('expoFileStorage', () => {
     await expoFileStorage.writeFile('photos/a.jpg', BYTES);
     jest.spyOn(File.prototype, 'write').mockRejectedValue(new Error('ENOSPC'));
 
-    await expect(expoFileStorage.writeFile('photos/a.jpg', new Uint8Array(1))).rejects.toThrow();
+    await expect(expoFileStorage.writeFile('photos/a.jpg', new Uint8Array(1))).rejects.toThrow(
+      'ENOSPC',
+    );
 
     expect(await expoFileStorage.readFile('photos/a.jpg')).toEqual(BYTES);
   });

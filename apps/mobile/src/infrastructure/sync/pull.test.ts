@@ -32,7 +32,7 @@ describe('pull', () => {
   it.each([
     ['photo', 1],
     ['note', 0],
-  ])('of several pages of %s cards leaves photoCardVersion=%i', async (type, expected) => {
+  ])('after three pages of %s cards, has photoCardVersion=%i', async (type, expected) => {
     fixture.server.pageSize = 1;
     Array.from({ length: 3 }, () => fixture.storeServerCard(buildCard(type)));
 

@@ -1,5 +1,5 @@
 import { toHundredths } from './amount';
-import { formatMoney } from './money-format';
+import { formatMoney, formatPartialAmount } from './money-format';
 
 describe('formatMoney', () => {
   it('shows 0.10 plus 0.20 as 0.30', () => {
@@ -16,5 +16,16 @@ describe('formatMoney', () => {
 
   it('uses the decimal separator of the language', () => {
     expect(formatMoney(470, 'EUR', 'de-DE')).toMatch(/^4,70\s€$/);
+  });
+});
+
+describe('formatPartialAmount', () => {
+  it.each([
+    ['', 'en-GB', '€0'],
+    ['1234.5', 'en-GB', '€1,234.5'],
+    ['4.', 'de-DE', '4,\u00a0€'],
+    ['4.70', 'de-DE', '4,70\u00a0€'],
+  ])('shows the partly typed "%s" in %s as %s', (amount, languageTag, expected) => {
+    expect(formatPartialAmount(amount, 'EUR', languageTag)).toBe(expected);
   });
 });

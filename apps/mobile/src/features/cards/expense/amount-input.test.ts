@@ -1,5 +1,4 @@
 import { TEST_LOCALE } from '../../../../test/factories';
-import { formatPartialAmount } from '../../../shared/money/money-format';
 import { applyKey, describeMoney, parseAmount } from './amount-input';
 
 describe('applyKey', () => {
@@ -41,16 +40,7 @@ describe('parseAmount', () => {
   });
 });
 
-describe('amount display', () => {
-  it.each([
-    ['', 'en-GB', '€0'],
-    ['1234.5', 'en-GB', '€1,234.5'],
-    ['4.', 'de-DE', '4,\u00a0€'],
-    ['4.70', 'de-DE', '4,70\u00a0€'],
-  ])('shows the partly typed "%s" in %s as %s', (amount, languageTag, expected) => {
-    expect(formatPartialAmount(amount, 'EUR', languageTag)).toBe(expected);
-  });
-
+describe('describeMoney', () => {
   it('distinguishes JPY from CNY', () => {
     expect(describeMoney({ amount: '680', currency: 'JPY' }, TEST_LOCALE)).toBe('JP¥680');
     expect(describeMoney({ amount: '20', currency: 'CNY' }, TEST_LOCALE)).toBe('CN¥20.00');

@@ -32,7 +32,8 @@ describe('fetchWeather', () => {
   it('keeps the coordinates when the provider is unavailable', async () => {
     const { edits, error } = await requestWeather(buildErrorResponse(502, 'weather_unavailable'));
 
-    expect([edits, error.isRetryable]).toEqual([{}, true]);
+    expect(edits).toEqual({});
+    expect(error.isRetryable).toBe(true);
   });
 
   it.each([
@@ -41,6 +42,7 @@ describe('fetchWeather', () => {
   ])('offers no retry after %d %s', async (status, code) => {
     const { edits, error } = await requestWeather(buildErrorResponse(status, code));
 
-    expect([edits, error.isRetryable]).toEqual([{ lat: null, lon: null }, false]);
+    expect(edits).toEqual({ lat: null, lon: null });
+    expect(error.isRetryable).toBe(false);
   });
 });

@@ -19,7 +19,9 @@ describe('buildBarsPath', () => {
     expect(buildBarsPath([null], SCALE)).toBe('');
   });
 
-  it('draws a bar of the minimum height for zero', () => {
-    expect(buildBarsPath([0], SCALE)).toContain('A3.20 2.00');
+  it('draws a bar of 2 points for zero', () => {
+    const [, arcHeight] = /A\S+ (\S+)/.exec(buildBarsPath([0], SCALE));
+
+    expect(Number(arcHeight)).toBe(2);
   });
 });
