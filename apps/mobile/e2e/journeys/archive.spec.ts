@@ -1,10 +1,10 @@
 import { expect, test } from '@playwright/test';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { readFileSync } from 'node:fs';
-import path from 'node:path';
 
 import { getButton, launchApp, relaunchApp } from '../support/app';
 import { chooseImportFile, downloadExport, openSettingsRow } from '../support/archive';
+import { EXIF_PHOTO_PATH } from '../support/photos';
 import { loadSampleJournal } from '../support/sample-journal';
 
 /** The journal and the checksums of its photos, without the time of the export. */
@@ -48,9 +48,7 @@ test('a Day One archive becomes a board with its photo, text and weather', async
   };
   const archive = zipSync({
     'Journal.json': strToU8(JSON.stringify({ metadata: { version: '1.0' }, entries: [entry] })),
-    'photos/ab12.jpeg': readFileSync(
-      path.join(__dirname, '../fixtures/orientation-6-with-gps.jpg'),
-    ),
+    'photos/ab12.jpeg': readFileSync(EXIF_PHOTO_PATH),
   });
   await launchApp(page);
   await openSettingsRow(page, 'Import');

@@ -1,9 +1,16 @@
 import { expect, test, type Page } from '@playwright/test';
-import { readFile } from 'node:fs/promises';
 
 import { listDates } from '../../src/shared/dates/local-date';
 import { createUser, openSecondDevice, signIn, submitSignIn } from '../support/account';
-import { getButton, getRadio, launchApp, openTab, relaunchApp, seedCards } from '../support/app';
+import {
+  downloadSharedFile,
+  getButton,
+  getRadio,
+  launchApp,
+  openTab,
+  relaunchApp,
+  seedCards,
+} from '../support/app';
 import { buildNote, getHeading, getNote } from '../support/board';
 import {
   createFriend,
@@ -20,9 +27,7 @@ const NOTE_TEXT = 'Coffee on the balcony';
 async function sendInviteLink(page: Page): Promise<string> {
   await openCircleSegment(page, 'Friends');
   await getButton(page, 'Invite a friend').click();
-  const download = page.waitForEvent('download');
-  await getButton(page, 'Send').click();
-  const message = await readFile(await (await download).path(), 'utf8');
+  const message = (await downloadSharedFile(page, 'Send')).toString();
   return `/${/dayleaf:\/\/(\S+)/.exec(message)?.[1]}`;
 }
 

@@ -7,6 +7,7 @@ import {
   createUser,
   expectSyncStates,
   pullToRefresh,
+  pushChanges,
   revokeDeviceSession,
   signIn,
   submitSignIn,
@@ -156,15 +157,8 @@ test('restore', async ({ page }) => {
   for (let batchIndex = 0; batchIndex < 3; batchIndex += 1) {
     const changes = Array.from({ length: 500 }, () =>
       buildCard('note', { date: '2026-03-01' }),
-    ).map((after) => ({
-      changeId: randomUUID(),
-      scopeId: user.id,
-      entityId: after.id,
-      entityType: 'card' as const,
-      before: null,
-      after,
-    }));
-    await user.api.request((http) => http.POST('/sync/push', { body: { changes } }));
+    ).map((after) => ({ entityType: 'card' as const, before: null, after }));
+    await pushChanges(user, user.id, changes);
   }
   await launchApp(page);
   await stallAfterFirstRequest(page, '/sync/pull');

@@ -1,7 +1,9 @@
+import type { ApiSchemas } from '@dayleaf/types';
 import { expect, type Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
 import { createApiClient, type ApiClient } from '../../src/infrastructure/api/api-client';
+import type { RowChange } from '../../src/infrastructure/journal/row-change';
 import type { SyncState } from '../../src/infrastructure/sync/sync-state';
 import { getButton, launchApp, openRoute } from './app';
 import { API_URL } from './environment';
@@ -15,15 +17,35 @@ export interface TestUser {
   api: ApiClient;
 }
 
+/** Signs in to the server without the app. */
+export function requestSession(loginName: string): Promise<ApiSchemas['SignInResponse']> {
+  return createApiClient({ baseUrl: API_URL, fetch }).request((http) =>
+    http.POST('/auth/google', { body: { idToken: `dev:${loginName}` } }),
+  );
+}
+
 /** Creates a new account on the server. */
 export async function createUser(displayName = 'Alex'): Promise<TestUser> {
   const loginName = randomUUID();
-  const { sessionToken, profile } = await createApiClient({ baseUrl: API_URL, fetch }).request(
-    (http) => http.POST('/auth/google', { body: { idToken: `dev:${loginName}` } }),
-  );
+  const { sessionToken, profile } = await requestSession(loginName);
   const api = createApiClient({ baseUrl: API_URL, fetch, token: sessionToken });
   await api.request((http) => http.PATCH('/profile', { body: { displayName } }));
   return { id: profile.id, displayName, loginName, api };
+}
+
+/** Sends `rowChanges` to the server as `user`, without the app. */
+export async function pushChanges(
+  user: TestUser,
+  scopeId: string,
+  rowChanges: RowChange[],
+): Promise<void> {
+  const changes = rowChanges.map((change) => ({
+    ...change,
+    changeId: randomUUID(),
+    scopeId,
+    entityId: change.after.id,
+  }));
+  await user.api.request((http) => http.POST('/sync/push', { body: { changes } }));
 }
 
 /** Chooses `user` on the open sign-in screen. */

@@ -1,4 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import { readFile } from 'node:fs/promises';
 
 import type { DevSettings } from '../../dev/dev-settings';
 import type { NewCard } from '../../src/features/cards/storage/card-repository';
@@ -45,6 +46,15 @@ export function getButton(scope: Page | Locator, name: string | RegExp): Locator
 
 export function getRadio(page: Page, name: string | RegExp): Locator {
   return page.getByRole('radio', { name, exact: true });
+}
+
+/** Presses a button, and resolves with the file that a phone would pass to its share sheet. */
+export async function downloadSharedFile(page: Page, buttonName: string): Promise<Buffer> {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    getButton(page, buttonName).click(),
+  ]);
+  return readFile(await download.path());
 }
 
 export async function openRoute(page: Page, path: string): Promise<void> {

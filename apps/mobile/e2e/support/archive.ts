@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
-import { readFile } from 'node:fs/promises';
 
-import { getButton } from './app';
+import { downloadSharedFile, getButton } from './app';
 
 /** From Today. */
 export async function openSettingsRow(page: Page, name: string | RegExp): Promise<void> {
@@ -10,13 +9,9 @@ export async function openSettingsRow(page: Page, name: string | RegExp): Promis
   await getButton(page, name).click();
 }
 
-/** On the export screen. Resolves with the file that a phone would pass to its share sheet. */
-export async function downloadExport(page: Page): Promise<Buffer> {
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    getButton(page, 'Export').click(),
-  ]);
-  return readFile(await download.path());
+/** On the export screen. */
+export function downloadExport(page: Page): Promise<Buffer> {
+  return downloadSharedFile(page, 'Export');
 }
 
 /** On the import screen. */

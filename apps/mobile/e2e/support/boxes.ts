@@ -6,7 +6,7 @@ import type { BoxResponse } from '../../src/features/boxes/box-repository';
 import { isPersonalCardType } from '../../src/features/cards/card-types';
 import { derivePersonalCardId } from '../../src/infrastructure/journal/derived-ids';
 import { buildCard } from '../../test/factories';
-import { createUser, openSecondDevice, signIn, type TestUser } from './account';
+import { createUser, openSecondDevice, pushChanges, signIn, type TestUser } from './account';
 import { getButton, launchApp, openRoute, TODAY } from './app';
 
 export const BOX_NAME = 'Flat 4B';
@@ -47,22 +47,13 @@ export function buildBoxCard(
   return cardSchema.parse({ ...buildCard(type, identity), id, w: 2, payload });
 }
 
-/** Sends a change to the server as `user`, without the app. */
-export async function pushBoxCard(
+export function pushBoxCard(
   user: TestUser,
   box: BoxResponse,
   after: Card,
   before: Card | null = null,
 ): Promise<void> {
-  const change = {
-    changeId: randomUUID(),
-    scopeId: box.id,
-    entityType: 'card' as const,
-    entityId: after.id,
-    before,
-    after,
-  };
-  await user.api.request((http) => http.POST('/sync/push', { body: { changes: [change] } }));
+  return pushChanges(user, box.id, [{ entityType: 'card', before, after }]);
 }
 
 export async function seedBoxCards(

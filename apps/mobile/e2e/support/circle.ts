@@ -3,7 +3,8 @@ import { expect, type Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
 import { buildDefaultBoard } from '../../src/features/cards/storage/board-repository';
-import { createUser, type TestUser } from './account';
+import type { RowChange } from '../../src/infrastructure/journal/row-change';
+import { createUser, pushChanges, type TestUser } from './account';
 import { getButton, getRadio, openTab, TODAY } from './app';
 
 export async function createInviteCode({ api }: TestUser): Promise<string> {
@@ -24,11 +25,8 @@ export async function shareDays(
   recipient: TestUser,
   { dates, background = 'paper' }: { dates: string[]; background?: string },
 ): Promise<void> {
-  const changes = dates.map(buildDefaultBoard).map((before) => ({
-    changeId: randomUUID(),
-    scopeId: owner.id,
-    entityType: 'board' as const,
-    entityId: before.id,
+  const changes = dates.map(buildDefaultBoard).map((before): RowChange => ({
+    entityType: 'board',
     before,
     after: {
       ...before,
@@ -39,7 +37,7 @@ export async function shareDays(
       updatedAt: new Date().toISOString(),
     },
   }));
-  await owner.api.request((http) => http.POST('/sync/push', { body: { changes } }));
+  await pushChanges(owner, owner.id, changes);
 }
 
 /** Reacts to today's board of `owner` and comments on it. */

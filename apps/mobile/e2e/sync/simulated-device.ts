@@ -2,8 +2,8 @@ import { setImmediate } from 'node:timers/promises';
 
 import { completeSignIn } from '../../src/features/account/account-actions';
 import type { TextCard } from '../../src/features/conflicts/conflict-resolution';
-import { createApiClient } from '../../src/infrastructure/api/api-client';
 import { launchSyncDevice, type SyncDevice } from '../../test/sync-device';
+import { requestSession } from '../support/account';
 import { API_URL } from '../support/environment';
 import { SteppedTransport } from './stepped-transport';
 
@@ -42,9 +42,7 @@ export class SimulatedDevice {
 
   async signIn(): Promise<void> {
     if (this.isSignedIn) return;
-    const response = await createApiClient({ baseUrl: API_URL, fetch }).request((http) =>
-      http.POST('/auth/google', { body: { idToken: `dev:${this.loginName}` } }),
-    );
+    const response = await requestSession(this.loginName);
     await completeSignIn(this.app, response);
   }
 
