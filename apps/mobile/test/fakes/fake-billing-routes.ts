@@ -1,5 +1,5 @@
 import type { ApiSchemas, Profile } from '@dayleaf/types';
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 
 function buildSubscriptionResponse({ isPro, proUntil }: Profile): Response {
   const status = isPro ? 'active' : 'canceled';

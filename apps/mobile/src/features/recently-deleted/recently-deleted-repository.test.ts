@@ -1,4 +1,4 @@
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import { randomUUID } from 'node:crypto';
 
 import { TEST_DATE } from '../../../test/factories';

@@ -27,24 +27,6 @@ async function applyOperation(store, cards, expectedIds, { kind, cardIndex, size
   }
 }
 
-/** Reads the stored positions, because `listBoardCards` would hide an overlap. */
-function assertAfterEveryOperation(assertLayout) {
-  const operationsArbitrary = fc.array(operationArbitrary, { maxLength: 30, size: 'max' });
-  const property = fc.asyncProperty(operationsArbitrary, async (operations) => {
-    const store = await createTestStore();
-    const expectedIds = new Set();
-    let cards = [];
-    for (const operation of operations) {
-      await applyOperation(store, cards, expectedIds, operation);
-      cards = await store.read((connection) =>
-        selectCards(connection, { where: isLiveJournalCard }),
-      );
-      assertLayout(cards, expectedIds);
-    }
-  });
-  return fc.assert(property, { seed: 1, numRuns: 30 });
-}
-
 function listOccupiedCells(cards) {
   return cards.flatMap(({ x, y, w, h }) =>
     Array.from({ length: w * h }, (_, index) => ({
@@ -54,25 +36,33 @@ function listOccupiedCells(cards) {
   );
 }
 
+function expectValidLayout(cards, expectedIds) {
+  const cells = listOccupiedCells(cards);
+  expect({
+    ids: new Set(cards.map((card) => card.id)),
+    overlapCount: cells.length - new Set(cells.map(({ x, y }) => `${x},${y}`)).size,
+    cellsOutsideColumns: cells.filter(({ x }) => x < 0 || x > 3),
+    emptyRowCount: countRows(cards) - new Set(cells.map(({ y }) => y)).size,
+  }).toEqual({ ids: expectedIds, overlapCount: 0, cellsOutsideColumns: [], emptyRowCount: 0 });
+}
+
 describe('any sequence of adds, moves, resizes and deletes', () => {
-  it('overlaps no cards', () =>
-    assertAfterEveryOperation((cards) => {
-      const cellKeys = listOccupiedCells(cards).map(({ x, y }) => `${x},${y}`);
-      expect(new Set(cellKeys).size).toBe(cellKeys.length);
-    }));
+  it('stores a valid layout after every operation', () => {
+    const operationsArbitrary = fc.array(operationArbitrary, { maxLength: 30, size: 'max' });
+    const property = fc.asyncProperty(operationsArbitrary, async (operations) => {
+      const store = await createTestStore();
+      const expectedIds = new Set();
+      let cards = [];
+      for (const operation of operations) {
+        await applyOperation(store, cards, expectedIds, operation);
+        // `listBoardCards` would hide an overlap of the stored positions.
+        cards = await store.read((connection) =>
+          selectCards(connection, { where: isLiveJournalCard }),
+        );
+        expectValidLayout(cards, expectedIds);
+      }
+    });
 
-  it('loses no card', () =>
-    assertAfterEveryOperation((cards, expectedIds) => {
-      expect(new Set(cards.map((card) => card.id))).toEqual(expectedIds);
-    }));
-
-  it('keeps every card within the four columns', () =>
-    assertAfterEveryOperation((cards) => {
-      expect(listOccupiedCells(cards).filter(({ x }) => x < 0 || x > 3)).toEqual([]);
-    }));
-
-  it('leaves no empty row', () =>
-    assertAfterEveryOperation((cards) => {
-      expect(new Set(listOccupiedCells(cards).map(({ y }) => y)).size).toBe(countRows(cards));
-    }));
+    return fc.assert(property, { seed: 1, numRuns: 30 });
+  });
 });
