@@ -79,7 +79,7 @@ async def test_refuses_a_transaction_signed_under_another_root(app_store, submit
 
     response = await submit_receipt("apple", MockAppStore().set_subscription())
 
-    assert response.json()["code"] == "invalid_receipt"
+    assert get_error(response) == (422, "invalid_receipt")
 
 
 async def test_refuses_a_transaction_with_a_modified_payload(app_store, submit_receipt):
@@ -88,7 +88,7 @@ async def test_refuses_a_transaction_with_a_modified_payload(app_store, submit_r
 
     response = await submit_receipt("apple", f"{header}.{payload}.{signature}")
 
-    assert response.json()["code"] == "invalid_receipt"
+    assert get_error(response) == (422, "invalid_receipt")
 
 
 @pytest.mark.parametrize(
@@ -97,7 +97,7 @@ async def test_refuses_a_transaction_with_a_modified_payload(app_store, submit_r
 async def test_refuses_an_unsigned_receipt(submit_receipt, receipt):
     response = await submit_receipt("apple", receipt)
 
-    assert response.json()["code"] == "invalid_receipt"
+    assert get_error(response) == (422, "invalid_receipt")
 
 
 async def test_old_transaction_does_not_restore_pro_after_a_refund(
@@ -189,10 +189,10 @@ async def test_accepts_a_test_notification(app_store, send_notification):
 async def test_refuses_a_forged_notification(send_notification):
     response = await send_notification(MockAppStore().sign_notification("TEST"))
 
-    assert response.json()["code"] == "invalid_receipt"
+    assert get_error(response) == (422, "invalid_receipt")
 
 
 async def test_refuses_a_notification_of_the_other_environment(app_store, send_notification):
     response = await send_notification(app_store.sign_notification("TEST"), "sandbox")
 
-    assert response.json()["code"] == "invalid_receipt"
+    assert get_error(response) == (422, "invalid_receipt")

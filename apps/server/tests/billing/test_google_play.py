@@ -68,7 +68,7 @@ async def test_refuses_a_token_that_google_did_not_issue(google_play, submit_rec
 
     response = await submit_receipt("google", token)
 
-    assert response.json()["code"] == "invalid_receipt"
+    assert get_error(response) == (422, "invalid_receipt")
 
 
 async def test_refuses_the_token_of_another_app(google_play, submit_receipt):
@@ -76,7 +76,7 @@ async def test_refuses_the_token_of_another_app(google_play, submit_receipt):
 
     response = await submit_receipt("google", google_play.set_purchase())
 
-    assert response.json()["code"] == "invalid_receipt"
+    assert get_error(response) == (422, "invalid_receipt")
 
 
 @pytest.mark.parametrize("failure", [{"authorize": 400}, {"get": 403}, {"get": 503}, {"get": 200}])

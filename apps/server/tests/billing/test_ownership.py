@@ -51,7 +51,7 @@ async def test_receipt_without_a_purchaser_serves_only_the_first_account(
 
     response = await submit_receipt(store, receipt, client=other_client)
 
-    assert response.json()["code"] == "receipt_in_use"
+    assert get_error(response) == (409, "receipt_in_use")
     assert (await get_pro_until(), await get_pro_until(other_profile)) == (NEXT_MONTH, None)
 
 

@@ -109,6 +109,6 @@ async def test_upload_to_a_full_disk_is_refused_and_can_be_retried(
 
     remote_key = (await upload_photo(signed_in_client, media_id=media_id)).json()["remoteKey"]
 
-    assert (refusal.status_code, refusal.json()["code"]) == (503, "storage_unavailable")
+    assert get_error(refusal) == (503, "storage_unavailable")
     assert refusal.headers["Retry-After"] == "60"
     assert (await download_image(signed_in_client, remote_key)).size == (40, 30)
