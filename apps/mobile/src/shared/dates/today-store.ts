@@ -2,9 +2,10 @@ import { getCalendars } from 'expo-localization';
 import { create } from 'zustand';
 
 import { toLocalDate, type LocalDate } from './local-date';
+import { toSupportedTimeZone } from './supported-time-zone';
 
 function readDeviceDate(): LocalDate {
-  return toLocalDate(new Date(), getCalendars()[0].timeZone ?? undefined);
+  return toLocalDate(new Date(), toSupportedTimeZone(getCalendars()[0].timeZone));
 }
 
 const useTodayStore = create(() => ({ today: readDeviceDate() }));
