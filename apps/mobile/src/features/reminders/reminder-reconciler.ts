@@ -9,7 +9,13 @@ import { isReminderId } from './reminder-planner';
 /** Without it, a run could list the ids before an earlier run has scheduled its reminders. */
 const mutex = new Mutex();
 
-/** Makes the system's pending reminders equal to `reminders`, changing only those that differ. */
+/**
+ * A force stop on Android removes the app's alarms, although their ids remain listed. Each reminder
+ * is therefore scheduled again once per launch.
+ */
+const idsScheduledSinceLaunch = new Set<string>();
+
+/** Makes the system's pending reminders equal to `reminders`. */
 export function reconcileReminders(
   notifications: Notifications,
   reminders: readonly ScheduledNotification[],
@@ -21,7 +27,9 @@ export function reconcileReminders(
       if (!plannedIds.has(id)) await notifications.cancelNotification(id);
     }
     for (const reminder of reminders) {
-      if (!scheduledIds.has(reminder.id)) await notifications.scheduleNotification(reminder);
+      if (scheduledIds.has(reminder.id) && idsScheduledSinceLaunch.has(reminder.id)) continue;
+      await notifications.scheduleNotification(reminder);
+      idsScheduledSinceLaunch.add(reminder.id);
     }
   });
 }

@@ -133,6 +133,16 @@ describe('reconcileReminders', () => {
     expect(scheduleNotification).not.toHaveBeenCalled();
   });
 
+  it('schedules a reminder from an earlier launch again', async () => {
+    const reminder = { id: 'reminder:1', title: '', body: '', triggerAt: new Date() };
+    await notifications.scheduleNotification(reminder);
+    const scheduleNotification = jest.spyOn(notifications, 'scheduleNotification');
+
+    await reconcileReminders(notifications, [reminder]);
+
+    expect(scheduleNotification).toHaveBeenCalledWith(reminder);
+  });
+
   it('keeps notifications that are not reminders', async () => {
     await notifications.scheduleNotification({
       id: 'other',

@@ -6,7 +6,10 @@ import { expoNotifications } from './expo-notifications';
 // An automatic mock would load native modules that the Android preset does not provide.
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { NONE: 2, DEFAULT: 5 },
+  SchedulableTriggerInputTypes: { DATE: 'date' },
   getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
@@ -20,6 +23,8 @@ function mockPermission(status: { granted: boolean; canAskAgain: boolean }) {
     status as ExpoNotifications.NotificationPermissionsStatus,
   );
 }
+
+afterEach(() => jest.clearAllMocks());
 
 describe('expoNotifications', () => {
   it.each([
@@ -41,6 +46,27 @@ describe('expoNotifications', () => {
     expect(await expoNotifications.getPermission()).toBe(
       Platform.OS === 'android' ? 'denied' : 'granted',
     );
+  });
+
+  it('creates the channel that Android needs for its permission prompt', async () => {
+    mockPermission({ granted: false, canAskAgain: true });
+
+    await expoNotifications.requestPermission();
+
+    expect(library.setNotificationChannelAsync).toHaveBeenCalledTimes(
+      Platform.OS === 'android' ? 1 : 0,
+    );
+  });
+
+  it('schedules one date on the reminder channel', async () => {
+    const triggerAt = new Date('2027-01-08T21:00:00Z');
+
+    await expoNotifications.scheduleNotification({ id: 'a', title: '', body: '', triggerAt });
+
+    expect(library.scheduleNotificationAsync.mock.lastCall?.[0]).toMatchObject({
+      identifier: 'a',
+      trigger: { type: 'date', date: triggerAt, channelId: 'daily-reminder' },
+    });
   });
 
   it('reports and clears the notification that launched the app', () => {

@@ -13,6 +13,7 @@ export interface Notifications {
   getPermission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
   listScheduledIds(): Promise<string[]>;
+  /** Replaces any pending notification that has the same `id`. */
   scheduleNotification(notification: ScheduledNotification): Promise<void>;
   cancelNotification(id: string): Promise<void>;
   /**
