@@ -53,7 +53,8 @@ export default function RootLayout() {
       value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
     >
       <SafeAreaProvider>
-        <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+        {/* Screens inset only their top and bottom, so a bar at the side would cover content. */}
+        <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} verticalBarBehaviorIOS="disabled" />
         <AppLockProvider>
           <Stack
             screenLayout={({ children }) => <LockRouteGuard>{children}</LockRouteGuard>}
