@@ -1,4 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { Platform } from 'react-native';
 
 import { expoDocuments } from './expo-documents';
 
@@ -18,6 +19,14 @@ describe('expoDocuments', () => {
     getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
 
     expect(await expoDocuments.pickFile()).toBeNull();
+  });
+
+  it('copies a picked file to the cache only on iOS', async () => {
+    getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
+
+    await expoDocuments.pickFile();
+
+    expect(getDocumentAsync).toHaveBeenCalledWith({ copyToCacheDirectory: Platform.OS === 'ios' });
   });
 
   it('reads a range of a picked file whose provider reports no size', async () => {

@@ -19,6 +19,15 @@ describe('expoFileStorage', () => {
     expect(new Directory(Paths.document, 'photos').list()).toHaveLength(1);
   });
 
+  it('copies a cached file into a directory that does not exist yet', async () => {
+    const cachedFile = new File(Paths.cache, 'picked.jpg');
+    await cachedFile.write(BYTES);
+
+    await expoFileStorage.copyFromUri(cachedFile.uri, 'photos/a.jpg');
+
+    expect(await expoFileStorage.readFile('photos/a.jpg')).toEqual(BYTES);
+  });
+
   it('keeps the previous content when a write fails', async () => {
     await expoFileStorage.writeFile('photos/a.jpg', BYTES);
     jest.spyOn(File.prototype, 'write').mockRejectedValue(new Error('ENOSPC'));
