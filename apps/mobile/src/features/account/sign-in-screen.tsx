@@ -41,7 +41,12 @@ export default function SignInScreen() {
       <ScreenScrollView>
         <View style={styles.introduction}>
           {isTall ? <JournalCollage /> : <Logo size={48} />}
-          <Text role="heading" variant={isTall ? 'screenTitle' : 'title'} align="center">
+          <Text
+            role="heading"
+            variant={isTall ? 'screenTitle' : 'title'}
+            align="center"
+            maxFontSizeMultiplier={1.4}
+          >
             {'Keep your days safe.\nShare a few.'}
           </Text>
           <View style={styles.benefits}>

@@ -55,7 +55,12 @@ export function InviteCodeCard({
     <ColorSchemeContext value={CARD_SCHEME}>
       <View style={styles.card}>
         <View style={styles.header}>
-          <Text variant="overline" color="onAccent" style={styles.overline}>
+          <Text
+            variant="overline"
+            color="onAccent"
+            maxFontSizeMultiplier={1.4}
+            style={styles.overline}
+          >
             {overline}
           </Text>
           <IconButton icon="more" label="Code options" color="onAccent" onPress={openMenu} />

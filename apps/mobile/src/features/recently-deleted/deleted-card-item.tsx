@@ -47,6 +47,7 @@ export function DeletedCardItem({
         <Text
           variant="overline"
           color={remainingDayCount <= WARNING_DAY_COUNT ? 'danger' : 'textSecondary'}
+          maxFontSizeMultiplier={1.4}
           style={styles.texts}
         >
           {formatCount(remainingDayCount, 'day')} left

@@ -16,7 +16,7 @@ export function EmptyState({ artwork, title, message, children }: EmptyStateProp
     <View style={styles.container}>
       <View aria-hidden>{artwork}</View>
       <View style={styles.texts}>
-        <Text role="heading" variant="title" align="center">
+        <Text role="heading" variant="title" align="center" maxFontSizeMultiplier={1.5}>
           {title}
         </Text>
         {message !== undefined && (

@@ -4,8 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from './icon';
 import type { IconName } from './icon-symbols';
-import { Text } from './text';
+import { MaxFontScaleContext, Text, useFontScale } from './text';
 import { Touchable } from './touchable';
+
+/** Larger text beside the title would leave it too narrow for a whole word. */
+const MAX_TRAILING_FONT_SCALE = 1.3;
 
 interface ListRowProps {
   title: string;
@@ -35,6 +38,7 @@ export function ListRow({
   isDestructive,
   onPress,
 }: ListRowProps) {
+  const isValueBelowTitle = useFontScale() > MAX_TRAILING_FONT_SCALE;
   const content = (
     <>
       {leading}
@@ -53,13 +57,18 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
+        {value !== undefined && isValueBelowTitle && (
+          <Text variant="label" color="textSecondary">
+            {value}
+          </Text>
+        )}
       </View>
-      {value !== undefined && (
+      {value !== undefined && !isValueBelowTitle && (
         <Text variant="label" color="textSecondary" align="right" style={styles.value}>
           {value}
         </Text>
       )}
-      {trailing}
+      <MaxFontScaleContext value={MAX_TRAILING_FONT_SCALE}>{trailing}</MaxFontScaleContext>
       {onPress && trailing === undefined && (
         <Icon name="chevronRight" size={18} color="textSecondary" />
       )}

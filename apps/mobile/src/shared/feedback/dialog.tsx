@@ -32,7 +32,7 @@ export function Dialog({
           >
             <IconBadge icon={icon} severity={severity} />
             <View style={styles.group}>
-              <Text role="heading" variant="heading">
+              <Text role="heading" variant="heading" maxFontSizeMultiplier={1.5}>
                 {title}
               </Text>
               {message !== undefined && <Text color="textSecondary">{message}</Text>}

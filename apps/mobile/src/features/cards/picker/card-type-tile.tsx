@@ -26,7 +26,12 @@ export function CardTypeTile({ type, width, disabled, onPress }: CardTypeTilePro
       style={[styles.tile, { width, backgroundColor: colors[color] }]}
     >
       <Icon name={icon} size={26} />
-      <Text variant="captionStrong" numberOfLines={1} adjustsFontSizeToFit>
+      <Text
+        variant="captionStrong"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.3}
+      >
         {label}
       </Text>
     </Touchable>
