@@ -1,9 +1,10 @@
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 
 import { useAccount, useIsSignedIn } from '../../../infrastructure/session/session-hooks';
 import { NavigationHeader } from '../../../shared/components/navigation-header';
 import { Screen } from '../../../shared/components/screen';
 import { ScreenScrollView } from '../../../shared/components/screen-scroll-view';
+import { TodayRedirect } from '../../../shared/navigation/today-redirect';
 import { SignInPrompt } from '../../account/sign-in-prompt';
 import { FutureDateGuard } from '../../future-dates/future-date-guard';
 import { dayKeySchema } from '../day-key';
@@ -15,7 +16,7 @@ export default function SharedDayScreen() {
   const userId = useAccount()?.id;
   const isSignedIn = useIsSignedIn();
 
-  if (!day) return <Redirect href="/circle" />;
+  if (!day) return <TodayRedirect />;
   if (!isSignedIn) {
     return (
       <Screen>

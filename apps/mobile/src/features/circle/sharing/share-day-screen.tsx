@@ -1,6 +1,6 @@
 import { spacing } from '@dayleaf/tokens';
 import type { Board } from '@dayleaf/types';
-import { Redirect, router } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,7 +14,8 @@ import { useDeviceLocale } from '../../../shared/locale/device-locale';
 import { useDateParam } from '../../../shared/navigation/use-date-param';
 import { Sheet } from '../../../shared/sheet/sheet';
 import { SignInPrompt } from '../../account/sign-in-prompt';
-import { useBoard, useBoardCards } from '../../cards/storage/card-queries';
+import { useBoard } from '../../cards/storage/card-queries';
+import { FutureDateGuard } from '../../future-dates/future-date-guard';
 import { QueryFallback } from '../../server-query/query-fallback';
 import { formatDayName } from '../circle-format';
 import { AudienceSkeleton } from '../circle-skeletons';
@@ -94,13 +95,12 @@ function ShareDaySheet({ board }: { board: Board }) {
 
 export default function ShareDayScreen() {
   const date = useDateParam();
-  const today = useToday();
   const { data: board } = useBoard(date);
-  const { data: cards } = useBoardCards(date);
-  if (!board || !cards) return null;
-  // Saving recipients creates the board, which a link must not do for a future day.
-  if (date > today && cards.length === 0) return <Redirect href="/" />;
-  return <ShareDaySheet key={date} board={board} />;
+  return (
+    <FutureDateGuard date={date}>
+      {board && <ShareDaySheet key={date} board={board} />}
+    </FutureDateGuard>
+  );
 }
 
 const styles = StyleSheet.create({
