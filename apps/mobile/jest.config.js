@@ -43,5 +43,7 @@ module.exports = {
   testTimeout: 300_000,
   // The default leaves one core unused, which doubles the time on two cores.
   maxWorkers: Math.min(availableParallelism(), 6),
+  // Freeing the heap of the screen tests takes a worker longer than the default 500 ms.
+  workerGracefulExitTimeout: 5000,
   projects: [logicProject, ...platformProjects],
 };
