@@ -3,6 +3,13 @@ import { renderHook } from '@testing-library/react-native';
 import { useSheetController } from './use-sheet-controller';
 
 jest.mock('expo-router', () => ({}));
+jest.mock('react-native-worklets', () => ({ scheduleOnRN: (callback) => callback() }));
+// Unlike the library's own mock, this animation ends only after its duration.
+jest.mock('react-native-reanimated', () => ({
+  Easing: { out: jest.fn() },
+  useSharedValue: jest.fn().mockReturnValue({ set: jest.fn() }),
+  withTiming: (_value, { duration }, onEnd) => setTimeout(() => onEnd?.(), duration),
+}));
 jest.useFakeTimers();
 
 describe('useSheetController', () => {
