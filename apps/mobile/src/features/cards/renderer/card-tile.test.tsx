@@ -46,7 +46,6 @@ function listControls() {
   return screen.queryAllByRole(/button|checkbox/, INCLUDING_HIDDEN);
 }
 
-// The query cache's timers would otherwise keep the process alive.
 beforeEach(() => jest.useFakeTimers());
 
 describe('CardTile', () => {

@@ -1,6 +1,6 @@
 import { createBoxFixture } from '../../../../test/box-fixture';
-import { TEST_DATE } from '../../../../test/test-store';
-import { outbox } from '../../../infrastructure/database/schema/sync';
+import { TEST_DATE } from '../../../../test/factories';
+import { listOutboxEntries } from '../../../../test/test-store';
 import { BOARD_FULL_MESSAGE, MAX_CARDS_PER_BOARD } from './board-capacity';
 import { getBoxDay, listBoxDates } from './box-card-repository';
 import { deleteCard, restoreCard } from './card-repository';
@@ -18,10 +18,6 @@ function readDay() {
   return fixture.store.read((connection) => getBoxDay(connection, fixture.box.id, TEST_DATE));
 }
 
-function listOutbox() {
-  return fixture.store.read((connection) => connection.select().from(outbox));
-}
-
 function removeCard(card) {
   return fixture.store.write((writer) => deleteCard(writer, card));
 }
@@ -34,7 +30,7 @@ describe('saveBoxCard', () => {
   it('queues one change in the box scope, authored by the linked account', async () => {
     await fixture.saveCard(NOTE);
 
-    expect(await listOutbox()).toMatchObject([
+    expect(await listOutboxEntries(fixture.store)).toMatchObject([
       {
         scopeId: fixture.box.id,
         change: { before: null, after: { authorId: fixture.alex.id, boardId: null } },
@@ -48,7 +44,7 @@ describe('saveBoxCard', () => {
 
     await fixture.saveCard({ type: 'bedtime', payload: { time: '00:30' } }, { id: card.id });
 
-    expect((await listOutbox()).at(-1).change).toMatchObject({
+    expect((await listOutboxEntries(fixture.store)).at(-1).change).toMatchObject({
       before: { deletedAt: expect.any(String) },
       after: { deletedAt: null, date: TEST_DATE, payload: { time: '00:30' } },
     });
