@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { createPhotoBackup, type PhotoBackup } from '../src/features/media/backup/photo-backup';
 import type { MediaApi, TransferContext } from '../src/features/media/backup/transfer-context';
+import { countPhotosAwaitingBackup } from '../src/features/media/media-repository';
 import { storePhoto, type MediaDependencies } from '../src/features/media/photo-storage';
 import { createBlobFileStorage } from './fakes/blob-file-storage';
 import { fakeImageProcessor } from './fakes/fake-photo-services';
@@ -20,6 +21,19 @@ export async function addLocalPhoto(dependencies: MediaDependencies): Promise<st
   const mediaId = await storePhoto(dependencies, 'file:///cache/picked.heic');
   await addTestCard(dependencies.store, 'photo', { payload: { mediaIds: [mediaId] } });
   return mediaId;
+}
+
+export async function createPhotoDevice(
+  photoCount = 1,
+  files = createBlobFileStorage(),
+): Promise<MediaDependencies> {
+  const device = await createMediaDependencies(files);
+  for (let index = 0; index < photoCount; index++) await addLocalPhoto(device);
+  return device;
+}
+
+export function countPendingPhotos({ store }: MediaDependencies): Promise<number> {
+  return store.read((connection) => countPhotosAwaitingBackup(connection, 100));
 }
 
 /** Adds a card whose photos this device lacks, and resolves with their media ids. */
@@ -63,4 +77,18 @@ export function createTestBackup(
     ...overrides,
   });
   return { ...backup, api, stop: () => controller.abort() };
+}
+
+export function createFailingBackup(
+  dependencies: MediaDependencies,
+  overrides?: Partial<TransferContext>,
+): TestBackup {
+  const backup = createTestBackup(dependencies, overrides);
+  backup.api.uploadPhoto.mockRejectedValue(new Error('unreachable'));
+  return backup;
+}
+
+/** Resolves with the content of each file that `api` received. */
+export function readUploads({ api }: TestBackup): Promise<string[]> {
+  return Promise.all(api.uploadPhoto.mock.calls.map(([, file]) => file.text()));
 }
