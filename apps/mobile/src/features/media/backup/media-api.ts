@@ -6,7 +6,7 @@ import type { MediaApi } from './transfer-context';
 const FULL_PHOTO_TIMEOUT_MS = 300_000;
 
 function isTooLargeError(error: unknown): boolean {
-  if (!(error instanceof ApiError) || error.kind !== 'refused') return false;
+  if (!(error instanceof ApiError)) return false;
   return error.status === 413 || error.code === 'image_too_large';
 }
 
