@@ -1,5 +1,5 @@
 import type { Card, Routine } from '@dayleaf/types';
-import { desc, inArray, ne } from 'drizzle-orm';
+import { desc, ne } from 'drizzle-orm';
 
 import type { Connection } from '../../infrastructure/database/database';
 import {
@@ -14,6 +14,7 @@ import { appendToOutbox } from '../../infrastructure/journal/outbox';
 import type { RowChange } from '../../infrastructure/journal/row-change';
 import {
   boardColumns,
+  isOneOf,
   profileSettingsColumns,
   routineColumns,
   selectCards,
@@ -68,7 +69,7 @@ async function enqueueCards({ connection, createUuid }: JournalWriter): Promise<
   // Chunks bound the memory in use, and let the UI run between them.
   for (const chunk of splitIntoChunks(idRows, ROWS_PER_STATEMENT)) {
     const ids = chunk.map(({ id }) => id);
-    const cardRows = await selectCards(connection, { where: inArray(cards.id, ids) });
+    const cardRows = await selectCards(connection, { where: isOneOf(cards.id, ids) });
     const changes = cardRows.flatMap((card) => buildCardChanges(card, routineRows));
     await appendToOutbox(connection, changes, createUuid);
   }

@@ -1,5 +1,6 @@
 import { splitIntoChunks } from '../../shared/collections/chunk';
 import type { Connection } from '../database/database';
+import { buildRowsQuery } from '../database/rows-query';
 import { accountLink, outbox } from '../database/schema/sync';
 import type { RowChange } from './row-change';
 import { ROWS_PER_STATEMENT } from './row-storage';
@@ -19,6 +20,6 @@ export async function appendToOutbox(
     change,
   }));
   for (const chunk of splitIntoChunks(entries, ROWS_PER_STATEMENT)) {
-    await connection.insert(outbox).values(chunk);
+    await connection.insert(outbox).select(buildRowsQuery(outbox, chunk));
   }
 }

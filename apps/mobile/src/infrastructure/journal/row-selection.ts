@@ -23,7 +23,7 @@ export const profileSettingsColumns = omitRevision(getTableColumns(profileSettin
 export const isLiveJournalCard = and(isNull(cards.boxId), isNull(cards.deletedAt));
 
 /** Binds `ids` as one parameter, where `inArray` would build and bind one for each. */
-export function isOneOf(column: Column, ids: readonly string[]): SQL {
+export function isOneOf(column: Column, ids: readonly (string | number)[]): SQL {
   return sql`${column} IN (SELECT value FROM json_each(${JSON.stringify(ids)}))`;
 }
 

@@ -4,13 +4,14 @@ import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import { splitIntoChunks } from '../../shared/collections/chunk';
 import type { Connection } from '../database/database';
+import { buildRowsQuery } from '../database/rows-query';
 import { boards, cards, profileSettings, routines } from '../database/schema/journal';
 import { cardPhotos } from '../database/schema/media';
 import type { EntityRow, EntityType } from './row-change';
 import { isOneOf } from './row-selection';
 import { buildSearchText } from './search-text';
 
-/** Keeps a statement far below SQLite's limit of 32,766 parameters. */
+/** Bounds the memory of a statement, and the time for which building it blocks the UI. */
 export const ROWS_PER_STATEMENT = 500;
 
 const TABLES = { board: boards, card: cards, routine: routines, profileSettings } satisfies Record<
@@ -18,11 +19,15 @@ const TABLES = { board: boards, card: cards, routine: routines, profileSettings 
   SQLiteTable
 >;
 
-function addDerivedColumns({
+/** Only a record from the server has a `revision`. */
+type UpsertedRow = EntityRow & { revision?: number };
+
+function buildTableRow({
   entityType,
   row,
-}: EntityRow): EntityRow['row'] & { searchText?: string | null } {
-  return entityType === 'card' ? { ...row, searchText: buildSearchText(row) } : row;
+  revision = 0,
+}: UpsertedRow): EntityRow['row'] & { revision: number; searchText?: string | null } {
+  return { ...row, revision, searchText: entityType === 'card' ? buildSearchText(row) : undefined };
 }
 
 async function indexCardPhotos(
@@ -40,21 +45,25 @@ async function indexCardPhotos(
     WHERE ${isOneOf(cards.id, cardIds)}`);
 }
 
-/** Inserts or replaces rows by id. A replaced row keeps its `revision`. */
+/** Inserts or replaces rows by id. A replaced row keeps the higher `revision`. */
 export async function upsertRows(
   connection: Connection,
-  entityRows: readonly EntityRow[],
+  entityRows: readonly UpsertedRow[],
 ): Promise<void> {
   for (const [entityType, table] of Object.entries(TABLES)) {
-    const rows = entityRows.filter((item) => item.entityType === entityType).map(addDerivedColumns);
+    const rows = entityRows.filter((item) => item.entityType === entityType).map(buildTableRow);
     const assignments = Object.keys(getTableColumns(table))
-      .filter((name) => name !== 'id' && name !== 'revision')
+      .filter((name) => name !== 'id')
       .map((name) => [name, sql`excluded.${sql.identifier(toSnakeCase(name))}`] as const);
+    const set = {
+      ...Object.fromEntries(assignments),
+      revision: sql`max(revision, excluded.revision)`,
+    };
     for (const chunk of splitIntoChunks(rows, ROWS_PER_STATEMENT)) {
       await connection
         .insert(table)
-        .values(chunk)
-        .onConflictDoUpdate({ target: table.id, set: Object.fromEntries(assignments) });
+        .select(buildRowsQuery(table, chunk))
+        .onConflictDoUpdate({ target: table.id, set });
     }
   }
   await indexCardPhotos(connection, entityRows);

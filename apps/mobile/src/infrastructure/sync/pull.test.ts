@@ -51,6 +51,17 @@ describe('pull', () => {
     expect(await fixture.listCards()).toEqual([editedCard]);
   });
 
+  it('does not write a row again that a push response has stored', async () => {
+    const runStatement = jest.spyOn(fixture.device.driver, 'runStatement');
+
+    await fixture.saveCards(buildCard('note'));
+    runStatement.mockClear();
+    await fixture.runSync();
+
+    const statements = runStatement.mock.calls.map(([statement]) => statement);
+    expect(statements.filter((text) => text.startsWith('insert into "cards"'))).toHaveLength(1);
+  });
+
   it('removes a card that the server has purged', async () => {
     const record = fixture.storeServerCard(buildCard('note'));
     await fixture.runSync();

@@ -1,80 +1,48 @@
-import type { ApiSchemas } from '@dayleaf/types';
-import { asc, inArray, lte, sql } from 'drizzle-orm';
-import { z } from 'zod';
-
 import { ApiError } from '../api/api-error';
-import type { Connection } from '../database/database';
-import { outbox, rejectedRows } from '../database/schema/sync';
-import { storeRecords } from './record-storage';
-import { rejectChanges } from './rejected-rows';
-import { SYNC_TIMEOUT_MS, type SyncContext } from './sync-context';
+import { pushBatch, readBatch } from './push-batch';
+import type { SyncContext } from './sync-context';
 
 const MAX_BATCH_SIZE = 500;
-/** 500 edits of a full checklist would otherwise exceed the server's limit on the body size. */
-const MAX_BATCH_CHARACTERS = 512_000;
+/** Bounds the requests of one sync to a server that refuses every card. */
+const MAX_SKIPPED_CARD_COUNT = 10;
 
-type OutboxEntry = typeof outbox.$inferSelect;
-
-const rejectionSchema = z.object({
-  code: z.enum(rejectedRows.reason.enumValues),
-  changeIds: z.array(z.string()),
-});
-
-async function readBatch(connection: Connection): Promise<OutboxEntry[]> {
-  const candidates = await connection
-    .select({ length: sql<number>`length(${outbox.change})` })
-    .from(outbox)
-    .orderBy(asc(outbox.sequence))
-    .limit(MAX_BATCH_SIZE);
-  let batchSize = 0;
-  let characterCount = 0;
-  for (const { length } of candidates) {
-    if (characterCount >= MAX_BATCH_CHARACTERS) break;
-    batchSize += 1;
-    characterCount += length;
-  }
-  return connection.select().from(outbox).orderBy(asc(outbox.sequence)).limit(batchSize);
+/** Whether a smaller batch can succeed. Neither the server's 413 nor a proxy's has a JSON body. */
+function isBatchRefusal(error: unknown): error is ApiError {
+  if (!(error instanceof ApiError)) return false;
+  return error.status === 413 || (error.status === 422 && error.kind === 'refused');
 }
 
-function buildPushRequest(batch: OutboxEntry[]): ApiSchemas['PushRequest'] {
-  return {
-    changes: batch.map(({ changeId, scopeId, entityId, change }) => ({
-      changeId,
-      scopeId,
-      entityId,
-      ...change,
-    })),
-  };
-}
-
-/** Returns the refusal in `error` if it names a change of `batch`. */
-function findRejection(
-  error: unknown,
-  batch: OutboxEntry[],
-): z.infer<typeof rejectionSchema> | undefined {
-  const { data } = rejectionSchema.safeParse(error instanceof ApiError ? error.body : undefined);
-  return batch.some(({ changeId }) => data?.changeIds.includes(changeId)) ? data : undefined;
-}
-
-/** Sends the oldest changes of the outbox. Resolves with their number. */
-export async function pushBatch({ api, database }: SyncContext): Promise<number> {
-  const batch = await database.read(readBatch);
-  const lastEntry = batch.at(-1);
-  if (!lastEntry) return 0;
-  try {
-    const { records } = await api.request(
-      (http) => http.POST('/sync/push', { body: buildPushRequest(batch) }),
-      { timeoutMs: SYNC_TIMEOUT_MS },
+/**
+ * Sends the outbox, and halves a batch that is refused as a whole. Such a refusal indicates a
+ * misconfigured server, so a card that is refused alone is skipped and stays queued for the next
+ * sync. Resolves with the refusal of the last skipped card, or with null if the outbox is empty.
+ */
+export async function pushOutbox(
+  context: SyncContext,
+  onBatchSent: (changeCount: number) => void,
+): Promise<ApiError | null> {
+  const skippedCardIds: string[] = [];
+  let refusal: ApiError | null = null;
+  let maxBatchSize = MAX_BATCH_SIZE;
+  while (true) {
+    const batch = await context.database.read((connection) =>
+      readBatch(connection, maxBatchSize, skippedCardIds),
     );
-    await database.write(async (connection) => {
-      await connection.delete(outbox).where(lte(outbox.sequence, lastEntry.sequence));
-      await storeRecords(connection, records);
-    });
-  } catch (error) {
-    const rejection = findRejection(error, batch);
-    if (!rejection) throw error;
-    const isRejected = inArray(outbox.changeId, rejection.changeIds);
-    await database.write((connection) => rejectChanges(connection, isRejected, rejection.code));
+    const [firstEntry] = batch;
+    if (!firstEntry) return refusal;
+    try {
+      await pushBatch(context, batch);
+      onBatchSent(batch.length);
+      maxBatchSize = Math.min(2 * maxBatchSize, MAX_BATCH_SIZE);
+    } catch (error) {
+      if (!isBatchRefusal(error)) throw error;
+      maxBatchSize = Math.ceil(batch.length / 2);
+      if (batch.length > 1) continue;
+      // Other rows are small, and the server must receive a board's sharing before the next pull.
+      if (firstEntry.change.entityType !== 'card') throw error;
+      if (skippedCardIds.length === MAX_SKIPPED_CARD_COUNT) throw error;
+      skippedCardIds.push(firstEntry.entityId);
+      refusal = error;
+    }
   }
-  return batch.length;
 }

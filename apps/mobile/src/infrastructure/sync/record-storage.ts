@@ -1,5 +1,5 @@
 import type { SyncRecord } from '@dayleaf/types';
-import { and, eq, gt, notInArray, sql } from 'drizzle-orm';
+import { and, gt, notInArray, sql } from 'drizzle-orm';
 
 import type { Connection } from '../database/database';
 import { boards, cards, profileSettings, routines } from '../database/schema/journal';
@@ -10,15 +10,13 @@ import { deleteCardRows, upsertRows } from '../journal/row-storage';
 export const SYNCED_TABLES = [boards, cards, routines, profileSettings];
 
 async function readRevisions(connection: Connection, ids: string[]): Promise<Map<string, number>> {
-  const revisionsById = new Map<string, number>();
-  for (const table of [cardTombstones, ...SYNCED_TABLES]) {
-    const rows = await connection
-      .select({ id: table.id, revision: table.revision })
-      .from(table)
-      .where(isOneOf(table.id, ids));
-    for (const { id, revision } of rows) revisionsById.set(id, revision);
-  }
-  return revisionsById;
+  const lookups = [...SYNCED_TABLES, cardTombstones].map(
+    (table) => sql`(SELECT ${table.revision} FROM ${table} WHERE ${table.id} = value)`,
+  );
+  const entries = await connection.values<[string, number]>(
+    sql`SELECT value, coalesce(${sql.join(lookups, sql`, `)}, 0) FROM json_each(${JSON.stringify(ids)})`,
+  );
+  return new Map(entries);
 }
 
 async function readPendingIds(connection: Connection, ids: string[]): Promise<Set<string>> {
@@ -29,26 +27,12 @@ async function readPendingIds(connection: Connection, ids: string[]): Promise<Se
   return new Set(entries.map(({ entityId }) => entityId));
 }
 
-async function writeRows(connection: Connection, records: readonly SyncRecord[]): Promise<void> {
-  const rowRecords = records.filter((record) => record.entityType !== 'purgedCard');
-  await upsertRows(connection, rowRecords);
-  const revisionsById = Object.fromEntries(
-    rowRecords.map(({ row, revision }) => [row.id, revision]),
-  );
-  for (const table of SYNCED_TABLES) {
-    await connection
-      .update(table)
-      .set({ revision: sql`revisions.value` })
-      .from(sql`json_each(${JSON.stringify(revisionsById)}) AS revisions`)
-      .where(eq(table.id, sql`revisions.key`));
-  }
-}
-
 async function removePurgedCards(
   connection: Connection,
   records: readonly SyncRecord[],
 ): Promise<void> {
   const purgedRecords = records.filter((record) => record.entityType === 'purgedCard');
+  if (purgedRecords.length === 0) return;
   const purgedIds = purgedRecords.map(({ row }) => row.id);
   await deleteCardRows(connection, isOneOf(cards.id, purgedIds));
   const tombstones = purgedRecords.flatMap(({ row: { id, boxId }, revision }) =>
@@ -62,24 +46,27 @@ async function removePurgedCards(
 }
 
 /**
- * Stores each record whose row has no change in the outbox and no higher revision on the device.
- * Returns the records that raised a revision.
+ * Stores each record whose row has no change in the outbox and a lower revision on the device, or
+ * with `replacesEqualRevision` the same one. Returns the stored records.
  */
 export async function storeRecords(
   connection: Connection,
   records: readonly SyncRecord[],
+  { replacesEqualRevision = false } = {},
 ): Promise<SyncRecord[]> {
   if (records.length === 0) return [];
   const ids = records.map(({ row }) => row.id);
   const pendingIds = await readPendingIds(connection, ids);
   const revisionsById = await readRevisions(connection, ids);
-  // An equal revision is stored too: it reverts a local edit that lost the merge.
-  const acceptedRecords = records.filter(
-    ({ row, revision }) => !pendingIds.has(row.id) && revision >= (revisionsById.get(row.id) ?? 0),
-  );
-  await writeRows(connection, acceptedRecords);
+  const acceptedRecords = records.filter(({ row, revision }) => {
+    if (pendingIds.has(row.id)) return false;
+    const storedRevision = revisionsById.get(row.id) ?? 0;
+    return replacesEqualRevision ? revision >= storedRevision : revision > storedRevision;
+  });
+  const rowRecords = acceptedRecords.filter((record) => record.entityType !== 'purgedCard');
+  await upsertRows(connection, rowRecords);
   await removePurgedCards(connection, acceptedRecords);
-  return acceptedRecords.filter(({ row, revision }) => revision !== revisionsById.get(row.id));
+  return acceptedRecords;
 }
 
 /** Deletes the cards, but not the outbox changes, of every other box. Returns their number. */

@@ -8,7 +8,7 @@ import type { JournalStore } from '../journal/journal-store';
 import type { Session } from '../session/session';
 import { findAccountLink } from './account-link';
 import { pullPage } from './pull';
-import { pushBatch } from './push';
+import { pushOutbox } from './push';
 import { storeRecords } from './record-storage';
 import { calculateRetryDelay } from './retry-delay';
 import type { SyncContext } from './sync-context';
@@ -120,9 +120,10 @@ export class SyncEngine {
     clearTimeout(this.retryTimeout);
     try {
       await this.loadLastSyncTime();
-      await this.pushOutbox(context);
+      const refusal = await this.pushChanges(context);
       await this.pullChanges(context);
       await this.loadLastSyncTime();
+      if (refusal) throw refusal;
       this.failureCount = 0;
       this.status.setState({ progress: null, error: null });
     } catch (error) {
@@ -137,18 +138,19 @@ export class SyncEngine {
     this.status.setState({ lastSyncedAt: link?.lastSyncedAt ?? null });
   }
 
-  private async pushOutbox(context: SyncContext): Promise<void> {
+  private async pushChanges(context: SyncContext): Promise<ApiError | null> {
     const totalCount = await context.database.read((connection) => connection.$count(outbox));
     let sentCount = 0;
-    let batchSize: number;
+    const reportProgress = () =>
+      this.status.setState({
+        progress: { phase: 'push', sentCount: Math.min(sentCount, totalCount), totalCount },
+      });
+    reportProgress();
     try {
-      do {
-        this.status.setState({
-          progress: { phase: 'push', sentCount: Math.min(sentCount, totalCount), totalCount },
-        });
-        batchSize = await pushBatch(context);
-        sentCount += batchSize;
-      } while (batchSize > 0);
+      return await pushOutbox(context, (changeCount) => {
+        sentCount += changeCount;
+        reportProgress();
+      });
     } finally {
       // Once, not per batch: the screens already show the rows that this device sent.
       if (sentCount > 0) this.options.onRowsChanged();
