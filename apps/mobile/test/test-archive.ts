@@ -13,6 +13,7 @@ import { parseImportFile } from '../src/features/import/parsers/parse-import-fil
 import { runImport } from '../src/features/import/run-import';
 import { cards } from '../src/infrastructure/database/schema/journal';
 import { isLiveJournalCard, selectCards } from '../src/infrastructure/journal/row-selection';
+import { listDates } from '../src/shared/dates/local-date';
 import { TEST_DATE } from './factories';
 import { createBlobDocuments, createReadableFile } from './fakes/blob-documents';
 import { createMediaDependencies } from './test-media';
@@ -61,6 +62,12 @@ export function listLiveCards({ store }: ArchiveDependencies): Promise<Card[]> {
 /** Each of `rows` has the cells `full_date,time,mood,activities,note_title,note`. */
 export function buildDaylioCsv(...rows: string[]): string {
   return ['full_date,time,mood,activities,note_title,note', ...rows].join('\n');
+}
+
+/** Has enough days for an import to take several transactions. */
+export function buildLongDaylioCsv(): string {
+  const dates = listDates({ startDate: '2023-01-01', endDate: '2024-12-31' });
+  return buildDaylioCsv(...dates.map((date) => `${date},09:00,good,walk,,`));
 }
 
 export function buildDayOneJson(...entries: object[]): string {

@@ -1,5 +1,6 @@
 import { buildCard } from '../../../test/factories';
-import { createTestStore } from '../../../test/test-store';
+import { createNodeSqlDriver } from '../../../test/node-sql-driver';
+import { createTestStore, saveTestCards } from '../../../test/test-store';
 import { cards } from '../database/schema/journal';
 import { accountLink, outbox } from '../database/schema/sync';
 
@@ -9,8 +10,8 @@ function listRows(store, table) {
   return store.read((connection) => connection.select().from(table));
 }
 
-async function createLinkedStore() {
-  const store = await createTestStore();
+async function createLinkedStore(driver) {
+  const store = await createTestStore({ driver });
   await store.write(({ connection }) =>
     connection.insert(accountLink).values({ userId: 'user-1' }),
   );
@@ -46,6 +47,21 @@ describe('JournalStore.write', () => {
 
     expect(await listRows(store, cards)).toEqual([]);
     expect(await listRows(store, outbox)).toEqual([]);
+  });
+
+  it('rejects a write to a full disk, and keeps the earlier row and its outbox entry', async () => {
+    const driver = createNodeSqlDriver();
+    const store = await createLinkedStore(driver);
+    await store.write((writer) => writer.applyChanges([change]));
+    const newCards = Array.from({ length: 100 }, () => buildCard('note'));
+    await driver.runScript('PRAGMA max_page_count = 1');
+
+    await expect(saveTestCards(store, newCards)).rejects.toMatchObject({
+      cause: { message: expect.stringContaining('disk is full') },
+    });
+
+    expect(await listRows(store, cards)).toMatchObject([change.after]);
+    expect(await listRows(store, outbox)).toMatchObject([{ change }]);
   });
 
   it('hides an uncommitted row from a concurrent read', async () => {
