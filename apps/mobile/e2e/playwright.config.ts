@@ -4,6 +4,7 @@ import { availableParallelism } from 'node:os';
 import {
   API_PORT,
   API_URL,
+  DATABASE_SUFFIX,
   findChromiumPath,
   PREVIEW_PORT,
   PREVIEW_URL,
@@ -30,7 +31,7 @@ export default defineConfig({
   },
   webServer: [
     {
-      command: `poetry -C apps/server run python -m dev --host 127.0.0.1 --port ${API_PORT} --empty-database _e2e`,
+      command: `poetry -C apps/server run python -m dev --host 127.0.0.1 --port ${API_PORT} --empty-database ${DATABASE_SUFFIX}`,
       cwd: REPOSITORY_ROOT,
       url: `${API_URL}/health`,
       gracefulShutdown: { signal: 'SIGINT', timeout: 3000 },

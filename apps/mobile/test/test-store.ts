@@ -3,6 +3,8 @@ import { randomUUID } from 'node:crypto';
 
 import type { CardSize } from '../src/features/cards/grid/card-size';
 import { addCard } from '../src/features/cards/storage/card-repository';
+import { generateRoutineItems } from '../src/features/routines/routine-generation';
+import { startRoutines } from '../src/features/routines/routine-repository';
 import { openDatabase } from '../src/infrastructure/database/database';
 import { accountLink, outbox } from '../src/infrastructure/database/schema/sync';
 import type { SqlDriver } from '../src/infrastructure/database/sql-driver';
@@ -58,6 +60,14 @@ export function addTestCard<Type extends CardType>(
 ): Promise<Card> {
   const content = { type, payload } as CardContent;
   return store.write((writer) => addCard(writer, { id: randomUUID(), date, content, size }));
+}
+
+/** Starts a routine with `text` on `date`, and generates its item for that day. */
+export function addRoutineCard(store: JournalStore, text: string, date = TEST_DATE): Promise<void> {
+  return store.write(async (writer) => {
+    await startRoutines(writer, [{ id: writer.createUuid(), text, startDate: date }]);
+    await generateRoutineItems(writer, date);
+  });
 }
 
 /** Stores `cards` as new rows exactly as given, without a board or a free position. */

@@ -5,6 +5,7 @@ export const API_PORT = Number(process.env.E2E_API_PORT ?? 8010);
 export const PREVIEW_PORT = Number(process.env.E2E_PREVIEW_PORT ?? 8011);
 export const API_URL = `http://127.0.0.1:${API_PORT}`;
 export const PREVIEW_URL = `http://127.0.0.1:${PREVIEW_PORT}`;
+export const DATABASE_SUFFIX = '_e2e';
 export const REPOSITORY_ROOT = path.join(__dirname, '../../../..');
 
 export function findChromiumPath(): string {

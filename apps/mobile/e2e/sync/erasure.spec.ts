@@ -1,27 +1,31 @@
+import type { Card } from '@dayleaf/types';
 import { expect, test } from '@playwright/test';
 
-import { deleteCard } from '../../src/features/cards/storage/card-repository';
+import { deleteCard, listBoardCards } from '../../src/features/cards/storage/card-repository';
 import {
   countDeletedCards,
   eraseCards,
 } from '../../src/features/recently-deleted/recently-deleted-repository';
 import { cards } from '../../src/infrastructure/database/schema/journal';
 import { purgeDeletedCards } from '../../src/infrastructure/sync/purge';
-import { createBlobDocuments } from '../../test/fakes/blob-documents';
-import { fakeImageProcessor } from '../../test/fakes/fake-photo-services';
-import { exportToBytes, importFile, listLiveCards } from '../../test/test-archive';
-import { addTestCard, TEST_DATE } from '../../test/test-store';
+import { addCalendarDays } from '../../src/shared/dates/local-date';
+import { exportToBytes, importFile } from '../../test/test-archive';
+import { addRoutineCard, addTestCard, TEST_DATE } from '../../test/test-store';
+import { runServerPurge } from './server-purge';
 import type { SimulatedDevice } from './simulated-device';
 import { Simulation } from './simulation';
+
+// Today's routine card keeps an empty row when it is erased.
+const PAST_DATE = addCalendarDays(TEST_DATE, -1);
 
 let simulation: Simulation;
 let firstDevice: SimulatedDevice;
 let secondDevice: SimulatedDevice;
-let cardId: string;
+let exportedCards: Card[];
 let archive: Uint8Array<ArrayBuffer>;
 
-function buildArchiveDependencies({ app }: SimulatedDevice) {
-  return { ...app, imageProcessor: fakeImageProcessor, documents: createBlobDocuments() };
+function listCards({ app }: SimulatedDevice): Promise<Card[]> {
+  return app.store.read((connection) => listBoardCards(connection, PAST_DATE));
 }
 
 function countRestorableCards({ app }: SimulatedDevice): Promise<number> {
@@ -32,7 +36,8 @@ function countRestorableCards({ app }: SimulatedDevice): Promise<number> {
 
 async function eraseOnFirstDevice(): Promise<void> {
   const { store, files } = firstDevice.app;
-  await store.write((writer) => eraseCards(writer, files, { cardIds: [cardId], today: TEST_DATE }));
+  const cardIds = exportedCards.map(({ id }) => id);
+  await store.write((writer) => eraseCards(writer, files, { cardIds, today: TEST_DATE }));
   await simulation.syncAllDevices();
 }
 
@@ -44,20 +49,27 @@ async function runLaunchPurges(): Promise<void> {
   }
 }
 
-test.beforeEach('export a card, then delete it on both devices', async () => {
+async function expectExportedCardsOnAllDevices(): Promise<void> {
+  const expected = exportedCards.map(({ id, payload }) => ({ id, payload }));
+  for (const device of simulation.devices) expect(await listCards(device)).toMatchObject(expected);
+}
+
+test.beforeEach('export a mood and a routine card, then delete them on both devices', async () => {
   simulation = new Simulation();
   firstDevice = await simulation.addDevice();
   secondDevice = await simulation.addDevice();
-  const card = await addTestCard(firstDevice.app.store, 'mood');
-  cardId = card.id;
-  archive = await exportToBytes(buildArchiveDependencies(firstDevice));
-  await firstDevice.app.store.write((writer) => deleteCard(writer, card));
+  const { store } = firstDevice.app;
+  await addTestCard(store, 'mood', { date: PAST_DATE });
+  await addRoutineCard(store, 'Read', PAST_DATE);
+  exportedCards = await listCards(firstDevice);
+  archive = await exportToBytes(firstDevice.buildArchiveDependencies());
+  for (const card of exportedCards) await store.write((writer) => deleteCard(writer, card));
   await simulation.syncAllDevices();
 });
 test.afterEach(() => simulation.shutDown());
 
 test('"Delete now" removes a card from Recently deleted on the second device', async () => {
-  expect(await countRestorableCards(secondDevice)).toBe(1);
+  expect(await countRestorableCards(secondDevice)).toBe(2);
 
   await eraseOnFirstDevice();
 
@@ -75,14 +87,24 @@ test('neither device holds an erased card after its next launch', async () => {
   }
 });
 
-test('an archive restores an erased card on both devices', async () => {
+test('an archive restores erased cards that the server has not purged yet', async () => {
   await eraseOnFirstDevice();
   await runLaunchPurges();
 
-  await importFile(buildArchiveDependencies(firstDevice), archive);
+  await importFile(firstDevice.buildArchiveDependencies(), archive);
   await simulation.syncAllDevices();
 
-  for (const device of simulation.devices) {
-    expect(await listLiveCards(buildArchiveDependencies(device))).toMatchObject([{ id: cardId }]);
-  }
+  await expectExportedCardsOnAllDevices();
+});
+
+test('an archive restores cards that the server has purged', async () => {
+  await eraseOnFirstDevice();
+  await runServerPurge();
+  await simulation.syncAllDevices();
+  expect(await firstDevice.app.store.read((connection) => connection.$count(cards))).toBe(0);
+
+  await importFile(firstDevice.buildArchiveDependencies(), archive);
+  await simulation.syncAllDevices();
+
+  await expectExportedCardsOnAllDevices();
 });

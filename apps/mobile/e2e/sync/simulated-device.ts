@@ -2,6 +2,8 @@ import { setImmediate } from 'node:timers/promises';
 
 import { completeSignIn } from '../../src/features/account/account-actions';
 import type { TextCard } from '../../src/features/conflicts/conflict-resolution';
+import { createBlobDocuments } from '../../test/fakes/blob-documents';
+import { fakeImageProcessor } from '../../test/fakes/fake-photo-services';
 import { launchSyncDevice, type SyncDevice } from '../../test/sync-device';
 import { requestSession } from '../support/account';
 import { API_URL } from '../support/environment';
@@ -32,6 +34,10 @@ export class SimulatedDevice {
 
   get isSignedIn(): boolean {
     return this.app.session.state.getState().status === 'signedIn';
+  }
+
+  buildArchiveDependencies() {
+    return { ...this.app, imageProcessor: fakeImageProcessor, documents: createBlobDocuments() };
   }
 
   /** Resolves when the engine is idle or waits for the transport. */

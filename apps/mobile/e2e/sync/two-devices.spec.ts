@@ -6,7 +6,8 @@ import { startRoutines } from '../../src/features/routines/routine-repository';
 import { boards } from '../../src/infrastructure/database/schema/journal';
 import type { JournalWriter } from '../../src/infrastructure/journal/journal-store';
 import { TEST_DATE } from '../../test/factories';
-import { addTestCard } from '../../test/test-store';
+import { createArchiveDevice, exportToBytes, importFile } from '../../test/test-archive';
+import { addRoutineCard, addTestCard } from '../../test/test-store';
 import type { SimulatedDevice } from './simulated-device';
 import { Simulation } from './simulation';
 
@@ -50,6 +51,23 @@ test('a routine that two offline devices generate and one checks ends as one che
       { payload: { items: [{ text: 'Stretch', done: true }] } },
     ]);
     expect(await device.app.store.read((connection) => connection.$count(boards))).toBe(1);
+  }
+});
+
+test('an imported routine card adds its items to the one that another device generated', async () => {
+  const sourceDevice = await createArchiveDevice();
+  await addRoutineCard(sourceDevice.store, 'Read');
+  await simulation.syncAllDevices();
+  await addRoutineCard(secondDevice.app.store, 'Stretch');
+  await secondDevice.completeSync();
+
+  await importFile(firstDevice.buildArchiveDependencies(), await exportToBytes(sourceDevice));
+  await simulation.syncAllDevices();
+
+  for (const device of simulation.devices) {
+    expect(await listCards(device)).toMatchObject([
+      { payload: { items: [{ text: 'Stretch' }, { text: 'Read' }] } },
+    ]);
   }
 });
 

@@ -19,9 +19,9 @@ import type { ExportedBoard } from '../archive/export-format';
 import { resolveLayout } from '../cards/grid/grid-layout';
 import { buildDefaultBoard } from '../cards/storage/board-repository';
 import { getProfileSettings } from '../profile-settings/profile-settings-repository';
-import { ERASURE_TIMESTAMP } from '../recently-deleted/card-erasure';
 import { buildDefaultRoutineCard, isRoutineCard } from '../routines/routine-card';
 import { getImportAction, mergeRoutineCard } from './card-merge';
+import { buildRestorationChanges } from './card-restoration';
 import type { ImportContent, SourceApp } from './import-content';
 import { positionCards } from './import-layout';
 
@@ -118,16 +118,6 @@ function listCardChanges(
 }
 
 /**
- * A card that a synced device lacks can be purged on the server, where a new row would lose against
- * the deletion. A restoration wins against it, and overwrites no field of a card that exists.
- */
-function convertToRestoration(change: RowChange, updatedAt: string): RowChange {
-  if (change.entityType !== 'card' || change.before !== null) return change;
-  const before = { ...change.after, deletedAt: ERASURE_TIMESTAMP };
-  return { entityType: 'card', before, after: { ...change.after, updatedAt } };
-}
-
-/**
  * Stores whole days with a constant number of queries. It compares with the stored rows again,
  * because a sync can have added some since the preview. The 40-card limit does not apply.
  */
@@ -163,6 +153,11 @@ export async function storeDays(
   });
   const link = await findAccountLink(connection);
   await applyChanges(
-    link?.lastSyncedAt ? changes.map((change) => convertToRestoration(change, timestamp)) : changes,
+    changes.flatMap((change) => {
+      const isMissingCard = change.entityType === 'card' && !storedCardsById.has(change.after.id);
+      return isMissingCard && link?.lastSyncedAt
+        ? buildRestorationChanges(change.after, timestamp)
+        : change;
+    }),
   );
 }
