@@ -8,8 +8,8 @@ import type { ImportPlan, PlannedDay } from './import-plan';
 import { listSettingChanges, storeDays } from './import-repository';
 
 // In units of one card. A batch is one transaction, and one equal step of the progress.
-const BATCH_COST = 250;
-const PHOTO_COST = 25;
+const BATCH_COST = 1000;
+const PHOTO_COST = 100;
 
 function splitIntoBatches(days: readonly PlannedDay[]): PlannedDay[][] {
   const batches: PlannedDay[][] = [];
