@@ -16,12 +16,11 @@ async function waitUntilStarted(page: Page): Promise<void> {
   await page.waitForFunction(() => 'devCommands' in globalThis);
 }
 
-/** Opens the app as a fresh install. The clock starts at `time` and keeps running. */
-export async function launchApp(
+/** Points the app at the test server. Call it before the first navigation. */
+export async function setInitialDevSettings(
   page: Page,
-  { time = `${TODAY}T09:41:00+01:00`, ...settings }: LaunchOptions = {},
+  settings: Partial<DevSettings> = {},
 ): Promise<void> {
-  await page.clock.install({ time });
   await page.addInitScript(
     (state) => {
       if (localStorage.getItem('dev-settings') === null)
@@ -29,6 +28,15 @@ export async function launchApp(
     },
     { apiPort: API_PORT, ...settings },
   );
+}
+
+/** Opens the app as a fresh install. The clock starts at `time` and keeps running. */
+export async function launchApp(
+  page: Page,
+  { time = `${TODAY}T09:41:00+01:00`, ...settings }: LaunchOptions = {},
+): Promise<void> {
+  await page.clock.install({ time });
+  await setInitialDevSettings(page, settings);
   await page.goto('/');
   await waitUntilStarted(page);
 }
