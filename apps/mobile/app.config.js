@@ -22,5 +22,5 @@ function assertReleaseEnvironment(environment) {
 /** `config` is the content of app.json. */
 module.exports = ({ config }) => {
   if (process.env.NODE_ENV === 'production') assertReleaseEnvironment(process.env);
-  return config;
+  return { ...config, plugins: [...config.plugins, './plugins/with-ios-source-map'] };
 };

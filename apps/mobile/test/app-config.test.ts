@@ -16,7 +16,7 @@ afterEach(() => jest.restoreAllMocks());
 
 describe('app.config.js', () => {
   it('accepts a production build that has every variable', () => {
-    expect(resolveWithEnvironment(EXAMPLE_VARIABLES)).toBe(config);
+    expect(() => resolveWithEnvironment(EXAMPLE_VARIABLES)).not.toThrow();
   });
 
   it.each(Object.keys(EXAMPLE_VARIABLES))('refuses a production build without %s', (name) => {
@@ -33,6 +33,12 @@ describe('app.config.js', () => {
   );
 
   it('requires no variable for a development build', () => {
-    expect(resolveWithEnvironment({ NODE_ENV: 'development' })).toBe(config);
+    expect(() => resolveWithEnvironment({ NODE_ENV: 'development' })).not.toThrow();
+  });
+
+  it('adds the plugin that moves debug information out of iOS bytecode', () => {
+    const { plugins } = resolveWithEnvironment(EXAMPLE_VARIABLES);
+
+    expect(plugins).toEqual([...config.plugins, './plugins/with-ios-source-map']);
   });
 });
