@@ -51,6 +51,21 @@ describe('account screen', () => {
     await waitFor(() => expect(server.requestLog).toContain('GET /sync/pull'));
   });
 
+  it('reports no connection failure while the sync after a reconnect runs', async () => {
+    const server = createFakeApiServer();
+    const network = createFakeNetworkMonitor();
+    await renderSignedIn({ server, network });
+    server.routes['GET /sync/pull'] = () => Promise.reject(new TypeError('offline'));
+    await act(() => network.setOnline(false));
+    await pressButton('Back up now');
+    await screen.findByText(/You’re offline/);
+    server.routes['GET /sync/pull'] = () => new Promise(jest.fn());
+
+    await act(() => network.setOnline(true));
+
+    expect(screen.queryByText('Can’t connect')).toBeNull();
+  });
+
   it('syncs on a return to the foreground', async () => {
     const server = createFakeApiServer();
     AppState.addEventListener.mockClear();
