@@ -2,7 +2,12 @@ import { durations, radii, sizes, spacing } from '@dayleaf/tokens';
 import { useEffect } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import Animated, { FadeIn, useAnimatedStyle, withSpring } from 'react-native-reanimated';
+import Animated, {
+  FadeIn,
+  useAnimatedStyle,
+  withSpring,
+  type DerivedValue,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 
@@ -17,6 +22,11 @@ import { useAnnouncement } from './use-announcement';
 const DURATION_MS = 3500;
 const DURATION_WITH_ACTION_MS = 7000;
 
+function getMaxOffset(offsets: readonly DerivedValue<number>[], minOffset: number): number {
+  'worklet';
+  return offsets.reduce((max, offset) => Math.max(max, offset.get()), minOffset);
+}
+
 /** Fills the height that a toast must not cover. It shrinks if that leaves too little room. */
 function BottomSpacer() {
   const styles = useStyles();
@@ -24,7 +34,7 @@ function BottomSpacer() {
   const minOffset = Math.max(useSafeAreaInsets().bottom, keyboardHeight, spacing.xs);
   const offsets = useToastOffsetStore((state) => state.offsets);
   const heightStyle = useAnimatedStyle(() => ({
-    height: withSpring(offsets.reduce((max, offset) => Math.max(max, offset.get()), minOffset)),
+    height: withSpring(getMaxOffset(offsets, minOffset)),
   }));
   return <Animated.View style={[styles.spacer, heightStyle]} />;
 }
