@@ -3,7 +3,7 @@ import { writeFile } from 'node:fs/promises';
 
 import { getButton, launchApp, openRoute, seedCards, type SeedCard } from '../support/app';
 import { buildChecklist, buildWeather } from '../support/cards';
-import { exportPostcard } from '../support/postcard';
+import { exportPostcard, SHARE_BUTTON_NAME } from '../support/postcard';
 import { seedPhotoCard, storeSamplePhotos } from '../support/sample-journal';
 import { captureScreen, getScreenshotPath, test } from '../support/screenshots';
 
@@ -54,7 +54,7 @@ async function buildEightCards(page: Page): Promise<SeedCard[]> {
 }
 
 async function capturePostcard(page: Page, name: string): Promise<void> {
-  await getButton(page, 'Share').waitFor();
+  await getButton(page, SHARE_BUTTON_NAME).waitFor();
   await captureScreen(page, name);
   await writeFile(getScreenshotPath(page, `${name}-exported`), await exportPostcard(page));
 }
