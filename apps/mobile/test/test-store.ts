@@ -13,8 +13,6 @@ import type { Services } from '../src/infrastructure/services';
 import { buildCard, TEST_DATE } from './factories';
 import { createNodeSqlDriver } from './node-sql-driver';
 
-export { TEST_DATE };
-
 /** A journal on real SQLite, in memory unless `driver` is given. */
 export async function createTestStore({
   driver = createNodeSqlDriver(),

@@ -57,7 +57,7 @@ export function getRadio(page: Page, name: string | RegExp): Locator {
 }
 
 /** Presses a button, and resolves with the file that a phone would pass to its share sheet. */
-export async function downloadSharedFile(page: Page, buttonName: string): Promise<Buffer> {
+export async function downloadSharedFile(page: Page, buttonName: string | RegExp): Promise<Buffer> {
   const [download] = await Promise.all([
     page.waitForEvent('download'),
     getButton(page, buttonName).click(),

@@ -1,8 +1,7 @@
 import type { Page } from '@playwright/test';
-import { readFile } from 'node:fs/promises';
 import type { PNG } from 'pngjs';
 
-import { getButton } from './app';
+import { downloadSharedFile } from './app';
 
 export const SHARE_BUTTON_NAME = /^Share( page \d+)?$/;
 
@@ -19,15 +18,11 @@ export function isBlue([red, , blue]: Rgb): boolean {
 }
 
 /** Presses a button of the open postcard screen, and resolves with the exported file's bytes. */
-export async function exportPostcard(
+export function exportPostcard(
   page: Page,
   buttonName: string | RegExp = SHARE_BUTTON_NAME,
 ): Promise<Buffer> {
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    getButton(page, buttonName).click(),
-  ]);
-  return readFile(await download.path());
+  return downloadSharedFile(page, buttonName);
 }
 
 /** The share of the pixels of `image`, from 0 to 1, for which `isMatch` is true. */

@@ -9,8 +9,9 @@ import {
 import { cards } from '../../src/infrastructure/database/schema/journal';
 import { purgeDeletedCards } from '../../src/infrastructure/sync/purge';
 import { addCalendarDays } from '../../src/shared/dates/local-date';
+import { TEST_DATE } from '../../test/factories';
 import { exportToBytes, importFile } from '../../test/test-archive';
-import { addRoutineCard, addTestCard, TEST_DATE } from '../../test/test-store';
+import { addRoutineCard, addTestCard } from '../../test/test-store';
 import { runServerPurge } from './server-purge';
 import type { SimulatedDevice } from './simulated-device';
 import { Simulation } from './simulation';

@@ -7,7 +7,7 @@ import { launchSyncDevice } from '../sync-device';
 import { createArchiveDevice, importFile } from '../test-archive';
 import { createTestStore } from '../test-store';
 
-export type AppTask =
+type AppTask =
   | { name: 'migrate'; migrations: string[] }
   | { name: 'sync'; apiUrl: string; token: string }
   | { name: 'import'; fileText: string };

@@ -11,8 +11,12 @@ import {
   listLiveCards,
 } from '../../../test/test-archive';
 import { TEST_USER_ID } from '../../../test/test-media';
-import { addTestCard, createTestStore } from '../../../test/test-store';
-import { accountLink, outbox } from '../../infrastructure/database/schema/sync';
+import {
+  addTestCard,
+  createTestStore,
+  linkTestAccount,
+  listOutboxEntries,
+} from '../../../test/test-store';
 import { UnreadableImageError } from '../../infrastructure/photos/image-processor';
 import { deleteCard, listBoardCards } from '../cards/storage/card-repository';
 
@@ -111,13 +115,11 @@ describe('runImport', () => {
   });
 
   it('queues the board and its cards for a linked account', async () => {
-    await device.store.write(({ connection }) =>
-      connection.insert(accountLink).values({ userId: TEST_USER_ID }),
-    );
+    await linkTestAccount(device.store, TEST_USER_ID);
 
     await importFile(device, ONE_ROW_CSV);
 
-    const rows = await device.store.read((connection) => connection.select().from(outbox));
+    const rows = await listOutboxEntries(device.store);
     expect(rows.map(({ change }) => change.entityType)).toEqual(['board', 'card', 'card']);
   });
 });

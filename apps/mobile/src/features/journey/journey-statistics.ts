@@ -5,7 +5,7 @@ import { calculateSum } from '../../shared/collections/statistics';
 import { clamp } from '../../shared/math/clamp';
 import type { DailySpending } from './journey-repository';
 
-export interface CurrencySpending {
+interface CurrencySpending {
   currency: string;
   totalHundredths: number;
   days: DailySpending[];

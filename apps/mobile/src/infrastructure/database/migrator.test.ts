@@ -17,9 +17,9 @@ describe('applyMigrations', () => {
   it('leaves no effect of a migration that fails halfway', async () => {
     const driver = createNodeSqlDriver();
 
-    await expect(
-      applyMigrations(driver, [CREATE_TABLE, `${INSERT_ROW}; INVALID`]),
-    ).rejects.toThrow();
+    await expect(applyMigrations(driver, [CREATE_TABLE, `${INSERT_ROW}; INVALID`])).rejects.toThrow(
+      'syntax error',
+    );
 
     expect(await driver.runStatement('SELECT value FROM numbers', [])).toEqual([]);
   });

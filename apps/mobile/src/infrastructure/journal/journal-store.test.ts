@@ -1,8 +1,8 @@
 import { buildCard } from '../../../test/factories';
 import { createNodeSqlDriver } from '../../../test/node-sql-driver';
-import { createTestStore, saveTestCards } from '../../../test/test-store';
+import { createTestStore, linkTestAccount, saveTestCards } from '../../../test/test-store';
 import { cards } from '../database/schema/journal';
-import { accountLink, outbox } from '../database/schema/sync';
+import { outbox } from '../database/schema/sync';
 
 const change = { entityType: 'card', before: null, after: buildCard('note') };
 
@@ -12,9 +12,7 @@ function listRows(store, table) {
 
 async function createLinkedStore(driver) {
   const store = await createTestStore({ driver });
-  await store.write(({ connection }) =>
-    connection.insert(accountLink).values({ userId: 'user-1' }),
-  );
+  await linkTestAccount(store, 'user-1');
   return store;
 }
 

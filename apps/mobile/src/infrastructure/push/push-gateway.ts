@@ -1,6 +1,6 @@
 import type { ApiSchemas } from '@dayleaf/types';
 
-export type PushMessage = ApiSchemas['ActivityResponse'];
+type PushMessage = ApiSchemas['ActivityResponse'];
 
 /** Delivers the signed-in user's circle activity as it happens. */
 export interface PushGateway {
