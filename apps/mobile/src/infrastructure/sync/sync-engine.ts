@@ -88,6 +88,15 @@ export class SyncEngine {
     await this.runningLoop;
   }
 
+  /** Clears a failure from the time offline, which would otherwise show until the sync has ended. */
+  syncAfterReconnect(): Promise<void> {
+    const { error } = this.status.getState();
+    if (error instanceof ApiError && error.kind === 'unreachable') {
+      this.status.setState({ error: null });
+    }
+    return this.requestSync();
+  }
+
   /** Stores the record of a socket event. If that fails, a sync fetches the record again. */
   async applyRecord(record: SyncRecord): Promise<void> {
     try {
