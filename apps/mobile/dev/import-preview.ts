@@ -4,7 +4,7 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { FileRefusalError } from '../src/features/archive/file-refusal';
-import { ignoreProgress } from '../src/features/archive/progress';
+import { ignoreProgress } from '../test/fakes/ignore-progress';
 import { parseImportFile } from '../src/features/import/parsers/parse-import-file';
 import type { ReadableFile } from '../src/infrastructure/documents/documents';
 import { toLocalDate } from '../src/shared/dates/local-date';

@@ -6,7 +6,7 @@ import {
   type ArchiveDependencies,
   type ExportFileType,
 } from '../src/features/archive/export-journal';
-import { ignoreProgress } from '../src/features/archive/progress';
+import { ignoreProgress } from './fakes/ignore-progress';
 import type { ImportContent, ParseOptions } from '../src/features/import/import-content';
 import { planImport, type ImportPlan } from '../src/features/import/import-plan';
 import { parseImportFile } from '../src/features/import/parsers/parse-import-file';

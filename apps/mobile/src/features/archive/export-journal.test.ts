@@ -8,7 +8,7 @@ import { addTestCard, linkTestAccount, saveTestCards } from '../../../test/test-
 import { buildDefaultBoard, updateBoard } from '../cards/storage/board-repository';
 import { deleteCard } from '../cards/storage/card-repository';
 import { exportJournal } from './export-journal';
-import { ignoreProgress } from './progress';
+import { ignoreProgress } from '../../../test/fakes/ignore-progress';
 
 const ZIP_OPTIONS = { fileType: 'zip', today: TEST_DATE };
 

@@ -4,8 +4,6 @@
  */
 export type ReportProgress = (fraction: number) => Promise<void>;
 
-export const ignoreProgress: ReportProgress = async () => undefined;
-
 /** Maps the progress of one step onto the interval from `start` to `end` of its task. */
 export function scaleProgress(
   reportProgress: ReportProgress,

@@ -20,7 +20,7 @@ import { addTestCard } from '../../../test/test-store';
 import { boards, routines } from '../../infrastructure/database/schema/journal';
 import { eraseJournal } from '../../infrastructure/journal/erase-journal';
 import { addCalendarDays } from '../../shared/dates/local-date';
-import { ignoreProgress } from '../archive/progress';
+import { ignoreProgress } from '../../../test/fakes/ignore-progress';
 import { buildItem } from '../cards/checklist/checklist-draft';
 import { buildDefaultBoard, getBoard, updateBoard } from '../cards/storage/board-repository';
 import { findCard, updateCard } from '../cards/storage/card-repository';

@@ -3,7 +3,7 @@ import { crc32 } from 'node:zlib';
 
 import { createReadableFile } from '../../../../test/fakes/blob-documents';
 import { concatenateBytes } from '../bytes';
-import { ignoreProgress } from '../progress';
+import { ignoreProgress } from '../../../../test/fakes/ignore-progress';
 import * as zipCodecs from './zip-codecs';
 import { openZipArchive, readEntry } from './zip-reader';
 import { createZipWriter } from './zip-writer';

@@ -1,7 +1,7 @@
 import { strFromU8, strToU8, zipSync } from 'fflate';
 
 import { buildDayOneJson, parseFile } from '../../../../test/test-archive';
-import { ignoreProgress } from '../../archive/progress';
+import { ignoreProgress } from '../../../../test/fakes/ignore-progress';
 
 async function parsePayloads(entry) {
   return (await parseFile(buildDayOneJson(entry))).cards.map((card) => card.payload);
