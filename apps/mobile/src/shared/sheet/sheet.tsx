@@ -28,7 +28,7 @@ interface SheetProps extends PropsWithChildren {
   headerActions?: ReactNode;
   /** Stays visible above the keyboard while the content scrolls. */
   footer?: ReactNode;
-  /** Fills the available height and adds no scroll view, for content that is itself a list. */
+  /** Fills the available height, for a list with its own scroll view and bottom inset. */
   isFullHeight?: boolean;
   /** When defined, a dismissal keeps the sheet open and calls this instead. */
   onDismissBlocked?: () => void;
@@ -73,7 +73,9 @@ export function Sheet({
   }));
   // `keyboardOffset` is negative while the keyboard is open.
   const bottomSpacerStyle = useAnimatedStyle(() => ({
-    height: Math.max(spacing.sm - keyboardOffset.get(), insets.bottom, spacing.md),
+    height: isFullHeight
+      ? -keyboardOffset.get()
+      : Math.max(spacing.sm - keyboardOffset.get(), insets.bottom, spacing.md),
   }));
 
   return (
