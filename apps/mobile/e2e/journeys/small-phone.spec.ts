@@ -1,7 +1,18 @@
-import { expect, test } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 
 import { addNote, getButton, getRadio, launchApp, openTab, seedCards } from '../support/app';
 import { getBounds } from '../support/touch';
+
+async function openJourneyWithExpenses(page: Page, currencies: string[]): Promise<void> {
+  const expense = { amount: '999999.99', category: 'home', note: '' } as const;
+  await seedCards(
+    page,
+    currencies.map((currency) => ({
+      content: { type: 'expense', payload: { ...expense, currency } },
+    })),
+  );
+  await openTab(page, 'Journey');
+}
 
 test.use({ viewport: { width: 320, height: 640 } });
 
@@ -25,17 +36,17 @@ test('a new note of two sentences is shown in full', async ({ page }) => {
   expect(hiddenHeight).toBe(0);
 });
 
+test('Journey shows a total of millions in full', async ({ page }) => {
+  await openJourneyWithExpenses(page, ['MWK', 'MWK', 'MWK']);
+
+  const hiddenWidth = await page
+    .getByText('MWK 2,999,999.97')
+    .evaluate((element) => element.scrollWidth - element.clientWidth);
+  expect(hiddenWidth).toBe(0);
+});
+
 test('the currencies in Journey scroll clear of the add button', async ({ page }) => {
-  await seedCards(
-    page,
-    ['EUR', 'GBP'].map((currency) => ({
-      content: {
-        type: 'expense',
-        payload: { amount: '12.50', currency, category: 'food', note: '' },
-      },
-    })),
-  );
-  await openTab(page, 'Journey');
+  await openJourneyWithExpenses(page, ['EUR', 'GBP']);
 
   await page.getByText(/Touch a chart/).evaluate((element) => element.scrollIntoView());
 

@@ -40,7 +40,7 @@ function JourneyArtwork() {
 export function JourneyEmptyState() {
   const today = useToday();
   return (
-    <EmptyState artwork={<JourneyArtwork />} title="Add a few days to see your journey">
+    <EmptyState artwork={<JourneyArtwork />} title="Add a few days to see your&nbsp;journey">
       <Button
         label="Add a card"
         icon="add"

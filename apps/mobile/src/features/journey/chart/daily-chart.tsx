@@ -67,7 +67,7 @@ export function DailyChart({
       }
     >
       <MaxFontScaleContext value={1.25}>
-        <View style={styles.headlineRow}>
+        <View style={[styles.headlineRow, selectedIndex === null && styles.wrappingRow]}>
           <Text
             aria-live="polite"
             variant="heading"
@@ -127,6 +127,13 @@ const styles = StyleSheet.create({
     marginTop: -spacing.xxs,
     marginBottom: 2,
   },
-  headline: { flex: 1 },
+  // With a selected day, wrapping would move the plot under the finger.
+  wrappingRow: {
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    columnGap: spacing.xs,
+    paddingVertical: 5,
+  },
+  headline: { flexGrow: 1, flexShrink: 1 },
   selectionButtons: { flexDirection: 'row', marginRight: -spacing.sm },
 });
