@@ -60,6 +60,7 @@ async function seedWeek(page: Page): Promise<void> {
 
 test('today, arrange mode and other days', async ({ page }) => {
   await launchApp(page);
+  await getButton(page, 'Add a note').waitFor();
   await captureScreen(page, 'today-empty');
 
   await seedWeek(page);

@@ -37,6 +37,11 @@ test('checklist editor and routines', async ({ page }) => {
 
   await getButton(page, /^Stretch/).click();
   await captureScreen(page, 'routine-editor');
+
+  await page.getByRole('textbox').fill('Stretch for ten minutes by the window. '.repeat(5));
+  await saveEditor(page);
+  await getButton(page, /^Stretch for ten/).waitFor();
+  await captureScreen(page, 'routines-longest');
 });
 
 test('expense editor and currencies', async ({ page }) => {

@@ -5,6 +5,7 @@ import { captureScreen, test } from '../support/screenshots';
 test('history and search', async ({ page }) => {
   await launchApp(page);
   await openTab(page, 'History');
+  await page.getByText('Nothing here yet').first().waitFor();
   await captureScreen(page, 'history-empty');
 
   await loadSampleJournal(page);

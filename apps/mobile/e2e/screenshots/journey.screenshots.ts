@@ -5,6 +5,7 @@ import { captureScreen, test } from '../support/screenshots';
 test('journey', async ({ page }) => {
   await launchApp(page);
   await openTab(page, 'Journey');
+  await getButton(page, 'Add a card').waitFor();
   await captureScreen(page, 'journey-empty');
 
   await seedCards(page, [{ content: { type: 'mood', payload: { level: 4, tag: null } } }]);

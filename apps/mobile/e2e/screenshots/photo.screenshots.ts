@@ -2,7 +2,13 @@ import { expect } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
 import { signIn } from '../support/account';
-import { getButton, launchApp, openNewCardEditor, seedCards } from '../support/app';
+import {
+  getButton,
+  launchApp,
+  openNewCardEditor,
+  seedCards,
+  waitUntilSheetOpens,
+} from '../support/app';
 import { getPicturePaths, pickPhotos, UNREADABLE_FILE } from '../support/photos';
 import { seedPhotoCard } from '../support/sample-journal';
 import { captureScreen, test } from '../support/screenshots';
@@ -70,6 +76,7 @@ test('photo card above the free limit', async ({ page }) => {
   await launchApp(page);
   await seedPhotoCard(page, { pictures: [...pictures, ...pictures, ...pictures] });
   await getButton(page, 'Photo: 12 photos').click();
+  await waitUntilSheetOpens(page);
   await captureScreen(page, 'photo-editor-over-limit');
 
   await getButton(page, 'Library').click();
