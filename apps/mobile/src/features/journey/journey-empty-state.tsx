@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { Button } from '../../shared/components/button';
@@ -40,13 +40,20 @@ function JourneyArtwork() {
 export function JourneyEmptyState() {
   const today = useToday();
   return (
-    <EmptyState artwork={<JourneyArtwork />} title="Add a few days to see your&nbsp;journey">
-      <Button
-        label="Add a card"
-        icon="add"
-        variant="secondary"
-        onPress={() => openCardPicker(today)}
-      />
-    </EmptyState>
+    <View style={styles.container}>
+      <EmptyState artwork={<JourneyArtwork />} title="Add a few days to see your journey">
+        <Button
+          label="Add a card"
+          icon="add"
+          variant="secondary"
+          onPress={() => openCardPicker(today)}
+        />
+      </EmptyState>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // A larger `maxWidth` leaves one word on the title's second line.
+  container: { flexGrow: 1, width: '100%', maxWidth: 300, alignSelf: 'center' },
+});
