@@ -1,8 +1,13 @@
-import { leafCorners, radii, sizes, spacing } from '@dayleaf/tokens';
+import { radii, sizes, spacing } from '@dayleaf/tokens';
 import { StyleSheet, View } from 'react-native';
 
 import { Panel } from '../../shared/components/panel';
-import { Skeleton, SkeletonShape, SkeletonText } from '../../shared/components/skeleton';
+import {
+  Skeleton,
+  SkeletonCard,
+  SkeletonShape,
+  SkeletonText,
+} from '../../shared/components/skeleton';
 import { WEEK_STRIP_HEIGHT } from '../../shared/components/week-strip';
 import { PERSONAL_CARD_TYPES } from '../cards/card-types';
 
@@ -14,7 +19,7 @@ function MemberColumnShapes() {
         <SkeletonText variant="bodyStrong" width="40%" />
       </View>
       {PERSONAL_CARD_TYPES.map((type) => (
-        <SkeletonShape key={type} style={styles.card} />
+        <SkeletonCard key={type} style={styles.card} />
       ))}
     </View>
   );
@@ -52,7 +57,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: sizes.gridGap },
   column: { flex: 1, gap: sizes.gridGap },
   avatar: { width: 30, height: 30 },
-  card: { ...leafCorners, width: '100%', aspectRatio: 2.1 },
+  card: { width: '100%', aspectRatio: 2.1 },
   weekStrip: { height: WEEK_STRIP_HEIGHT, borderRadius: radii.control },
   listItem: { gap: spacing.xxs, padding: spacing.md },
   avatars: { paddingTop: spacing.xs },

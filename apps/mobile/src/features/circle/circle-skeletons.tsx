@@ -1,10 +1,11 @@
-import { leafCorners, sizes, spacing } from '@dayleaf/tokens';
+import { sizes, spacing } from '@dayleaf/tokens';
 import { StyleSheet, View } from 'react-native';
 
 import { ListGroup } from '../../shared/components/list-group';
 import { Panel } from '../../shared/components/panel';
 import {
   Skeleton,
+  SkeletonCard,
   SkeletonShape,
   SkeletonText,
   SkeletonUserRow,
@@ -15,10 +16,10 @@ import { REACTION_OPTIONS } from './reactions/reaction-picker';
 function CardShapes() {
   return (
     <View style={styles.row}>
-      <SkeletonShape style={[styles.card, styles.squareCard]} />
+      <SkeletonCard style={[styles.card, styles.squareCard]} />
       <View style={styles.column}>
-        <SkeletonShape style={styles.card} />
-        <SkeletonShape style={styles.card} />
+        <SkeletonCard style={styles.card} />
+        <SkeletonCard style={styles.card} />
       </View>
     </View>
   );
@@ -85,7 +86,9 @@ export function FriendDaySkeleton() {
 export function OwnDaySkeleton() {
   return (
     <Skeleton>
-      <SkeletonText variant="overline" width={112} style={styles.firstTitle} />
+      <View style={styles.firstTitle}>
+        <SkeletonText variant="overline" width={112} />
+      </View>
       <View style={[styles.row, styles.pills]}>
         <SkeletonShape style={styles.recipient} />
         <SkeletonShape style={styles.recipient} />
@@ -98,11 +101,11 @@ export function OwnDaySkeleton() {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: sizes.gridGap },
   column: { flex: 1, gap: sizes.gridGap },
-  card: { ...leafCorners, flex: 1 },
+  card: { flex: 1 },
   squareCard: { aspectRatio: 1 },
   feedItem: { gap: sizes.gridGap, padding: spacing.sm },
   friendRow: { paddingHorizontal: 14, paddingVertical: 10 },
-  firstTitle: { marginTop: spacing.md },
+  firstTitle: { paddingTop: spacing.sm },
   pills: { paddingVertical: spacing.xxs },
   reaction: { flex: 1, aspectRatio: 1 },
   recipient: { width: 96, height: 42 },

@@ -1,4 +1,4 @@
-import { radii, spacing, textVariants, type TextVariant } from '@dayleaf/tokens';
+import { leafCorners, radii, spacing, textVariants, type TextVariant } from '@dayleaf/tokens';
 import { useEffect, type PropsWithChildren } from 'react';
 import { View, type DimensionValue, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, {
@@ -40,10 +40,15 @@ export function Skeleton({ children }: PropsWithChildren) {
   );
 }
 
-/** A pill or a circle, unless `style` sets other corners. */
+/** A pill or a circle, unless `style` sets `borderRadius`. */
 export function SkeletonShape({ style }: StyleProps) {
   const styles = useStyles();
   return <View style={[styles.shape, style]} />;
+}
+
+export function SkeletonCard({ style }: StyleProps) {
+  const styles = useStyles();
+  return <View style={[styles.card, style]} />;
 }
 
 /** A bar that occupies the height of one line of `variant`. */
@@ -76,6 +81,7 @@ export function SkeletonUserRow({ avatarSize, style }: StyleProps & { avatarSize
 const useStyles = createStyleHook(({ colors }) => ({
   container: { gap: spacing.sm },
   shape: { borderRadius: radii.full, backgroundColor: colors.border },
+  card: { ...leafCorners, backgroundColor: colors.border },
   userRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   texts: { flex: 1 },
 }));
