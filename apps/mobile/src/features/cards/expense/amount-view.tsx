@@ -8,7 +8,7 @@ import { Text, useFontScale } from '../../../shared/components/text';
 import { useDeviceLocale } from '../../../shared/locale/device-locale';
 import type { CardViewProps } from '../card-definition';
 import { CardIcon } from '../renderer/card-icon';
-import { cardLayouts, TALL_CARD_PADDING } from '../renderer/card-layouts';
+import { cardLayouts, TALL_CARD_PADDING, WIDE_ICON_RATIO } from '../renderer/card-layouts';
 import { ClampedText } from '../renderer/clamped-text';
 import { describeMoney, type Money } from './amount-input';
 
@@ -72,7 +72,7 @@ function SmallAmount({ amountText, money, icon, width }: LayoutProps) {
 }
 
 function WideAmount({ amountText, icon, label, note, isPrivate, width, height }: LayoutProps) {
-  const iconSize = Math.round(height * 0.54);
+  const iconSize = Math.round(height * WIDE_ICON_RATIO);
   const contentWidth = width - 2 * spacing.sm;
   const columnWidth = contentWidth - iconSize - spacing.xs;
   const hasIcon = columnWidth / amountText.length >= MIN_CHARACTER_WIDTH;

@@ -5,6 +5,7 @@ import { Text } from '../../../shared/components/text';
 import { useDeviceLocale } from '../../../shared/locale/device-locale';
 import type { CardViewProps } from '../card-definition';
 import type { CardSize } from '../grid/card-size';
+import { WIDE_ICON_RATIO } from '../renderer/card-layouts';
 import { formatCreationTime } from '../renderer/creation-time';
 import { MoodFace } from './mood-face';
 import { MOOD_LABELS } from './mood-labels';
@@ -24,7 +25,12 @@ const LAYOUTS: Record<CardSize, MoodLayout> = {
     tagVariant: 'caption',
     gap: spacing.xxs,
   },
-  wide: { faceRatio: 0.54, labelVariant: 'subheading', tagVariant: 'body', gap: spacing.xs },
+  wide: {
+    faceRatio: WIDE_ICON_RATIO,
+    labelVariant: 'subheading',
+    tagVariant: 'body',
+    gap: spacing.xs,
+  },
   square: { faceRatio: 0.5, labelVariant: 'title', tagVariant: 'subheading', gap: spacing.sm },
   full: { faceRatio: 0.62, labelVariant: 'screenTitle', tagVariant: 'title', gap: spacing.lg },
 };

@@ -8,6 +8,7 @@ import { useDeviceLocale } from '../../../shared/locale/device-locale';
 import { CARD_APPEARANCES } from '../card-appearance';
 import type { CardViewProps } from '../card-definition';
 import { CardIcon } from '../renderer/card-icon';
+import { WIDE_ICON_RATIO } from '../renderer/card-layouts';
 import { TIME_CARD_OPTIONS, type TimeCardType } from './time-card-options';
 
 /** Matches a time that ends in a day period, such as "6:50 AM". */
@@ -17,7 +18,7 @@ const DAY_PERIOD_WIDTH_RATIO = 0.24;
 export function TimeView({ card, size, width, height }: CardViewProps<TimeCardType>) {
   const timeText = formatLocalTime(card.payload.time, useDeviceLocale());
   const [, digits = timeText, dayPeriod] = DAY_PERIOD_PATTERN.exec(timeText) ?? [];
-  const iconSize = Math.round(Math.min(height * 0.54, width * 0.26));
+  const iconSize = Math.round(Math.min(height * WIDE_ICON_RATIO, width * 0.26));
   const paddingLeft = size === 'full' ? spacing.lg : spacing.sm;
   const gap = size === 'full' ? spacing.md : spacing.xs;
   const textWidth = width - iconSize - paddingLeft - 2 * gap;

@@ -6,7 +6,7 @@ import { FittedText } from '../../../shared/components/fitted-text';
 import { Text } from '../../../shared/components/text';
 import { useDeviceLocale } from '../../../shared/locale/device-locale';
 import type { CardViewProps } from '../card-definition';
-import { cardLayouts, TALL_CARD_PADDING } from '../renderer/card-layouts';
+import { cardLayouts, TALL_CARD_PADDING, WIDE_ICON_RATIO } from '../renderer/card-layouts';
 import { ClampedText } from '../renderer/clamped-text';
 import { WeatherArtwork } from './weather-artwork';
 import { describeWeatherCode, formatTemperature } from './weather-format';
@@ -42,7 +42,7 @@ function WideConditions({ weather, temperature, label, width, height }: LayoutPr
   const subtitle = weather.place || (temperature && label);
   return (
     <View style={cardLayouts.wide}>
-      <WeatherArtwork code={weather.code} size={height * 0.62} />
+      <WeatherArtwork code={weather.code} size={Math.round(height * WIDE_ICON_RATIO)} />
       <View style={styles.fill}>
         {temperature ? (
           <FittedText variant="title" maxWidth={width / 2} maxHeight={height * 0.44}>
