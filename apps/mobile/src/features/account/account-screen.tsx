@@ -65,5 +65,10 @@ export default function AccountScreen() {
 }
 
 const styles = StyleSheet.create({
-  identity: { alignItems: 'center', gap: spacing.xs, paddingTop: spacing.xs },
+  identity: {
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingTop: spacing.xs,
+    paddingHorizontal: spacing.sm,
+  },
 });

@@ -1,9 +1,10 @@
 import { sizes, spacing } from '@dayleaf/tokens';
 import type { Card } from '@dayleaf/types';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { BottomBar } from '../../shared/components/bottom-bar';
 import { Button } from '../../shared/components/button';
 import { EmptyState } from '../../shared/components/empty-state';
 import { IconBadge } from '../../shared/components/icon-badge';
@@ -51,7 +52,7 @@ function PostcardComposer({ cards, ...day }: Omit<Postcard, 'pages'> & { cards: 
           />
         </ScreenScrollView>
       )}
-      <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.sm }]}>
+      <BottomBar style={[styles.footer, { paddingBottom: insets.bottom + spacing.sm }]}>
         {cards.some(isExpenseCard) && (
           <ListGroup>
             <ListRow
@@ -68,7 +69,7 @@ function PostcardComposer({ cards, ...day }: Omit<Postcard, 'pages'> & { cards: 
           </ListGroup>
         )}
         <PostcardActions pageIndex={pageIndex} pageCount={pages.length} capturePage={capturePage} />
-      </View>
+      </BottomBar>
     </>
   );
 }

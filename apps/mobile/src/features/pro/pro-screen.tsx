@@ -60,7 +60,7 @@ function PlanHeading({ title, message, extraHeight }: PlanSummary & { extraHeigh
         {title}
       </Text>
       {message !== undefined && (
-        <Text color="textSecondary" align="center">
+        <Text color="textSecondary" align="center" style={styles.message}>
           {message}
         </Text>
       )}
@@ -122,6 +122,7 @@ export default function ProScreen() {
 
 const styles = StyleSheet.create({
   heading: { alignItems: 'center', gap: spacing.xs, paddingBottom: spacing.xxs },
+  message: { maxWidth: 320 },
   logo: { paddingVertical: spacing.sm },
   footer: { flexGrow: 1, justifyContent: 'flex-end', gap: spacing.sm },
   links: {
