@@ -125,6 +125,7 @@ test('backup notices and rejected rows', async ({ page, context }) => {
   const boxFields = { boxId: randomUUID(), authorId: user.id };
   await storeCardRows(page, [buildCard('mood', boxFields), buildCard('note', boxFields)]);
   await pullToRefresh(page);
+  await expect(page.getByRole('status')).toBeVisible();
   await captureScreen(page, 'board-offline');
 
   await context.setOffline(false);

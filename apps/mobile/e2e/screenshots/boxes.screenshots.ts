@@ -2,7 +2,7 @@ import { MOOD_LEVELS, type CardContent, type MoodLevel } from '@dayleaf/types';
 import { expect, type Page } from '@playwright/test';
 
 import { createUser, signIn } from '../support/account';
-import { getButton, launchApp, openRoute } from '../support/app';
+import { getButton, launchApp, openRoute, waitUntilSheetOpens } from '../support/app';
 import {
   BOX_LIST_PATH,
   BOX_NAME,
@@ -208,6 +208,7 @@ test('joining', async ({ page }) => {
   const fullBox = await createBox(await createUser('Jon'), members, 'Choir');
   await launchApp(page);
   await openRoute(page, '/join-box?code=ABCD-2345');
+  await waitUntilSheetOpens(page);
   await captureScreen(page, 'box-join-signed-out');
 
   await signIn(page);

@@ -201,6 +201,8 @@ test('the feed and a friend’s day', async ({ page }) => {
   await openTab(page, 'Circle');
   await expect(page.getByTestId('photo').first()).toBeVisible();
   await captureScreen(page, 'feed');
+  const moodLabel = page.getByText('Great 🌿');
+  expect(await moodLabel.evaluate((label) => label.scrollWidth - label.clientWidth)).toBe(0);
   await captureAfterPress(page, /^Mara, Yesterday/, 'shared-day-empty');
   await getButton(page, 'Back').click();
 

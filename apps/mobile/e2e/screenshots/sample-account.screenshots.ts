@@ -10,10 +10,10 @@ test('the feed of the sample account', async ({ page }) => {
   await page.evaluate(() => devCommands.loadSampleAccount(2));
   await openTab(page, 'Circle');
   await expect(getButton(page, 'Clear')).toBeVisible();
+  await expect(page.getByTestId('photo').first()).toBeVisible();
   await captureScreen(page, 'feed-sample-activity');
 
   await getButton(page, 'Clear').click();
   await expect(getButton(page, 'Clear')).toBeHidden();
-  await expect(page.getByTestId('photo').first()).toBeVisible();
   await captureScreen(page, 'feed-sample');
 });
