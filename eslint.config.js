@@ -103,6 +103,22 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: '^zod($|/(?!v3$))',
+              message: 'Import zod/v3: the other entry points bundle every locale.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
     files: [`${MOBILE}/src/features/**/*.{ts,tsx}`],
     rules: {
       'no-restricted-imports': [

@@ -1,9 +1,12 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { createTextSchema, TEXT_LIMITS } from './text';
 
 export const MOOD_LEVELS = [1, 2, 3, 4, 5] as const;
 export type MoodLevel = (typeof MOOD_LEVELS)[number];
+export const moodLevelSchema = z.custom<MoodLevel>((value) =>
+  MOOD_LEVELS.some((level) => level === value),
+);
 
 export const EXPENSE_CATEGORIES = [
   'food',
@@ -23,14 +26,18 @@ export const amountSchema = z
   .refine((amount) => Number(amount) > 0, 'amount must be greater than 0');
 export const currencyCodeSchema = z.string().regex(/^[A-Z]{3}$/);
 export const localTimeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
-export const timestampSchema = z.iso.datetime();
+// `.datetime()` would compile its pattern on every parse, and accepts a time without seconds.
+export const timestampSchema = z
+  .string()
+  .regex(z.datetimeRegex({}))
+  .regex(/T\d\d:\d\d:\d\d/);
 const webUrlSchema = createTextSchema(TEXT_LIMITS.url).regex(/^https?:\/\/[^\0- ]+$/);
 
 const checklistItemSchema = z.object({
-  id: z.uuid(),
+  id: z.string().uuid(),
   text: createTextSchema(TEXT_LIMITS.checklistItem),
   done: z.boolean(),
-  routineId: z.uuid().nullable(),
+  routineId: z.string().uuid().nullable(),
 });
 export type ChecklistItem = z.infer<typeof checklistItemSchema>;
 
@@ -40,11 +47,11 @@ export const payloadSchemas = {
   note: z.object({ text: createTextSchema(TEXT_LIMITS.note) }),
   checklist: z.object({
     items: z.array(checklistItemSchema),
-    appliedRoutineIds: z.array(z.uuid()),
+    appliedRoutineIds: z.array(z.string().uuid()),
   }),
-  photo: z.object({ mediaIds: z.array(z.uuid()).max(30) }),
+  photo: z.object({ mediaIds: z.array(z.string().uuid()).max(30) }),
   mood: z.object({
-    level: z.literal(MOOD_LEVELS),
+    level: moodLevelSchema,
     tag: createTextSchema(TEXT_LIMITS.moodTag).nullable(),
   }),
   expense: z.object({
@@ -63,7 +70,7 @@ export const payloadSchemas = {
     lat: z.number().min(-90).max(90).nullable(),
     lon: z.number().min(-180).max(180).nullable(),
     tempC: z.number().min(-100).max(100).nullable(),
-    code: z.int().min(0).max(99).nullable(),
+    code: z.number().int().min(0).max(99).nullable(),
     fetchedAt: timestampSchema.nullable(),
   }),
   wakeup: timePayloadSchema,

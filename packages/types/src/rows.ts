@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import {
   currencyCodeSchema,
@@ -10,19 +10,19 @@ import {
 } from './payloads';
 import { createTextSchema, TEXT_LIMITS } from './text';
 
-export const localDateSchema = z.iso.date();
+export const localDateSchema = z.string().date();
 
 const cardBaseSchema = z.object({
-  id: z.uuid(),
-  boardId: z.uuid().nullable(),
-  boxId: z.uuid().nullable(),
+  id: z.string().uuid(),
+  boardId: z.string().uuid().nullable(),
+  boxId: z.string().uuid().nullable(),
   /** Null in the user's own journal. */
-  authorId: z.uuid().nullable(),
+  authorId: z.string().uuid().nullable(),
   date: localDateSchema,
-  x: z.int().min(0).max(3),
-  y: z.int().min(0).max(100_000),
-  w: z.int().min(1).max(4),
-  h: z.int().min(1).max(2),
+  x: z.number().int().min(0).max(3),
+  y: z.number().int().min(0).max(100_000),
+  w: z.number().int().min(1).max(4),
+  h: z.number().int().min(1).max(2),
   conflictTexts: z.array(createTextSchema(TEXT_LIMITS.note)),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
@@ -57,20 +57,20 @@ export type Card<Type extends CardType = CardType> = {
 const styleIdSchema = z.string().regex(/^[a-z][a-z0-9-]{0,39}$/);
 
 export const boardSchema = z.object({
-  id: z.uuid(),
+  id: z.string().uuid(),
   date: localDateSchema,
   background: styleIdSchema,
   cardStyle: styleIdSchema,
   sharedWithCircle: z.boolean(),
-  sharedWith: z.array(z.uuid()),
-  sharingChangeId: z.uuid().nullable(),
+  sharedWith: z.array(z.string().uuid()),
+  sharingChangeId: z.string().uuid().nullable(),
   updatedAt: timestampSchema,
   deletedAt: timestampSchema.nullable(),
 });
 export type Board = z.infer<typeof boardSchema>;
 
 export const routineSchema = z.object({
-  id: z.uuid(),
+  id: z.string().uuid(),
   text: createTextSchema(TEXT_LIMITS.checklistItem),
   active: z.boolean(),
   /** The first date on which the routine generates an item. */
@@ -82,7 +82,7 @@ export const routineSchema = z.object({
 export type Routine = z.infer<typeof routineSchema>;
 
 export const profileSettingsSchema = z.object({
-  id: z.uuid(),
+  id: z.string().uuid(),
   /** Null follows the device's region. */
   defaultCurrency: currencyCodeSchema.nullable(),
   reminderTime: localTimeSchema.nullable(),

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 /** Maximum lengths in Unicode code points. The server applies the same limits. */
 export const TEXT_LIMITS = {
@@ -16,6 +16,7 @@ export const TEXT_LIMITS = {
 
 // With the `u` flag, the surrogate range matches only surrogates that are not part of a pair.
 const UNSTORABLE_CHARACTERS = /[\0\uD800-\uDFFF]/gu;
+const STORABLE_TEXT = /^[^\0\uD800-\uDFFF]*$/u;
 
 export function countCodePoints(text: string): number {
   return Array.from(text).length;
@@ -29,9 +30,6 @@ export function sanitizeText(text: string): string {
 export function createTextSchema(maxLength: number): z.ZodString {
   return z
     .string()
-    .refine((text) => countCodePoints(text) <= maxLength, `text exceeds ${maxLength} code points`)
-    .refine(
-      (text) => text.search(UNSTORABLE_CHARACTERS) === -1,
-      'text contains NUL or a lone surrogate',
-    );
+    .regex(new RegExp(`^.{0,${maxLength}}$`, 'su'), `text exceeds ${maxLength} code points`)
+    .regex(STORABLE_TEXT, 'text contains NUL or a lone surrogate');
 }

@@ -1,5 +1,5 @@
 import { boardSchema, profileSettingsSchema, routineSchema, timestampSchema } from '@dayleaf/types';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 // These values are stored in users' files. docs/export-format.md describes them.
 export const EXPORT_VERSION = 1;
@@ -24,9 +24,9 @@ const exportedSettingsSchema = profileSettingsSchema.omit({ id: true });
 export type ExportedSettings = z.infer<typeof exportedSettingsSchema>;
 
 const exportedPhotoSchema = z.object({
-  id: z.uuid(),
-  width: z.int().positive().nullable(),
-  height: z.int().positive().nullable(),
+  id: z.string().uuid(),
+  width: z.number().int().safe().positive().nullable(),
+  height: z.number().int().safe().positive().nullable(),
 });
 export type ExportedPhoto = z.infer<typeof exportedPhotoSchema>;
 

@@ -1,6 +1,6 @@
 import type { ApiPaths } from '@dayleaf/types';
 import createClient, { type Client } from 'openapi-fetch';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { ApiError } from './api-error';
 

@@ -1,5 +1,5 @@
 import { launchImageLibraryAsync } from 'expo-image-picker';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { PhotoPicker } from './photo-picker';
 

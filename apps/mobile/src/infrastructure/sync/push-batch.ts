@@ -1,6 +1,6 @@
 import type { ApiSchemas } from '@dayleaf/types';
 import { asc, inArray, notInArray, sql } from 'drizzle-orm';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { ApiError } from '../api/api-error';
 import type { Connection } from '../database/database';

@@ -7,7 +7,7 @@ import {
   type ChecklistItem,
   type Routine,
 } from '@dayleaf/types';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { getLengthError } from '../../../shared/text/length-error';
 import type { ParsedDraft } from '../editor/use-card-editor';

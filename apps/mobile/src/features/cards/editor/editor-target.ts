@@ -1,17 +1,17 @@
 import { cardTypeSchema, localDateSchema, type Card, type CardType } from '@dayleaf/types';
 import { router, type Href } from 'expo-router';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { useServices } from '../../../infrastructure/services';
 import type { LocalDate } from '../../../shared/dates/local-date';
 
 /** The editor's route parameters. A new card gets its id before the editor opens. */
 export const editorTargetSchema = z.object({
-  cardId: z.uuid(),
+  cardId: z.string().uuid(),
   type: cardTypeSchema,
   date: localDateSchema,
   /** Null for a card of the journal. */
-  boxId: z.uuid().nullable().default(null),
+  boxId: z.string().uuid().nullable().default(null),
 });
 export type EditorTarget = z.infer<typeof editorTargetSchema>;
 

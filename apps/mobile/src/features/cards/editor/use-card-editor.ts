@@ -1,7 +1,7 @@
 import type { Card, CardContent, CardPayload, CardType } from '@dayleaf/types';
 import { usePreventRemove } from 'expo-router';
 import { useState } from 'react';
-import type { z } from 'zod';
+import type { z } from 'zod/v3';
 
 import { useJournalMutation } from '../../../infrastructure/journal/journal-hooks';
 import type { JournalWriter } from '../../../infrastructure/journal/journal-store';

@@ -1,5 +1,5 @@
-import { countCodePoints, MOOD_LEVELS, sanitizeText, TEXT_LIMITS } from '@dayleaf/types';
-import { z } from 'zod';
+import { countCodePoints, moodLevelSchema, sanitizeText, TEXT_LIMITS } from '@dayleaf/types';
+import { z } from 'zod/v3';
 
 import type { ParsedDraft } from '../editor/use-card-editor';
 
@@ -10,7 +10,7 @@ const KEYCAP = '[#*0-9]\\uFE0F?\\u20E3';
 const SINGLE_EMOJI = new RegExp(`^(${PICTOGRAPH}(\\u200D${PICTOGRAPH})*|${FLAG}|${KEYCAP})$`, 'u');
 
 export const moodDraftSchema = z.object({
-  level: z.literal(MOOD_LEVELS).nullable(),
+  level: moodLevelSchema.nullable(),
   tag: z.string(),
 });
 type MoodDraft = z.infer<typeof moodDraftSchema>;

@@ -1,5 +1,5 @@
 import { countCodePoints, sanitizeText, TEXT_LIMITS, type CardPayload } from '@dayleaf/types';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { getLengthError } from '../../../shared/text/length-error';
 import type { ParsedDraft } from '../editor/use-card-editor';

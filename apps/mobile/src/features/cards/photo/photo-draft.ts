@@ -1,8 +1,8 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { ParsedDraft } from '../editor/use-card-editor';
 
-export const photoDraftSchema = z.object({ mediaIds: z.array(z.uuid()) });
+export const photoDraftSchema = z.object({ mediaIds: z.array(z.string().uuid()) });
 type PhotoDraft = z.infer<typeof photoDraftSchema>;
 
 export function parsePhotoDraft(

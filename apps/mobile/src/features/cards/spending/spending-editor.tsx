@@ -1,5 +1,5 @@
 import { payloadSchemas } from '@dayleaf/types';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { Text } from '../../../shared/components/text';
 import { useDefaultCurrency } from '../../profile-settings/profile-settings-queries';

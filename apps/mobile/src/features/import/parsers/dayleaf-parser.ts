@@ -1,5 +1,5 @@
 import { cardSchema, type Card } from '@dayleaf/types';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { Bytes, Documents } from '../../../infrastructure/documents/documents';
 import { computeChecksum } from '../../archive/bytes';

@@ -1,7 +1,7 @@
 import { localDateSchema, TEXT_LIMITS, type Card } from '@dayleaf/types';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { parseISO } from 'date-fns/parseISO';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { splitIntoChunks } from '../../../shared/collections/chunk';
 import { toLocalDate, type LocalDate } from '../../../shared/dates/local-date';
@@ -41,7 +41,7 @@ const ATTACHMENT_LABELS = [
 const OFFSET_ZONE_PATTERN = /^(?:GMT|UTC)([+-])(\d\d?):?(\d\d)?$/;
 
 export const dayOneJournalSchema = z.object({
-  metadata: z.object({ version: z.coerce.string() }),
+  metadata: z.object({ version: z.union([z.string(), z.number()]).transform(String) }),
   entries: z.array(z.unknown()),
 });
 type DayOneJournal = z.infer<typeof dayOneJournalSchema>;
@@ -59,7 +59,7 @@ const entrySchema = weatherFieldsSchema.extend({
   text: z.string().nullish(),
   tags: z.array(z.string()).nullish(),
   photos: z
-    .array(z.object({ md5: z.string().nullish(), orderInEntry: z.number().catch(0) }))
+    .array(z.object({ md5: z.string().nullish(), orderInEntry: z.number().finite().catch(0) }))
     .nullish(),
   videos: attachmentsSchema,
   audios: attachmentsSchema,

@@ -1,5 +1,5 @@
 import { payloadSchemas, type CardPayload } from '@dayleaf/types';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 /** WMO codes by the words in Day One's `weatherCode`. The first match applies. */
 const WMO_CODES: [RegExp, number][] = [

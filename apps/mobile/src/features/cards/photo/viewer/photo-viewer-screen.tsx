@@ -2,7 +2,7 @@ import { spacing } from '@dayleaf/tokens';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { IconButton } from '../../../../shared/components/icon-button';
 import { useAnnouncement } from '../../../../shared/feedback/use-announcement';
@@ -16,8 +16,8 @@ const paramsSchema = z.object({
   mediaIds: z
     .string()
     .transform((list) => list.split(','))
-    .pipe(z.array(z.uuid())),
-  ownerId: z.uuid().optional(),
+    .pipe(z.array(z.string().uuid())),
+  ownerId: z.string().uuid().optional(),
   initialIndex: z.coerce.number().int().min(0),
 });
 
