@@ -1,14 +1,11 @@
 import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, FileMode, Paths, type FileHandle } from 'expo-file-system';
+import { File, FileMode, type FileHandle } from 'expo-file-system';
 import { Platform } from 'react-native';
 
+import { deleteTemporaryFiles, prepareTemporaryFile } from '../files/expo-temporary-files';
 import { withSystemUi } from '../system-ui/system-ui-tracker';
 import type { Documents, ReadableFile } from './documents';
-
-const TEMPORARY_DIRECTORY_NAME = 'documents';
-/** The subdirectory of the cache into which expo-document-picker copies. */
-const PICKER_DIRECTORY_NAME = 'DocumentPicker';
 
 async function runWithHandle<Result>(
   file: File,
@@ -44,8 +41,8 @@ async function pickFile(): Promise<ReadableFile | null> {
 export const expoDocuments: Documents = {
   pickFile: withSystemUi(pickFile),
   createTemporaryFile(name) {
-    const file = new File(Paths.cache, TEMPORARY_DIRECTORY_NAME, name);
-    file.create({ intermediates: true, overwrite: true });
+    const file = prepareTemporaryFile(name);
+    file.create({ overwrite: true });
     return {
       appendBytes: (bytes) =>
         runWithHandle(file, FileMode.Append, (handle) => handle.writeBytes(bytes)),
@@ -53,14 +50,6 @@ export const expoDocuments: Documents = {
       deleteFile: () => file.delete(),
     };
   },
-  async deleteTemporaryFiles() {
-    for (const name of [TEMPORARY_DIRECTORY_NAME, PICKER_DIRECTORY_NAME]) {
-      try {
-        new Directory(Paths.cache, name).delete();
-      } catch {
-        // The directory does not exist, or remains until the system evicts it from the cache.
-      }
-    }
-  },
+  deleteTemporaryFiles,
   computeSha256: (bytes) => digest(CryptoDigestAlgorithm.SHA256, bytes),
 };

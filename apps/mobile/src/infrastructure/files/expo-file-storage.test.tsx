@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
 import { expoFileStorage } from './expo-file-storage';
+import { prepareTemporaryFile } from './expo-temporary-files';
 
 const BYTES = new Uint8Array([1, 2, 3]);
 
@@ -47,5 +48,14 @@ describe('expoFileStorage', () => {
 
     expect(expoFileStorage.hasFile('photos/a.jpg')).toBe(false);
     expect(expoFileStorage.hasFile('SQLite/dayleaf.db')).toBe(true);
+  });
+
+  it('deletes temporary files with the others', async () => {
+    const temporaryFile = prepareTemporaryFile('postcard.png');
+    await temporaryFile.write(BYTES);
+
+    await expoFileStorage.deleteAllFiles();
+
+    expect(temporaryFile.exists).toBe(false);
   });
 });

@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
+import { deleteTemporaryFiles } from './expo-temporary-files';
 import type { FileStorage } from './file-storage';
 
 /** The subdirectory in which expo-sqlite stores the open database. */
@@ -45,5 +46,6 @@ export const expoFileStorage: FileStorage = {
     for (const entry of Paths.document.list()) {
       if (entry.name !== DATABASE_DIRECTORY_NAME) entry.delete();
     }
+    await deleteTemporaryFiles();
   },
 };
