@@ -27,8 +27,9 @@ export function useAccountCommands(): AccountCommands {
   async function signInAsDefaultUser(): Promise<void> {
     const response = await createTestSession(DEFAULT_LOGIN_NAME);
     const link = await dependencies.store.read(findAccountLink);
-    if (link && link.userId !== response.profile.id)
+    if (link && link.userId !== response.profile.id) {
       throw new Error(`the journal is linked to userId=${link.userId}; sign in first`);
+    }
     await completeSignIn({ ...dependencies, session }, response);
   }
 

@@ -19,8 +19,10 @@ function addMenuItem(title: string, runCommand: () => Promise<void> | void): voi
 export function registerDevMenuItems(): void {
   addMenuItem('Load sample journal', () => devCommands.loadSampleAccount());
   addMenuItem('Permissions', openSettings);
-  for (const { value, label } of PRO_STATUS_OPTIONS)
+  for (const { value, label } of PRO_STATUS_OPTIONS) {
     addMenuItem(`Pro: ${label}`, () => devCommands.setProStatus(value));
-  for (const { value, label } of STORE_RESPONSE_OPTIONS)
+  }
+  for (const { value, label } of STORE_RESPONSE_OPTIONS) {
     addMenuItem(`Store: ${label}`, () => devCommands.updateSettings({ storeResponse: value }));
+  }
 }

@@ -66,8 +66,9 @@ export async function loadSampleAccount(
   }
 
   await syncEngine.requestSync();
-  if (!(await hasSampleJournal(store, endDate)))
+  if (!(await hasSampleJournal(store, endDate))) {
     await sampleCommands.loadSampleJournal({ dayCount });
+  }
   const recipientIds = listFriendsOf(user).map(({ userId }) => userId);
   await shareDays(store, dates, recipientIds);
   await syncEngine.requestSync();

@@ -23,8 +23,9 @@ export async function setInitialDevSettings(
 ): Promise<void> {
   await page.addInitScript(
     (state) => {
-      if (localStorage.getItem('dev-settings') === null)
+      if (localStorage.getItem('dev-settings') === null) {
         localStorage.setItem('dev-settings', JSON.stringify({ state }));
+      }
     },
     { apiPort: API_PORT, ...settings },
   );

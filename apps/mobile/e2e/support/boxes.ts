@@ -61,8 +61,9 @@ export async function seedBoxCards(
   author: TestUser,
   contents: CardContent[],
 ): Promise<void> {
-  for (const content of contents)
+  for (const content of contents) {
     await pushBoxCard(author, box, buildBoxCard(box, author, content));
+  }
 }
 
 export async function pullCards(user: TestUser): Promise<Card[]> {

@@ -15,7 +15,8 @@ export function findChromiumPath(): string {
       ['chromium', 'chromium-browser'].map((name) => path.join(directory, name)),
     );
   const chromiumPath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
-  if (chromiumPath === undefined)
+  if (chromiumPath === undefined) {
     throw new Error('chromium is not on PATH and CHROMIUM_PATH is not set');
+  }
   return chromiumPath;
 }

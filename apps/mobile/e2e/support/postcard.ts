@@ -30,8 +30,9 @@ export function calculatePixelShare(image: PNG, isMatch: (color: Rgb) => boolean
   const { data, width, height } = image;
   let matchCount = 0;
   for (let offset = 0; offset < data.length; offset += 4) {
-    if (isMatch([data.readUInt8(offset), data.readUInt8(offset + 1), data.readUInt8(offset + 2)]))
+    if (isMatch([data.readUInt8(offset), data.readUInt8(offset + 1), data.readUInt8(offset + 2)])) {
       matchCount++;
+    }
   }
   return matchCount / (width * height);
 }

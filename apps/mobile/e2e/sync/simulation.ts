@@ -132,11 +132,11 @@ export class Simulation {
     const device = devices[deviceIndex];
     if (!device) throw new Error(`no device at deviceIndex=${deviceIndex}`);
     this.timeMs += 1000;
-    if (isEditName(action))
+    if (isEditName(action)) {
       await device.app.store.write<unknown>((writer) =>
         USER_EDITS[action]({ writer, device, tracker, ...indexes }),
       );
-    else await DEVICE_EVENTS[action](device);
+    } else await DEVICE_EVENTS[action](device);
     await device.waitUntilBlocked();
   }
 }

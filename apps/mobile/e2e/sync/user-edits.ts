@@ -161,8 +161,9 @@ export const USER_EDITS = {
       { active: !routine?.active },
       { deletedAt: writer.timestamp },
     ];
-    if (routine)
+    if (routine) {
       await updateRoutine(writer, { id: routine.id, ...selectElement(edits, optionIndex) });
+    }
   },
   generateRoutineItems: ({ writer }) => generateRoutineItems(writer, TEST_DATE),
 } satisfies Record<string, Edit>;

@@ -32,7 +32,8 @@ export async function killAppDuringTask(
   });
   child.send(options);
   await once(child, 'exit');
-  if (child.signalCode !== 'SIGKILL')
+  if (child.signalCode !== 'SIGKILL') {
     throw new Error(`task=${options.task.name} ended with exitCode=${child.exitCode}, not SIGKILL`);
+  }
   return createNodeSqlDriver(options.databasePath);
 }

@@ -35,8 +35,9 @@ function subscribeToAppState(dispatch: Dispatch<LockEvent>): () => void {
     const isCausedBySystemUi = Platform.OS === 'android' && isSystemUiOpen();
     if (appState === 'active') dispatch({ type: 'becameActive', time });
     if (appState === 'inactive') dispatch({ type: 'becameInactive' });
-    if (appState === 'background')
+    if (appState === 'background') {
       dispatch({ type: 'enteredBackground', time, isCausedBySystemUi });
+    }
   });
   return () => subscription.remove();
 }

@@ -31,8 +31,9 @@ export function reduceLockState(state: LockState, event: LockEvent): LockState {
       if (state.status === 'locked' || !event.isCausedBySystemUi) return LOCKED_STATE;
       return { status: 'covered', lockTime: event.time + SYSTEM_UI_TIMEOUT_MS };
     case 'becameActive':
-      if (state.status === 'covered')
+      if (state.status === 'covered') {
         return event.time < state.lockTime ? UNLOCKED_STATE : PROMPTING_STATE;
+      }
       return state.status === 'locked' && state.prompt === 'pending' ? PROMPTING_STATE : state;
     case 'unlockRequested':
       return PROMPTING_STATE;

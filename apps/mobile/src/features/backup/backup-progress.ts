@@ -28,8 +28,9 @@ export function describeSyncProgress({
     const fraction = transferredCount / progress.totalCount;
     return { label: 'Backing up your journal', detail: `${Math.floor(fraction * 100)}%`, fraction };
   }
-  if (progress.phase === 'pull' && transferredCount >= MIN_ROW_COUNT)
+  if (progress.phase === 'pull' && transferredCount >= MIN_ROW_COUNT) {
     return { label: 'Restoring your journal', detail: formatCount(transferredCount, 'card') };
+  }
   return lastSyncedAt === null ? { label: 'Checking your backup' } : null;
 }
 

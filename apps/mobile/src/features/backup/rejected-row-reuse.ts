@@ -49,6 +49,7 @@ export async function reuseRejectedRow(
     const card = await addCard(writer, { id, date, content, size: getCardSize(after) });
     if (conflictTexts.length > 0) await updateCard(writer, card, { conflictTexts });
   }
-  if (entityType === 'routine')
+  if (entityType === 'routine') {
     await startRoutines(writer, [{ id, text: after.text, startDate: after.startDate }]);
+  }
 }

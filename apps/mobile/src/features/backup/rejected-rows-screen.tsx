@@ -30,8 +30,9 @@ function describeChange(
   locale: DeviceLocale,
 ): { title: string; content: string } {
   if (entityType === 'routine') return { title: 'Routine', content: after.text };
-  if (entityType === 'profileSettings')
+  if (entityType === 'profileSettings') {
     return { title: 'Settings', content: 'Your currency or reminder time' };
+  }
   const date = formatDate(after.date, 'dayMonthYear', locale);
   if (entityType === 'board') return { title: date, content: 'This day’s look or sharing' };
   return {

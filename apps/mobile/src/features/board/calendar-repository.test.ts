@@ -12,8 +12,9 @@ function readActiveDays(store) {
 describe('listActiveDays', () => {
   it('rounds the mean of the mood levels', async () => {
     const store = await createTestStore();
-    for (const level of [2, 5, 5])
+    for (const level of [2, 5, 5]) {
       await addTestCard(store, 'mood', { payload: { level, tag: null } });
+    }
     await addTestCard(store, 'note');
 
     expect(await readActiveDays(store)).toEqual([{ date: TEST_DATE, moodLevel: 4 }]);

@@ -40,10 +40,12 @@ function FormerBoxNotice({ box }: { box: Box }) {
 
 function MissingBoxState() {
   const query = useBoxListQuery();
-  if (!useIsSignedIn())
+  if (!useIsSignedIn()) {
     return <SignInPrompt message="Keep your days side by side with the people you live with." />;
-  if (!query.isSuccess || query.fetchStatus !== 'idle')
+  }
+  if (!query.isSuccess || query.fetchStatus !== 'idle') {
     return <QueryFallback query={query} skeleton={<BoxBoardSkeleton />} />;
+  }
   return (
     <EmptyState
       artwork={<IconBadge icon="box" size={72} />}

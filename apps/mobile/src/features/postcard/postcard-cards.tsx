@@ -28,8 +28,9 @@ const SINGLE_CARD_LAYOUTS = {
 };
 
 function getSingleCardLayout({ type, payload }: Card): SingleCardLayout {
-  if (type === 'note' && payload.text.length <= SHORT_NOTE_LENGTH)
+  if (type === 'note' && payload.text.length <= SHORT_NOTE_LENGTH) {
     return SINGLE_CARD_LAYOUTS.shortNote;
+  }
   const isLongChecklist = type === 'checklist' && payload.items.length > SHORT_CHECKLIST_LENGTH;
   return SINGLE_CARD_LAYOUTS[
     type === 'photo' || type === 'note' || isLongChecklist ? 'large' : 'default'

@@ -40,8 +40,9 @@ export function useCheckout(): Checkout {
     if (isPending) return;
     // The action does not resume after sign-in, because the account may already have Pro.
     if (!isSignedIn) router.navigate('/sign-in');
-    else
+    else {
       mutate(action, { onSuccess: (newResult) => isProGranted(newResult) && finishAction(action) });
+    }
   }
 
   return { runningAction: isPending ? variables : undefined, notice, startAction };

@@ -40,8 +40,9 @@ export default function SearchScreen() {
 
   function loadMoreResults(): void {
     // Each read starts at the first result; doubling `limit` keeps their total cost linear.
-    if (results?.hasMore && !isPlaceholderData)
+    if (results?.hasMore && !isPlaceholderData) {
       setRequest({ ...request, limit: 2 * request.limit });
+    }
   }
 
   return (

@@ -40,7 +40,7 @@ export function QueryFallback({ query, skeleton }: QueryFallbackProps) {
 
 /** Says that the data of a server query may be outdated, while it cannot be reloaded. */
 export function StaleDataBanner({ query }: { query: QueryStatus }) {
-  if (!useIsOnline())
+  if (!useIsOnline()) {
     return (
       <Banner
         severity="warning"
@@ -48,6 +48,7 @@ export function StaleDataBanner({ query }: { query: QueryStatus }) {
         message="You’re offline. This may be out of date."
       />
     );
+  }
   if (!query.error) return null;
   return (
     <Banner

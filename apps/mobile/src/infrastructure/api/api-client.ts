@@ -52,8 +52,9 @@ function buildResponseError(response: Response, body: unknown): ApiError {
   const details = { status: response.status, retryAfterMs: parseRetryAfter(response) };
   const { data: error } = errorBodySchema.safeParse(body);
   // A proxy or captive portal can answer with any status, and its 401 must not end the session.
-  if (!error)
+  if (!error) {
     return new ApiError('unreachable', `unexpected response, status=${response.status}`, details);
+  }
   const kind = response.status === 401 ? 'unauthorized' : 'refused';
   return new ApiError(kind, error.detail, { ...details, code: error.code, body });
 }

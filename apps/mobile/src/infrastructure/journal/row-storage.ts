@@ -76,7 +76,8 @@ export async function deleteCardRows(
 ): Promise<number> {
   const deletedRows = await connection.delete(cards).where(where).returning({ id: cards.id });
   const cardIds = deletedRows.map(({ id }) => id);
-  if (cardIds.length > 0)
+  if (cardIds.length > 0) {
     await connection.delete(cardPhotos).where(isOneOf(cardPhotos.cardId, cardIds));
+  }
   return cardIds.length;
 }

@@ -13,8 +13,9 @@ function getClientId(): string {
     Platform.OS === 'ios'
       ? process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID
       : process.env.EXPO_PUBLIC_GOOGLE_ANDROID_CLIENT_ID;
-  if (!clientId)
+  if (!clientId) {
     throw new Error(`EXPO_PUBLIC_GOOGLE_${Platform.OS.toUpperCase()}_CLIENT_ID is not set`);
+  }
   return clientId;
 }
 
@@ -31,8 +32,9 @@ export async function requestGoogleIdToken(): Promise<string | null> {
 
   const { code, error } = result.params;
   if (error === 'access_denied') return null;
-  if (result.type === 'error' || !code || !request.codeVerifier)
+  if (result.type === 'error' || !code || !request.codeVerifier) {
     throw new Error(`authorization failed, error=${error}`, { cause: result.error });
+  }
 
   const { idToken } = await exchangeCodeAsync(
     { ...client, code, extraParams: { code_verifier: request.codeVerifier } },

@@ -25,12 +25,14 @@ export async function rejectChanges(
       .where(eq(outbox.entityId, id))
       .orderBy(desc(outbox.sequence))
       .limit(1);
-    if (lastEntry)
+    if (lastEntry) {
       await connection.insert(rejectedRows).values({ reason, change: lastEntry.change });
+    }
     await connection.delete(outbox).where(eq(outbox.entityId, id));
     await deleteCardRows(connection, eq(cards.id, id));
-    for (const table of [boards, routines, profileSettings])
+    for (const table of [boards, routines, profileSettings]) {
       await connection.delete(table).where(eq(table.id, id));
+    }
   }
   // A full pull brings back the server's version of each row, if it has one.
   await clearCursor(connection);

@@ -104,8 +104,9 @@ export class SyncEngine {
         storeRecords(connection, [record]),
       );
       this.options.onRowsChanged();
-      if (record.entityType === 'card' && record.row.type === 'photo')
+      if (record.entityType === 'card' && record.row.type === 'photo') {
         this.incrementPhotoCardVersion();
+      }
     } catch {
       await this.requestSync();
     }

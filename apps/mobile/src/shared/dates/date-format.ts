@@ -35,8 +35,9 @@ export function formatRelativeDate(
   const elapsedDayCount = countDaysBetween(date, today);
   if (elapsedDayCount === 0) return 'Today';
   if (elapsedDayCount === 1) return 'Yesterday';
-  if (elapsedDayCount > 1 && elapsedDayCount < DAYS_PER_WEEK)
+  if (elapsedDayCount > 1 && elapsedDayCount < DAYS_PER_WEEK) {
     return formatDate(date, 'weekday', locale);
+  }
   const isSameYear = getYear(date) === getYear(today);
   return formatDate(date, isSameYear ? 'dayMonth' : 'dayShortMonthYear', locale);
 }

@@ -51,10 +51,11 @@ export function formatRoundedMoney(
 /** Formats a decimal string that is being typed, such as "4.", with only its typed decimals. */
 export function formatPartialAmount(amount: string, currency: string, languageTag: string): string {
   const fractionPart = amount.split('.')[1];
-  if (fractionPart !== '')
+  if (fractionPart !== '') {
     return getCurrencyFormat(languageTag, currency, fractionPart?.length ?? 0).format(
       Number(amount),
     );
+  }
   // `Intl` prints no separator without a digit after it, so one is printed and then removed.
   return getCurrencyFormat(languageTag, currency, 1)
     .format(Number(amount))

@@ -100,8 +100,9 @@ export function useItemDrag(
   useAnimatedReaction(
     () => drag.get(),
     (state) => {
-      if (state && state.fromIndex !== index)
+      if (state && state.fromIndex !== index) {
         translation.set(withTiming(getDisplacement(state), TIMING));
+      }
     },
   );
 

@@ -20,8 +20,9 @@ export function SheetScrollView({ children }: PropsWithChildren) {
     if (!contentRef.current) return;
     focusedElementRef.current?.measureLayout(contentRef.current, (_x, y, _width, height) => {
       const minOffset = y + height - viewportHeightRef.current;
-      if (minOffset > scrollOffsetRef.current)
+      if (minOffset > scrollOffsetRef.current) {
         scrollViewRef.current?.scrollTo({ y: minOffset, animated: false });
+      }
     });
   }
 

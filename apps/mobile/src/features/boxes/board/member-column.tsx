@@ -46,12 +46,14 @@ function PersonalCardSlot({
     router.navigate(buildEditorHref({ ...target, cardId }));
   }
 
-  if (card)
+  if (card) {
     return (
       <BoxCardTile box={box} card={{ ...card, ...CARD_SPANS.wide }} width={width} height={height} />
     );
-  if (userId === box.accountId)
+  }
+  if (userId === box.accountId) {
     return <AddCardPlaceholder label={label} height={height} onPress={openEditor} />;
+  }
   const message = `No ${label.toLowerCase()}${isPastDay ? '' : ' yet'}`;
   return <EmptyCardPlaceholder message={message} height={height} />;
 }

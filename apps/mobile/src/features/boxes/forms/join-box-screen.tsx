@@ -80,8 +80,9 @@ function JoinBoxSheet({ linkCode }: { linkCode: string }) {
       </Sheet>
     );
   }
-  if (preview.data)
+  if (preview.data) {
     return <JoinConfirmation code={code} preview={preview.data} sheet={sheet} openBox={openBox} />;
+  }
   return (
     <Sheet
       controller={sheet}

@@ -65,8 +65,9 @@ export function CardDetailContent({ card }: { card: Card }) {
       </CardSurface>
     );
   }
-  if (card.type === 'checklist')
+  if (card.type === 'checklist') {
     return card.payload.items.map((item) => <ChecklistItemRow key={item.id} item={item} />);
+  }
   return <EnlargedCard card={card} />;
 }
 

@@ -23,9 +23,9 @@ export function buildEditorHref({ cardId, type, date, boxId }: EditorTarget): Hr
 
 /** A card with several versions asks for a choice between them first. */
 export function openCardEditor({ id, type, date, boxId, conflictTexts }: Card): void {
-  if (conflictTexts.length > 0)
+  if (conflictTexts.length > 0) {
     router.navigate({ pathname: '/card-versions', params: { cardId: id } });
-  else router.navigate(buildEditorHref({ cardId: id, type, date, boxId }));
+  } else router.navigate(buildEditorHref({ cardId: id, type, date, boxId }));
 }
 
 export function useBuildNewCardHref(

@@ -31,18 +31,21 @@ export function applyKey(amount: string, key: KeypadKey): AmountResult {
   if (key === 'backspace') return { amount: amount.slice(0, -1) };
   const [integerPart = '', fractionPart] = amount.split('.');
   if (key === 'separator') return { amount: `${integerPart || '0'}.${fractionPart ?? ''}` };
-  if (fractionPart?.length === MAX_FRACTION_DIGIT_COUNT)
+  if (fractionPart?.length === MAX_FRACTION_DIGIT_COUNT) {
     return { amount, error: 'An amount has at most two decimals.' };
-  if (fractionPart === undefined && integerPart.length === MAX_INTEGER_DIGIT_COUNT)
+  }
+  if (fractionPart === undefined && integerPart.length === MAX_INTEGER_DIGIT_COUNT) {
     return { amount, error: 'An amount must be under a million.' };
+  }
   return { amount: amount === '0' ? key : amount + key };
 }
 
 /** Completes a partly typed amount such as "4." or "4.7", and validates it. */
 export function parseAmount({ amount: input, currency }: Money): AmountResult {
   const [integerPart = '', fractionPart = ''] = input.split('.');
-  if (!hasMinorUnit(currency) && Number(fractionPart) > 0)
+  if (!hasMinorUnit(currency) && Number(fractionPart) > 0) {
     return { amount: input, error: `${currency} has no decimals. Enter a whole amount.` };
+  }
   const amount = hasMinorUnit(currency)
     ? `${integerPart}.${fractionPart.padEnd(MAX_FRACTION_DIGIT_COUNT, '0')}`
     : integerPart;

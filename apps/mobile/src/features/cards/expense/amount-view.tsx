@@ -38,8 +38,9 @@ interface AmountLinesProps {
 }
 
 function AmountLines({ amountText, currency, ...textProps }: AmountLinesProps) {
-  if (textProps.maxWidth / amountText.length >= MIN_SINGLE_LINE_CHARACTER_WIDTH)
+  if (textProps.maxWidth / amountText.length >= MIN_SINGLE_LINE_CHARACTER_WIDTH) {
     return <FittedText {...textProps}>{amountText}</FittedText>;
+  }
   const numberText = amountText.replace(/^\P{Nd}+|\P{Nd}+$/gu, '');
   return (
     <>

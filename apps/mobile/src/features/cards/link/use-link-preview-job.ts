@@ -22,8 +22,9 @@ export function useLinkPreviewJob(): void {
   // A failed run shows nothing: the card keeps its bare URL until the next trigger.
   const { mutate: runJob } = useMutation({
     mutationFn: async () => {
-      if (api && userId && isOnline)
+      if (api && userId && isOnline) {
         await runLinkPreviewJob({ store, api, userId, timestamp: new Date().toISOString() });
+      }
     },
     // Mutations of one scope run in sequence, so no link is requested twice at once.
     scope: { id: 'link-previews' },

@@ -111,8 +111,9 @@ describe('getBoxDay', () => {
 
 describe('listBoxDates', () => {
   it('lists each date with a live card once, from startDate onward', async () => {
-    for (const date of ['2027-01-01', '2027-01-09', '2027-01-05', '2027-01-05'])
+    for (const date of ['2027-01-01', '2027-01-09', '2027-01-05', '2027-01-05']) {
       await fixture.saveCard(NOTE, { date });
+    }
     await removeCard(await fixture.saveCard(NOTE, { date: '2027-01-06' }));
 
     const dates = await fixture.store.read((connection) =>

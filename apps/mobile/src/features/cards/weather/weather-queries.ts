@@ -19,8 +19,9 @@ export function useFetchWeather(): ((query: WeatherQuery) => Promise<WeatherResu
   return async (query) => {
     // Read now, because midnight can pass while a permission prompt is open.
     const result = await fetchWeather(api, query, toLocalDate(new Date(), timeZone));
-    if (result.attribution !== undefined)
+    if (result.attribution !== undefined) {
       updatePreferences({ weatherAttribution: result.attribution });
+    }
     return result;
   };
 }

@@ -35,13 +35,14 @@ function CommentRow({ day, comment }: { day: DayKey; comment: DayComment }) {
 
   function openMenu(): void {
     const items = isAuthor ? [] : [reportItem, blockItem];
-    if (isAuthor || day.ownerId === userId)
+    if (isAuthor || day.ownerId === userId) {
       items.push({
         label: 'Delete comment',
         icon: 'delete',
         isDestructive: true,
         onPress: () => void confirmDeletion(),
       });
+    }
     showMenu({ title, items });
   }
 

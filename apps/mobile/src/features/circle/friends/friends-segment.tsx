@@ -21,8 +21,9 @@ import { FriendsArtwork } from './friends-artwork';
 
 function InviteButtons({ circle }: { circle: Circle }) {
   const { mutate: createInvite, isPending } = useCreateInvite();
-  if (circle.friends.length >= circle.maxFriendCount)
+  if (circle.friends.length >= circle.maxFriendCount) {
     return <Banner severity="info" icon="people" message={INVITE_ERROR_MESSAGES.circle_full} />;
+  }
   const hasInvites = circle.pendingInvites.length > 0;
   return (
     <View style={styles.buttons}>

@@ -11,8 +11,9 @@ function buildCardContent(card: SharedCard): CardContent {
     const items = card.payload.items.map((item) => ({ ...item, routineId: null }));
     return { type: 'checklist', payload: { items, appliedRoutineIds: [] } };
   }
-  if (card.type === 'weather')
+  if (card.type === 'weather') {
     return { type: 'weather', payload: { ...card.payload, lat: null, lon: null, fetchedAt: null } };
+  }
   return card;
 }
 

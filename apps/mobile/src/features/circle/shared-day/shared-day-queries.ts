@@ -31,11 +31,12 @@ export function useFriendDay(day: DayKey): UseQueryResult<SharedDay | null> {
     queryKey: circleKeys.buildFriendDayKey(day),
     request: async (api) => {
       const sharedDay = await fetchFriendDay(api, day);
-      if (!sharedDay)
+      if (!sharedDay) {
         removeFeedDays(
           queryClient,
           ({ owner, date }) => owner.id === day.ownerId && date === day.date,
         );
+      }
       return sharedDay;
     },
     // The server confirms access each time the day is opened.

@@ -45,12 +45,14 @@ function ShareDaySheet({ board }: { board: Board }) {
   }
 
   function renderCircleSection(): ReactNode {
-    if (canEdit)
+    if (canEdit) {
       return (
         <AudiencePicker friends={friends} draft={editor.draft} onChange={editor.updateDraft} />
       );
-    if (!isSignedIn)
+    }
+    if (!isSignedIn) {
       return <SignInPrompt isCompact message="Share this day with a few close friends." />;
+    }
     if (!circle) return <QueryFallback query={query} skeleton={<AudienceSkeleton />} />;
     return (
       <EmptyState

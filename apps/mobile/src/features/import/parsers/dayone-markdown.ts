@@ -42,9 +42,9 @@ export function parseMarkdown(markdown: string): { text: string; tasks: Markdown
     const [, checkMark, taskText = ''] = TASK_PATTERN.exec(line) ?? [];
     if (CODE_FENCE_PATTERN.test(line)) isInCodeBlock = !isInCodeBlock;
     else if (isInCodeBlock) lines.push(line);
-    else if (checkMark)
+    else if (checkMark) {
       tasks.push({ text: convertInlineMarkup(taskText), done: checkMark !== ' ' });
-    else lines.push(convertLine(line));
+    } else lines.push(convertLine(line));
   }
   const text = lines.join('\n').replace(/\n{3,}/g, '\n\n');
   return { text: text.trim(), tasks };

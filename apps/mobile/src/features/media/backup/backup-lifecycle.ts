@@ -54,12 +54,16 @@ export function startPhotoBackup(dependencies: MediaDependencies, session: Sessi
     session.state.subscribe((current, previous) => {
       const isNewSession = current.api !== previous.api;
       if (isNewSession) restartBackup();
-      if (isNewSession || current.profile?.proUntil !== previous.profile?.proUntil)
+      if (isNewSession || current.profile?.proUntil !== previous.profile?.proUntil) {
         processBackupQueues();
+      }
     }),
     dependencies.store.subscribe((changes) => {
-      if (changes.some(({ entityType, after }) => entityType === 'card' && after.type === 'photo'))
+      if (
+        changes.some(({ entityType, after }) => entityType === 'card' && after.type === 'photo')
+      ) {
         void useActiveBackup.getState().backup?.processUploads();
+      }
     }),
     onlineManager.subscribe((isOnline) => {
       if (isOnline) void useActiveBackup.getState().backup?.retryTransfers();

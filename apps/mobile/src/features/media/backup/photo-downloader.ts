@@ -36,8 +36,9 @@ export function createPhotoDownloader(context: TransferContext): DownloadPhoto {
   }
 
   async function storeVariant(photo: RemotePhoto, path: string): Promise<boolean> {
-    if (photo.variant === 'full' && !(await downloadPhoto({ ...photo, variant: 'thumbnail' })))
+    if (photo.variant === 'full' && !(await downloadPhoto({ ...photo, variant: 'thumbnail' }))) {
       return false;
+    }
     const isDownloaded = await downloadFile(photo, path);
     if (signal.aborted || !files.hasFile(path)) return false;
     if (photo.ownerId === userId) await recordStoredVariant(context, photo, isDownloaded);

@@ -87,8 +87,9 @@ export function PhotoPager({
       else if (
         dragMode.get() === null &&
         Math.hypot(translationX, translationY) > AXIS_LOCK_DISTANCE
-      )
+      ) {
         dragMode.set(Math.abs(translationY) > Math.abs(translationX) ? 'dismiss' : 'page');
+      }
 
       if (dragMode.get() === 'pan') panContent(event);
       if (dragMode.get() === 'page') pagePosition.set(index - translationX / pageWidth);
