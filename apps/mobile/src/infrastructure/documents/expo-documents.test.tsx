@@ -7,7 +7,12 @@ const mockHandle = { offset: 0, readBytes: jest.fn(), writeBytes: jest.fn(), clo
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-file-system', () => ({
-  File: jest.fn(() => ({ size: 90, create: jest.fn(), open: () => mockHandle })),
+  File: jest.fn(() => ({
+    size: 90,
+    parentDirectory: { create: jest.fn() },
+    create: jest.fn(),
+    open: () => mockHandle,
+  })),
   FileMode: {},
   Paths: {},
 }));
