@@ -1,3 +1,4 @@
+import { sizes } from '@dayleaf/tokens';
 import { View } from 'react-native';
 
 import { ErrorState } from '../shared/components/error-state';
@@ -7,7 +8,7 @@ import { useTheme } from '../shared/theme/theme';
 export function ErrorScreen({ retry }: { retry: () => unknown }) {
   const { colors } = useTheme();
   return (
-    <View style={{ flex: 1, backgroundColor: colors.background }}>
+    <View style={{ flex: 1, padding: sizes.screenMargin, backgroundColor: colors.background }}>
       <ErrorState onRetry={retry} />
     </View>
   );
