@@ -3,9 +3,10 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { pressButton, pressRadio, renderApp } from '../../../test/render-app';
 import { createTestServices } from '../../../test/test-services';
 import { addTestCard, openDeviceStore } from '../../../test/test-store';
-import { addCalendarDays, toLocalDate } from '../../shared/dates/local-date';
+import { addCalendarDays } from '../../shared/dates/local-date';
+import { readDeviceDate } from '../../shared/dates/today-store';
 
-const TODAY = toLocalDate(new Date(), undefined);
+const TODAY = readDeviceDate();
 
 async function renderWithCards(initialUrl, type, cards) {
   const services = createTestServices();

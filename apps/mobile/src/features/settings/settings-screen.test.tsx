@@ -6,7 +6,7 @@ import { createFakeNotifications } from '../../../test/fakes/fake-notifications'
 import { pressButton, renderApp } from '../../../test/render-app';
 import { createTestServices } from '../../../test/test-services';
 import { addTestCard, openDeviceStore } from '../../../test/test-store';
-import { toLocalDate } from '../../shared/dates/local-date';
+import { readDeviceDate } from '../../shared/dates/today-store';
 
 async function openSettings(notifications = createFakeNotifications()) {
   const services = { ...createTestServices(), notifications };
@@ -54,7 +54,7 @@ describe('Settings', () => {
   it('returns to an empty Today after the journal is erased', async () => {
     const services = createTestServices();
     const store = await openDeviceStore(services);
-    await addTestCard(store, 'note', { date: toLocalDate(new Date(), undefined) });
+    await addTestCard(store, 'note', { date: readDeviceDate() });
     await renderApp({ services });
     await screen.findByRole('button', { name: /^Note: / });
 

@@ -4,7 +4,7 @@ import { create } from 'zustand';
 import { toLocalDate, type LocalDate } from './local-date';
 import { toSupportedTimeZone } from './supported-time-zone';
 
-function readDeviceDate(): LocalDate {
+export function readDeviceDate(): LocalDate {
   return toLocalDate(new Date(), toSupportedTimeZone(getCalendars()[0].timeZone));
 }
 

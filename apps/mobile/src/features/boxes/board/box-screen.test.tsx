@@ -7,7 +7,7 @@ import { createFakeApiServer } from '../../../../test/fakes/fake-api-server';
 import { createFakeSocket } from '../../../../test/fakes/fake-socket';
 import { pressButton, renderApp } from '../../../../test/render-app';
 import { createSignedInServices } from '../../../../test/signed-in-services';
-import { toLocalDate } from '../../../shared/dates/local-date';
+import { readDeviceDate } from '../../../shared/dates/today-store';
 
 async function renderBox() {
   const server = createFakeApiServer();
@@ -24,7 +24,7 @@ async function renderBox() {
     const row = buildCard(type, {
       boxId: box.id,
       authorId: mara.id,
-      date: toLocalDate(new Date(), undefined),
+      date: readDeviceDate(),
       ...fields,
     });
     return act(() =>
