@@ -19,13 +19,15 @@ export interface SearchResults {
   hasMore: boolean;
 }
 
+export const EMPTY_SEARCH_RESULTS: SearchResults = { terms: [], cards: [], hasMore: false };
+
 /** Returns the cards that contain every word of `query`, newest day first. */
 export async function searchCards(
   connection: Connection,
   { query, type, limit }: SearchRequest,
 ): Promise<SearchResults> {
   const terms = parseSearchTerms(query);
-  if (terms.length === 0) return { terms, cards: [], hasMore: false };
+  if (terms.length === 0) return EMPTY_SEARCH_RESULTS;
 
   // The null check and the order match `cards_by_search_text`, so the scan stays in that index.
   const matches = await selectCards(connection, {

@@ -1,7 +1,7 @@
 import { sizes, spacing } from '@dayleaf/tokens';
 import type { Card } from '@dayleaf/types';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import type { Ref } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getYearMonth } from '../../shared/dates/year-month';
@@ -14,6 +14,8 @@ const DRAW_DISTANCE = 120;
 interface SearchResultListProps {
   ref: Ref<FlashListRef<Card>>;
   results: SearchResults;
+  /** Rendered inside the list, because mounting a FlashList takes several layout passes. */
+  emptyState: ReactElement;
   onEndReached: () => void;
 }
 
@@ -24,6 +26,7 @@ function isSameMonth(card: Card, otherCard: Card | undefined): boolean {
 export function SearchResultList({
   ref,
   results: { cards, terms },
+  emptyState,
   onEndReached,
 }: SearchResultListProps) {
   const insets = useSafeAreaInsets();
@@ -40,6 +43,7 @@ export function SearchResultList({
           isLastOfMonth={!isSameMonth(item, cards[index + 1])}
         />
       )}
+      ListEmptyComponent={emptyState}
       drawDistance={DRAW_DISTANCE}
       onEndReached={onEndReached}
       onEndReachedThreshold={1}
@@ -47,6 +51,7 @@ export function SearchResultList({
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{
+        flexGrow: 1,
         paddingHorizontal: sizes.screenMargin,
         paddingBottom: insets.bottom + spacing.md,
       }}

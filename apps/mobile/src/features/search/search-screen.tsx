@@ -7,10 +7,9 @@ import { Button } from '../../shared/components/button';
 import { EmptyState } from '../../shared/components/empty-state';
 import { IconBadge } from '../../shared/components/icon-badge';
 import { Screen } from '../../shared/components/screen';
-import { ScreenScrollView } from '../../shared/components/screen-scroll-view';
 import { SearchHeader, type SearchCriteria } from './search-header';
 import { useSearchResults } from './search-queries';
-import type { SearchRequest } from './search-repository';
+import { EMPTY_SEARCH_RESULTS, type SearchRequest } from './search-repository';
 import { SearchResultList } from './search-result-list';
 
 const FIRST_PAGE_SIZE = 40;
@@ -30,8 +29,8 @@ export default function SearchScreen() {
     type: null,
     limit: FIRST_PAGE_SIZE,
   });
-  const { data: results, isPlaceholderData } = useSearchResults(request);
-  const hasTerms = results !== undefined && results.terms.length > 0;
+  const { data: results = EMPTY_SEARCH_RESULTS, isPlaceholderData } = useSearchResults(request);
+  const hasTerms = results.terms.length > 0;
 
   function changeCriteria({ query, type }: SearchCriteria): void {
     setRequest({ query, type, limit: FIRST_PAGE_SIZE });
@@ -40,7 +39,7 @@ export default function SearchScreen() {
 
   function loadMoreResults(): void {
     // Each read starts at the first result; doubling `limit` keeps their total cost linear.
-    if (results?.hasMore && !isPlaceholderData) {
+    if (results.hasMore && !isPlaceholderData) {
       setRequest({ ...request, limit: 2 * request.limit });
     }
   }
@@ -49,10 +48,11 @@ export default function SearchScreen() {
     <Screen>
       <SearchHeader criteria={request} onChange={changeCriteria} />
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        {results && results.cards.length > 0 ? (
-          <SearchResultList ref={listRef} results={results} onEndReached={loadMoreResults} />
-        ) : (
-          <ScreenScrollView>
+        <SearchResultList
+          ref={listRef}
+          results={results}
+          onEndReached={loadMoreResults}
+          emptyState={
             <EmptyState
               artwork={<IconBadge icon="search" size={72} />}
               {...(hasTerms ? NO_MATCH_TEXTS : PROMPT_TEXTS)}
@@ -65,8 +65,8 @@ export default function SearchScreen() {
                 />
               )}
             </EmptyState>
-          </ScreenScrollView>
-        )}
+          }
+        />
       </KeyboardAvoidingView>
     </Screen>
   );
