@@ -1,6 +1,6 @@
 import { colorsByScheme, type Colors, type ColorScheme } from '@dayleaf/tokens';
 import { createContext, use } from 'react';
-import type { ImageStyle, TextStyle, ViewStyle } from 'react-native';
+import { StyleSheet, type ImageStyle, type TextStyle, type ViewStyle } from 'react-native';
 
 export interface Theme {
   scheme: ColorScheme;
@@ -23,7 +23,10 @@ export function useTheme(): Theme {
 export function createStyleHook<Styles extends Record<string, ViewStyle | TextStyle | ImageStyle>>(
   buildStyles: (theme: Theme) => Styles,
 ): () => Styles {
-  const stylesByScheme = { light: buildStyles(themes.light), dark: buildStyles(themes.dark) };
+  const stylesByScheme = {
+    light: StyleSheet.create(buildStyles(themes.light)),
+    dark: StyleSheet.create(buildStyles(themes.dark)),
+  };
   return function useStyles(): Styles {
     return stylesByScheme[use(ColorSchemeContext)];
   };
