@@ -5,6 +5,7 @@ from dayleaf.schemas import ApiModel
 from dayleaf.sync.merge.checklists import merge_checklist
 from dayleaf.sync.merge.three_way import ThreeWayMerge
 from dayleaf.sync.payloads import ChecklistPayload, NotePayload
+from dayleaf.sync.retention import ERASURE_TIME
 from dayleaf.sync.rows import CardRow, PurgedCardRow
 
 
@@ -83,7 +84,11 @@ def merge_deletion(versions: ThreeWayMerge[CardRow], merged_texts: set[str]) -> 
     """Return the merged `deleted_at`, or None if no deleted version holds one of the texts."""
     deleted_cards = [card for card in (versions.after, versions.stored) if card.deleted_at]
     unseen_texts = merged_texts.difference(*map(collect_card_texts, deleted_cards))
-    return None if unseen_texts else versions.merge_field(lambda card: card.deleted_at)
+    if unseen_texts:
+        return None
+    if len(deleted_cards) == 2 and any(card.deleted_at == ERASURE_TIME for card in deleted_cards):
+        return ERASURE_TIME
+    return versions.merge_field(lambda card: card.deleted_at)
 
 
 def collect_card_texts(card: CardRow) -> set[str]:

@@ -1,9 +1,12 @@
+from dayleaf.sync.retention import ERASURE_TIME
+from dayleaf.timestamps import format_timestamp
 from dev.sync_rows import build_card, build_timestamp, delete_row, edit_row
 from tests.sync.merge.rows import edit_text, merge_change, merge_in_both_orders, purge_card
 
 NOTE = build_card(payload={"text": "Coffee"})
 CONFLICTED_NOTE = NOTE | {"conflictTexts": ["Tea"]}
 DELETED_NOTE = delete_row(NOTE, 5)
+ERASED_NOTE = DELETED_NOTE | {"deletedAt": format_timestamp(ERASURE_TIME)}
 MOOD = build_card("mood")
 
 
@@ -125,6 +128,18 @@ def test_deletion_wins_over_a_later_move():
     merged = merge_in_both_orders(NOTE, DELETED_NOTE, edit_row(NOTE, 9, y=2))
 
     assert merged["deletedAt"] == build_timestamp(5)
+
+
+def test_erasure_wins_over_a_later_deletion():
+    merged = merge_in_both_orders(NOTE, ERASED_NOTE, delete_row(NOTE, 9))
+
+    assert merged["deletedAt"] == ERASED_NOTE["deletedAt"]
+
+
+def test_later_restore_wins_over_an_erasure():
+    restored = edit_row(NOTE, 9)
+
+    assert merge_in_both_orders(DELETED_NOTE, ERASED_NOTE, restored) == restored
 
 
 def test_undo_restores_a_deleted_card():
