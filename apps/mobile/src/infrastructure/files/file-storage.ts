@@ -15,6 +15,6 @@ export interface FileStorage {
   deleteFile(path: string): Promise<void>;
   /** Does nothing if the directory does not exist. */
   deleteDirectory(directoryPath: string): Promise<void>;
-  /** Deletes everything except the database, and the temporary files outside this directory. */
+  /** Deletes every file except the database, including temporary files outside this directory. */
   deleteAllFiles(): Promise<void>;
 }

@@ -45,7 +45,7 @@ const INITIAL_STATUS: SyncStatus = {
   photoCardVersion: 0,
 };
 
-/** Runs one sync at a time: it pushes until the outbox is empty, then pulls to the end. */
+/** Runs one sync at a time: it pushes the outbox, then pulls to the end. */
 export class SyncEngine {
   readonly status = createStore<SyncStatus>(() => INITIAL_STATUS);
   private readonly options: SyncEngineOptions;
