@@ -3,6 +3,7 @@ import type { Board, Card, Routine } from '@dayleaf/types';
 import { MAX_CARDS_PER_BOARD } from '../../src/features/cards/storage/board-capacity';
 import { buildDefaultBoard } from '../../src/features/cards/storage/board-repository';
 import { addCalendarDays, type LocalDate } from '../../src/shared/dates/local-date';
+import { clamp } from '../../src/shared/math/clamp';
 import { DEFAULT_LAYOUT, generateBoardCards, LAYOUTS } from './sample-board';
 import { DESTINATIONS, HOME, ROUTINES, type SampleLocation } from './sample-texts';
 import { createSeededRandom, type SeededRandom } from './seeded-random';
@@ -66,7 +67,7 @@ function getLocation(dayOffset: number): SampleLocation {
 function generateMood(dayOffset: number, random: SeededRandom): number {
   const trend = 3.7 + 0.5 * Math.cos(dayOffset / 2.3) + 0.45 * Math.sin(dayOffset / 19);
   const noise = random.getBoolean(0.06) ? -2 : random.getNumber(-0.8, 0.9);
-  return Math.min(Math.max(trend + noise, 1), 5);
+  return clamp(trend + noise, 1, 5);
 }
 
 /** Returns the same rows for the same options. The streak on `endDate` is 12 days. */

@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import * as fc from 'fast-check';
 import { createHash, randomUUID } from 'node:crypto';
 import { v4 as createUuidV4 } from 'uuid';
@@ -8,7 +9,6 @@ import { TextTracker } from './text-tracker';
 import { USER_EDITS } from './user-edits';
 
 const DEVICE_COUNT = 3;
-const HOUR_MS = 3_600_000;
 
 const DEVICE_EVENTS = {
   signIn: (device) => device.signIn(),
@@ -60,7 +60,15 @@ const stepArbitrary = fc.record({
 });
 
 const deviceArbitrary = fc.record({
-  clockSkewMs: fc.constantFrom(0, 1000, -1000, HOUR_MS, -HOUR_MS, 72 * HOUR_MS, -72 * HOUR_MS),
+  clockSkewMs: fc.constantFrom(
+    0,
+    1000,
+    -1000,
+    millisecondsInHour,
+    -millisecondsInHour,
+    72 * millisecondsInHour,
+    -72 * millisecondsInHour,
+  ),
   isSignedIn: fc.constantFrom(true, true, true, false),
 });
 

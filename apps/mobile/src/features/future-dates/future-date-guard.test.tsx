@@ -5,7 +5,7 @@ import { randomUUID } from 'node:crypto';
 import { pressButton, renderApp } from '../../../test/render-app';
 import { createSignedInServices } from '../../../test/signed-in-services';
 import { createTestServices } from '../../../test/test-services';
-import { addTestCard, createTestStore } from '../../../test/test-store';
+import { addTestCard, openDeviceStore } from '../../../test/test-store';
 
 const FUTURE_DATE = '2999-01-01';
 const USER_ID = randomUUID();
@@ -38,7 +38,7 @@ describe('a link to a future date', () => {
 
   it('leads to the editor if the date already has a card', async () => {
     const services = createTestServices();
-    const store = await createTestStore({ driver: await services.openSqlDriver() });
+    const store = await openDeviceStore(services);
     await addTestCard(store, 'note', { date: FUTURE_DATE });
     await renderApp({ services, initialUrl: `/card-picker?date=${FUTURE_DATE}` });
 

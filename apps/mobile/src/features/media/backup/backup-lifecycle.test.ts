@@ -1,4 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
+import { millisecondsInHour } from 'date-fns/constants';
 
 import {
   buildErrorResponse,
@@ -9,8 +10,6 @@ import { createFakeTokenStorage } from '../../../../test/fakes/fake-token-storag
 import { addLocalPhoto, createMediaDependencies } from '../../../../test/test-media';
 import { loadSession } from '../../../infrastructure/session/session';
 import { startPhotoBackup } from './backup-lifecycle';
-
-const HOUR_MS = 60 * 60_000;
 
 let stopBackup;
 
@@ -53,11 +52,11 @@ afterEach(() => {
 describe('startPhotoBackup', () => {
   it('makes no request until the user signs in', async () => {
     const { signIn, countRequestsAfter } = await startDevice();
-    expect(await countRequestsAfter(HOUR_MS)).toBe(0);
+    expect(await countRequestsAfter(millisecondsInHour)).toBe(0);
 
     await signIn();
 
-    expect(await countRequestsAfter(HOUR_MS)).toBe(1);
+    expect(await countRequestsAfter(millisecondsInHour)).toBe(1);
   });
 
   it('uploads a photo when its card is saved', async () => {
@@ -75,7 +74,7 @@ describe('startPhotoBackup', () => {
 
     await session.end();
 
-    expect(await countRequestsAfter(HOUR_MS)).toBe(1);
+    expect(await countRequestsAfter(millisecondsInHour)).toBe(1);
   });
 
   it('retries a failed upload on reconnect', async () => {
@@ -95,7 +94,7 @@ describe('startPhotoBackup', () => {
     await session.updateProfile({
       ...profile,
       isPro: true,
-      proUntil: new Date(Date.now() + HOUR_MS).toISOString(),
+      proUntil: new Date(Date.now() + millisecondsInHour).toISOString(),
     });
 
     expect(await countRequestsAfter(0)).toBe(2);

@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { randomUUID } from 'node:crypto';
 
 import { buildCard } from '../../../../test/factories';
@@ -12,7 +13,6 @@ import { saveTestCards } from '../../../../test/test-store';
 import { getPhotoPath, getPhotoPathForUser } from '../media-paths';
 import { deleteSharedPhotos, storePhoto } from '../photo-storage';
 
-const MINUTE_MS = 60_000;
 const BYTES = new Uint8Array([1]);
 
 async function createDevice(overrides = {}) {
@@ -45,7 +45,7 @@ describe('restoring the user’s photos', () => {
     await device.processQueues();
     expect(device.files.listFiles('photos')).toHaveLength(2 * 299);
 
-    await jest.advanceTimersByTimeAsync(MINUTE_MS);
+    await jest.advanceTimersByTimeAsync(millisecondsInMinute);
     expect(device.files.listFiles('photos')).toHaveLength(2 * 300);
     expect(device.api.downloadPhoto).toHaveBeenCalledTimes(2 * 300 + 1);
   });
@@ -58,7 +58,7 @@ describe('restoring the user’s photos', () => {
     await device.processQueues();
     expect(device.files.listFiles('photos')).toHaveLength(0);
 
-    await jest.advanceTimersByTimeAsync(MINUTE_MS);
+    await jest.advanceTimersByTimeAsync(millisecondsInMinute);
     expect(device.files.listFiles('photos')).toHaveLength(2);
   });
 
@@ -71,7 +71,7 @@ describe('restoring the user’s photos', () => {
     expect(device.api.downloadPhoto.mock.calls.length).toBeLessThan(30);
 
     writeFile.mockRestore();
-    await jest.advanceTimersByTimeAsync(MINUTE_MS);
+    await jest.advanceTimersByTimeAsync(millisecondsInMinute);
     expect(device.files.listFiles('photos')).toHaveLength(60);
   });
 
